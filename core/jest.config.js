@@ -1,0 +1,4 @@
+module.exports = {
+  transform: { '\\.ts$': '@swc/jest' },
+  setupFiles: ['<rootDir>/../test/support/seed-properties.ts'],
+};
