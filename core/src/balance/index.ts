@@ -1,0 +1,3 @@
+export * from './balance';
+export * from './balance-check';
+export * from './balance-rules';

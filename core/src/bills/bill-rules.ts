@@ -1,0 +1,170 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { z } from 'zod';
+
+import { type CalendarDate, calendarDateSchema } from '../dates';
+import type { Change, Rule } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
+import { amountInputSchema } from '../money';
+import { getCurrentPeriod } from '../periods/periods';
+import {
+  hasRequiredCategory,
+  MISSING_CATEGORY_ISSUE,
+  normalizeClassification,
+} from '../transactions/classification';
+import { type Bill, billSchema, type BillTerms, billTermsSchema } from './bill';
+import {
+  findCycleFrom,
+  findTerms,
+  getLatestTerms,
+  getScheduledDate,
+} from './bill-schedule';
+import { findBill, findOccurrence } from './occurrences';
+
+export const billInputSchema = z
+  .object({
+    ...billSchema.pick({ id: true, name: true, tag: true, categoryId: true })
+      .shape,
+    ...billTermsSchema.omit({ firstCycle: true, firstDue: true }).shape,
+    amount: amountInputSchema,
+    nextDue: calendarDateSchema,
+  })
+  .refine(hasRequiredCategory, MISSING_CATEGORY_ISSUE);
+
+export type BillInput = z.output<typeof billInputSchema>;
+
+/** Returns the terms in force at `cycle`, restated to begin there. */
+function getTermsFrom(bill: Bill, cycle: number): BillTerms {
+  const terms = findTerms(bill, cycle) ?? getLatestTerms(bill);
+  return {
+    ...terms,
+    firstCycle: cycle,
+    firstDue: getScheduledDate(terms, cycle),
+  };
+}
+
+/** An edit reaches back to the start of the current period and no further. */
+function findFirstEditableCycle(
+  ledger: Ledger,
+  bill: Bill,
+  today: CalendarDate,
+): number {
+  return findCycleFrom(bill, getCurrentPeriod(ledger, today).start);
+}
+
+/** Returns the terms from the first editable cycle that is neither paid nor skipped. */
+export function getUpcomingTerms(
+  ledger: Ledger,
+  bill: Bill,
+  today: CalendarDate,
+): BillTerms {
+  const isSettled = (cycle: number) => {
+    const status = findOccurrence(ledger, { billId: bill.id, cycle })?.status;
+    return status === 'paid' || status === 'skipped';
+  };
+  let cycle = findFirstEditableCycle(ledger, bill, today);
+  while (isSettled(cycle) && findTerms(bill, cycle + 1)) cycle += 1;
+  return getTermsFrom(bill, cycle);
+}
+
+function createTerms(input: BillInput, firstCycle: number): BillTerms {
+  const { nextDue, dueDay, recurrence, amount, isActive, isAutopay } = input;
+  return {
+    firstCycle,
+    firstDue: nextDue,
+    dueDay,
+    recurrence,
+    amount,
+    isActive,
+    isAutopay,
+  };
+}
+
+/** Applies the amount and switches of `input` from `cycle` on. Due dates stay. */
+function repriceTerms(
+  bill: Bill,
+  cycle: number,
+  { amount, isActive, isAutopay }: BillInput,
+): BillTerms[] {
+  const affected = [
+    getTermsFrom(bill, cycle),
+    ...bill.terms.filter(({ firstCycle }) => firstCycle > cycle),
+  ];
+  const repriced = affected.map((terms) => ({
+    ...terms,
+    amount,
+    isActive,
+    isAutopay,
+  }));
+  return isEqual(affected, repriced)
+    ? bill.terms
+    : [
+        ...bill.terms.filter(({ firstCycle }) => firstCycle < cycle),
+        ...repriced,
+      ];
+}
+
+/** Returns the cycle that `input.nextDue` dates, or null if the schedule is unchanged. */
+function findRescheduledCycle(
+  ledger: Ledger,
+  bill: Bill,
+  input: BillInput,
+  today: CalendarDate,
+): number | null {
+  const { firstCycle, firstDue, dueDay, recurrence } = getUpcomingTerms(
+    ledger,
+    bill,
+    today,
+  );
+  if (input.nextDue === firstDue) {
+    return input.dueDay === dueDay && input.recurrence === recurrence
+      ? null
+      : firstCycle;
+  }
+  // Only a one-time bill can be paid here. A new date makes it due again.
+  const isPaid =
+    findOccurrence(ledger, { billId: bill.id, cycle: firstCycle })?.status ===
+    'paid';
+  return isPaid ? firstCycle + 1 : firstCycle;
+}
+
+/** Creates the bill with `input.id`, or updates it if it exists. */
+export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
+  const { id, name } = input;
+  const draft = {
+    type: 'bill',
+    id,
+    name,
+    ...normalizeClassification(input),
+  } as const;
+  const bill = findBill(ledger, id);
+  if (!bill) return { put: [{ ...draft, terms: [createTerms(input, 0)] }] };
+
+  const terms = repriceTerms(
+    bill,
+    findFirstEditableCycle(ledger, bill, today),
+    input,
+  );
+  const cycle = findRescheduledCycle(ledger, bill, input, today);
+  if (cycle === null) return { put: [{ ...draft, terms }] };
+
+  const earlierTerms = terms.filter(({ firstCycle }) => firstCycle < cycle);
+  const isSameRecurrence =
+    input.recurrence === getTermsFrom(bill, cycle).recurrence;
+  return {
+    put: [{ ...draft, terms: [...earlierTerms, createTerms(input, cycle)] }],
+    // Under another recurrence, later cycle numbers mean unrelated dates.
+    remove: ledger.occurrenceOverrides.filter(
+      (override) =>
+        override.billId === id &&
+        (isSameRecurrence ? override.cycle === cycle : override.cycle >= cycle),
+    ),
+  };
+};
+
+/** Payments are kept, and past periods still count them through their `billLink`. */
+export function deleteBill(ledger: Ledger, id: string): Change {
+  const overrides = ledger.occurrenceOverrides.filter(
+    ({ billId }) => billId === id,
+  );
+  return { remove: [{ type: 'bill', id }, ...overrides] };
+}

@@ -1,0 +1,4 @@
+export * from './change';
+export * from './ledger';
+export * from './record';
+export * from './tables';

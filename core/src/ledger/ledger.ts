@@ -1,0 +1,79 @@
+import { compareStrings, mergeSorted } from '../collections';
+import { resolveSettings, type Settings } from '../settings/settings';
+import { isTombstone, type StoredRecord, type Tombstone } from './record';
+import {
+  type LedgerRecord,
+  TABLE_NAMES,
+  TABLE_SCHEMAS,
+  type Tables,
+} from './tables';
+
+/** An immutable snapshot of everything that the user has stored. */
+export interface Ledger extends Tables {
+  readonly settings: Settings;
+  readonly tombstones: ReadonlyMap<string, Tombstone>;
+}
+
+function compareRecords(a: LedgerRecord, b: LedgerRecord): number {
+  const dateOrder =
+    'date' in a && 'date' in b ? compareStrings(a.date, b.date) : 0;
+  return dateOrder || a.createdAt - b.createdAt || compareStrings(a.id, b.id);
+}
+
+function updateTable(
+  table: readonly LedgerRecord[],
+  records: readonly StoredRecord[],
+): readonly LedgerRecord[] {
+  if (records.length === 0) return table;
+  const changedIds = new Set(records.map(({ id }) => id));
+  const liveRecords = records.filter(
+    (record) => !isTombstone(record),
+  ) as LedgerRecord[];
+  return mergeSorted(
+    table.filter(({ id }) => !changedIds.has(id)),
+    liveRecords.sort(compareRecords),
+    compareRecords,
+  );
+}
+
+function updateTombstones(
+  tombstones: Ledger['tombstones'],
+  records: readonly StoredRecord[],
+): Ledger['tombstones'] {
+  const changes = records.filter(
+    (record) => isTombstone(record) || tombstones.has(record.id),
+  );
+  if (changes.length === 0) return tombstones;
+  const updated = new Map(tombstones);
+  for (const record of changes) {
+    if (isTombstone(record)) updated.set(record.id, record);
+    else updated.delete(record.id);
+  }
+  return updated;
+}
+
+/**
+ * Returns `ledger` with `records` (one per id) in place of their earlier
+ * versions. Untouched tables keep their identity, which keeps memos valid.
+ */
+export function applyRecords(
+  ledger: Partial<Ledger>,
+  records: readonly StoredRecord[],
+): Ledger {
+  const tables = Object.fromEntries(
+    TABLE_NAMES.map((name) => {
+      const recordType = TABLE_SCHEMAS[name].shape.type.value;
+      const tableRecords = records.filter(({ type }) => type === recordType);
+      return [name, updateTable(ledger[name] ?? [], tableRecords)];
+    }),
+  ) as Tables;
+  return {
+    ...tables,
+    settings: resolveSettings(tables.settingEntries),
+    tombstones: updateTombstones(ledger.tombstones ?? new Map(), records),
+  };
+}
+
+export function createLedger(records: readonly StoredRecord[] = []): Ledger {
+  return applyRecords({}, records);
+}

@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+
+import { balanceCheckSchema } from '../balance/balance-check';
+import { billSchema, occurrenceOverrideSchema } from '../bills/bill';
+import { settingEntrySchema } from '../settings/settings';
+import {
+  reserveAdjustmentSchema,
+  taxPaymentSchema,
+  taxSettlementSchema,
+} from '../tax/tax-records';
+import { transactionSchema } from '../transactions/transaction';
+
+/** One table per record type. An entry here is all that a new type needs. */
+export const TABLE_SCHEMAS = {
+  balanceChecks: balanceCheckSchema,
+  bills: billSchema,
+  occurrenceOverrides: occurrenceOverrideSchema,
+  reserveAdjustments: reserveAdjustmentSchema,
+  settingEntries: settingEntrySchema,
+  taxPayments: taxPaymentSchema,
+  taxSettlements: taxSettlementSchema,
+  transactions: transactionSchema,
+};
+
+export type TableName = keyof typeof TABLE_SCHEMAS;
+
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
+
+/** Each table is sorted by `date` where it has one, then by `createdAt`. */
+export type Tables = {
+  readonly [Name in TableName]: readonly z.infer<
+    (typeof TABLE_SCHEMAS)[Name]
+  >[];
+};
+
+export type LedgerRecord = Tables[TableName][number];

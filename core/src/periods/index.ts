@@ -1,0 +1,5 @@
+export * from './income-projection';
+export * from './leftover';
+export * from './pay-schedule';
+export * from './periods';
+export * from './weekly-offer';

@@ -1,0 +1,3 @@
+export * from './reserve';
+export * from './reserve-rate';
+export * from './tax-records';

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+
+import { findOccurrenceToSettle } from '../bills/occurrence-matching';
+import {
+  getGeneratedPaymentKey,
+  isGeneratedPayment,
+  toBillLink,
+} from '../bills/payments';
+import type { Change, Rule } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
+import { amountInputSchema } from '../money';
+import { hasRequiredCategory, MISSING_CATEGORY_ISSUE } from './classification';
+import {
+  createTransactionDraft,
+  type Transaction,
+  transactionSchema,
+} from './transaction';
+
+export const transactionInputSchema = transactionSchema
+  .pick({
+    id: true,
+    kind: true,
+    date: true,
+    tag: true,
+    categoryId: true,
+    note: true,
+    isExpected: true,
+    isRefund: true,
+  })
+  .extend({
+    amount: amountInputSchema,
+    billId: z.string().nullable(),
+    /** Overrides `getDefaultReserveRate` for this income. */
+    reserveRate: transactionSchema.shape.reserveRate.optional(),
+  })
+  .refine(
+    (input) => input.kind === 'income' || hasRequiredCategory(input),
+    MISSING_CATEGORY_ISSUE,
+  );
+
+export type TransactionInput = z.output<typeof transactionInputSchema>;
+
+export function findTransaction(
+  { transactions }: Ledger,
+  id: string,
+): Transaction | undefined {
+  return transactions.find((transaction) => transaction.id === id);
+}
+
+/** An existing income keeps its rate; the current setting applies to new income only. */
+export function getDefaultReserveRate(
+  { settings }: Ledger,
+  existing?: Transaction,
+) {
+  return existing?.kind === 'income'
+    ? existing.reserveRate
+    : settings.reserveRate;
+}
+
+/** Creates the transaction with `input.id`, or updates it if it exists. */
+export const saveTransaction: Rule<TransactionInput> = (
+  ledger,
+  input,
+  { today, now },
+) => {
+  const existing = findTransaction(ledger, input.id);
+  const occurrence = findOccurrenceToSettle(ledger, input, existing);
+  const draft = createTransactionDraft({
+    ...existing,
+    ...input,
+    isExpected: input.isExpected || input.date > today,
+    postedAt: existing && !existing.isExpected ? existing.postedAt : now,
+    reserveRate: input.reserveRate ?? getDefaultReserveRate(ledger, existing),
+    billLink: occurrence ? toBillLink(occurrence) : null,
+  });
+
+  const replacesGeneratedPayment = draft.billLink && !isGeneratedPayment(draft);
+  return {
+    put: [draft],
+    remove: replacesGeneratedPayment
+      ? occurrence?.payments.filter(isGeneratedPayment)
+      : [],
+  };
+};
+
+export function deleteTransaction(ledger: Ledger, id: string): Change {
+  const transaction = findTransaction(ledger, id);
+  if (!transaction) return {};
+  const { billLink } = transaction;
+  return {
+    remove:
+      billLink && !isGeneratedPayment(transaction)
+        ? [transaction, getGeneratedPaymentKey(billLink)]
+        : [transaction],
+  };
+}
+
+/** Marking an expected income received dates it today. */
+export const setIncomeReceived: Rule<{ id: string; isReceived: boolean }> = (
+  ledger,
+  { id, isReceived },
+  { today, now },
+) => {
+  const income = findTransaction(ledger, id);
+  if (income?.isExpected !== isReceived) return {};
+  return {
+    put: [
+      isReceived
+        ? { ...income, isExpected: false, date: today, postedAt: now }
+        : { ...income, isExpected: true },
+    ],
+  };
+};
