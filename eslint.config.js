@@ -56,7 +56,13 @@ const featureZones = featureNames.map((name) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'playwright-report', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'dev/public',
+    'playwright-report',
+    'test-results',
+  ]),
   expoConfig,
   {
     // These rules parse every imported package; tsc reports the same errors.

@@ -149,3 +149,10 @@ export function listOverdueOccurrences(
 ): Occurrence[] {
   return listUnpaidOccurrences(ledger, addDays(today, -1));
 }
+
+export function isOverdue(
+  { status, dueDate }: Occurrence,
+  today: CalendarDate,
+): boolean {
+  return status === 'unpaid' && dueDate < today;
+}

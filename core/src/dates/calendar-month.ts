@@ -51,3 +51,7 @@ export function getMonthRange(month: CalendarMonth): DateRange {
     end: getDateInMonth(month, LAST_DAY_OF_MONTH),
   };
 }
+
+export function isMonthEnd(date: CalendarDate): boolean {
+  return date === getMonthRange(getMonth(date)).end;
+}

@@ -10,7 +10,7 @@ import {
   dayOfMonthSchema,
   getDayOfMonth,
   getMonth,
-  getMonthRange,
+  isMonthEnd,
   LAST_DAY_OF_MONTH,
 } from '../dates';
 
@@ -58,8 +58,9 @@ export function createPaySchedule(
   frequency: PayFrequency,
   anchorDate: CalendarDate,
 ): PaySchedule {
-  const isMonthEnd = anchorDate === getMonthRange(getMonth(anchorDate)).end;
-  const payDay = isMonthEnd ? LAST_DAY_OF_MONTH : getDayOfMonth(anchorDate);
+  const payDay = isMonthEnd(anchorDate)
+    ? LAST_DAY_OF_MONTH
+    : getDayOfMonth(anchorDate);
   return {
     frequency,
     anchorDate,

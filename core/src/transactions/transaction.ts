@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calendarDateSchema } from '../dates';
+import { type CalendarDate, calendarDateSchema } from '../dates';
 import type { Draft } from '../ledger/change';
 import { createRecordSchema, timestampSchema } from '../ledger/record';
 import {
@@ -75,6 +75,13 @@ export function createTransactionDraft(
 
 export function isReceivedIncome({ kind, isExpected }: Transaction): boolean {
   return kind === 'income' && !isExpected;
+}
+
+export function isLateIncome(
+  { isExpected, date }: Transaction,
+  today: CalendarDate,
+): boolean {
+  return isExpected && date < today;
 }
 
 /** Positive for money in (income, refunds), negative for money out. */

@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, type Tone, TONES, useColors } from '../theme';
+import { Icon, type IconSource } from './icon';
+import { Text } from './text';
+import { type PressHandler, Touchable } from './touchable';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconSource;
+  title: string;
+  message?: string;
+  /** Makes the whole banner a button. Do not combine it with other controls. */
+  onPress?: PressHandler;
+  /** A control beside the text. */
+  trailing?: ReactNode;
+  /** Controls under the text. */
+  actions?: ReactNode;
+  testID?: string;
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  onPress,
+  trailing,
+  actions,
+  testID,
+}: BannerProps) {
+  const { foreground, background } = TONES[tone];
+  const style = [styles.banner, { backgroundColor: useColors()[background] }];
+  const content = (
+    <>
+      <Icon source={icon} color={foreground} size={22} />
+      <View style={styles.text}>
+        <Text variant="heading" color={foreground} style={styles.title}>
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable style={style} onPress={onPress} testID={testID}>
+      {content}
+      <Icon source={ChevronRight} color={foreground} size={18} />
+    </Touchable>
+  ) : (
+    <View style={style} testID={testID}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    borderRadius: radius.card,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  text: { flex: 1 },
+  title: { fontSize: 15 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 20, marginTop: 6 },
+});

@@ -1,0 +1,83 @@
+import { useImperativeHandle, useRef } from 'react';
+import {
+  type TextInput as NativeTextInput,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { typography } from '../../theme';
+import { Text } from '../text';
+import { TextInput, type TextInputProps } from '../text-input';
+
+interface DecimalInputProps extends Omit<TextInputProps, 'style'> {
+  value: string;
+  placeholder: string;
+  prefix?: string;
+  suffix?: string;
+  fontSize?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A number input that is as wide as its text, so that its unit sits beside the digits. */
+export function DecimalInput({
+  ref,
+  prefix,
+  suffix,
+  variant = 'bodyStrong',
+  fontSize = typography[variant].fontSize,
+  style,
+  ...inputProps
+}: DecimalInputProps) {
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(
+    ref,
+    () => inputRef.current,
+  );
+  const { value, placeholder } = inputProps;
+  const unitProps = {
+    variant,
+    color: value ? 'text' : 'muted',
+    style: { fontSize },
+  } as const;
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => inputRef.current?.focus()}
+      style={[styles.row, style]}
+    >
+      <Text {...unitProps}>{prefix}</Text>
+      <View style={styles.inputFrame}>
+        <Text
+          aria-hidden
+          variant={variant}
+          numberOfLines={1}
+          style={[styles.sizer, { fontSize }]}
+        >
+          {value || placeholder}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          variant={variant}
+          inputMode="decimal"
+          selectTextOnFocus
+          style={[StyleSheet.absoluteFill, styles.input, { fontSize }]}
+          {...inputProps}
+        />
+      </View>
+      <Text {...unitProps}>{suffix}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  inputFrame: { flexShrink: 1 },
+  // The right padding leaves room for the caret.
+  sizer: { opacity: 0, paddingRight: 3, paddingVertical: 12 },
+  input: { width: '100%' },
+});

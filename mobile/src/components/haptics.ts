@@ -1,0 +1,7 @@
+import { noop } from 'es-toolkit/function';
+import { selectionAsync } from 'expo-haptics';
+
+/** Feedback for a toggle or a drop. Phones without a vibrator reject the call. */
+export function playHaptic(): void {
+  selectionAsync().catch(noop);
+}

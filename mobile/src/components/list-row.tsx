@@ -1,0 +1,107 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName, Tone } from '../theme';
+import { Icon, type IconSource, IconTile } from './icon';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<
+  TouchableProps,
+  'children' | 'style'
+> {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: IconSource;
+  tone?: Tone;
+  value?: string;
+  valueColor?: ColorName;
+  /** Decoration inside the pressable area, such as a Pill. */
+  accessory?: ReactNode;
+  /** A separate control before the row, such as a Checkbox. */
+  leading?: ReactNode;
+  /** A separate control after the row, such as a switch. */
+  trailing?: ReactNode;
+  /** Defaults to true for a pressable row without a value. */
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'muted',
+  icon,
+  tone,
+  value,
+  valueColor,
+  accessory,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined && value === undefined,
+  testID,
+  ...touchableProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <IconTile source={icon} tone={tone} />}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="bodyStrong" color={valueColor} isTabular>
+            {value}
+          </Text>
+        )}
+        {accessory}
+      </View>
+      {hasChevron && <Icon source={ChevronRight} size={18} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row} testID={testID}>
+      {leading}
+      {onPress ? (
+        <Touchable style={styles.content} onPress={onPress} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  content: {
+    flex: 1,
+    minHeight: 50,
+    paddingVertical: 11,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  // Wrapping moves a long value under the labels instead of squeezing them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  labels: { flexGrow: 1, flexBasis: 96 },
+});

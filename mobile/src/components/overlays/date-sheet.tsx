@@ -1,0 +1,134 @@
+import {
+  addMonths,
+  type CalendarDate,
+  formatFullDate,
+  formatMonth,
+  getDayOfMonth,
+  getMonth,
+  isInRange,
+  MAX_DATE,
+} from '@ebbwise/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radius, useColors } from '../../theme';
+import { Button, IconButton } from '../button';
+import { Card } from '../card';
+import { MonthGrid } from '../month-grid';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { Sheet } from './sheet';
+
+export interface DateSheetProps {
+  title: string;
+  value: CalendarDate | null;
+  today: CalendarDate;
+  minDate?: CalendarDate;
+  maxDate?: CalendarDate;
+  onSelect: (date: CalendarDate) => unknown;
+  /** If given, the sheet offers "No date". */
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+export function DateSheet({
+  title,
+  value,
+  today,
+  minDate = '',
+  maxDate = MAX_DATE,
+  onSelect,
+  onClear,
+  onClose,
+}: DateSheetProps) {
+  const colors = useColors();
+  const [month, setMonth] = useState(getMonth(value ?? today));
+  const isAllowed = (date: CalendarDate) =>
+    isInRange(date, { start: minDate, end: maxDate });
+
+  const select = (date: CalendarDate) => {
+    onClose();
+    onSelect(date);
+  };
+  const clear = () => {
+    onClose();
+    onClear?.();
+  };
+
+  const renderDay = (date: CalendarDate) => (
+    <Touchable
+      aria-label={formatFullDate(date) + (date === value ? ', selected' : '')}
+      disabled={!isAllowed(date)}
+      onPress={() => select(date)}
+      style={[
+        styles.day,
+        date === today && { backgroundColor: colors.actionTint },
+        date === value && { backgroundColor: colors.action },
+      ]}
+    >
+      <Text
+        variant="bodyStrong"
+        color={date === value ? 'onSolid' : 'text'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {getDayOfMonth(date)}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Card style={styles.card}>
+        <View style={styles.monthBar}>
+          <IconButton
+            label="Previous month"
+            icon={ChevronLeft}
+            variant="plain"
+            onPress={() => setMonth(addMonths(month, -1))}
+          />
+          <Text
+            variant="heading"
+            align="center"
+            aria-live="polite"
+            testID="picker-month"
+            style={styles.monthName}
+          >
+            {formatMonth(month)}
+          </Text>
+          <IconButton
+            label="Next month"
+            icon={ChevronRight}
+            variant="plain"
+            onPress={() => setMonth(addMonths(month, 1))}
+          />
+        </View>
+        <MonthGrid month={month} renderDay={renderDay} />
+      </Card>
+      {isAllowed(today) && (
+        <Button
+          label="Today"
+          variant="secondary"
+          onPress={() => select(today)}
+        />
+      )}
+      {onClear && (
+        <Button label="No date" variant="secondary" onPress={clear} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for six weeks, so that the month buttons do not move between taps.
+  card: { padding: 8, gap: 0, minHeight: 372 },
+  monthBar: { flexDirection: 'row', alignItems: 'center' },
+  monthName: { flex: 1 },
+  day: {
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,113 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_OVERLAY_WIDTH, radius, spacing, useColors } from '../../theme';
+import { IconButton } from '../button';
+import { Text } from '../text';
+import { ErrorToastOutlet } from './toast';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet, open while it is mounted. To open a second one, render it
+ * inside the first: iOS cannot present two sibling modals.
+ */
+export function Sheet({ title, footer, onClose, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.overlay,
+          { backgroundColor: colors.scrim, paddingTop: insets.top + 24 },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.ground,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text
+              variant="figure"
+              role="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+        <ErrorToastOutlet />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.deepCard,
+    borderTopRightRadius: radius.deepCard,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.margin,
+    paddingVertical: 14,
+  },
+  title: { flex: 1, fontSize: 20 },
+  content: {
+    paddingHorizontal: spacing.margin,
+    paddingBottom: spacing.margin,
+    gap: spacing.gap,
+  },
+});

@@ -1,0 +1,123 @@
+import { noop } from 'es-toolkit/function';
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useState,
+} from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  MAX_OVERLAY_WIDTH,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  useColors,
+} from '../../theme';
+import { Text } from '../text';
+import { type PressHandler, Touchable } from '../touchable';
+
+const DURATION_MS = 7000;
+
+/** Clears the tab bar and a form's footer. */
+const BOTTOM_OFFSET = 72;
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: PressHandler };
+}
+
+const CurrentToastContext = createContext<Toast | null>(null);
+const SetToastContext = createContext<(toast: Toast | null) => void>(noop);
+
+export function useToast(): (toast: Toast) => void {
+  return use(SetToastContext);
+}
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <CurrentToastContext value={toast}>
+        {children}
+        {toast && <ToastView toast={toast} />}
+      </CurrentToastContext>
+    </SetToastContext>
+  );
+}
+
+/** Repeats an error toast inside a modal, which covers the provider's own. */
+export function ErrorToastOutlet() {
+  const toast = use(CurrentToastContext);
+  return toast?.isError ? <ToastView toast={toast} /> : null;
+}
+
+function ToastView({ toast: { message, isError, action } }: { toast: Toast }) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const setToast = use(SetToastContext);
+  // An error goes at the top, where an open keyboard cannot hide it.
+  const position = isError
+    ? { top: insets.top + 8 }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const runAction = () => {
+    setToast(null);
+    action?.onPress();
+  };
+
+  return (
+    <View style={[styles.container, position]}>
+      <View
+        role={isError ? 'alert' : 'status'}
+        style={[
+          styles.toast,
+          { backgroundColor: isError ? colors.danger : colors.text },
+        ]}
+      >
+        <Text variant="captionStrong" color="onSolid" style={styles.message}>
+          {message}
+        </Text>
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="heading" color="onSolid" style={styles.actionLabel}>
+            {action?.label ?? 'OK'}
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.margin,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    paddingLeft: 16,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+  },
+  actionLabel: { fontSize: 14, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, spacing, useColors } from '../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
+const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
+
+interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False if the children scroll by themselves. They then set their own margins. */
+  isScrollable?: boolean;
+}
+
+/** The frame of every screen: safe areas, header, scrolling and keyboard avoidance. */
+export function Screen({
+  title,
+  kind,
+  actions,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  return (
+    <SafeAreaView
+      edges={kind === 'tab' ? EDGES_ABOVE_TAB_BAR : ALL_EDGES}
+      style={[styles.fill, { backgroundColor: useColors().ground }]}
+    >
+      {/* Android draws edge to edge and does not resize, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {title !== undefined && (
+          <ScreenHeader title={title} kind={kind} actions={actions} />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.margin,
+    paddingBottom: spacing.margin,
+    gap: spacing.gap,
+  },
+  footer: {
+    paddingHorizontal: spacing.margin,
+    paddingTop: 8,
+    paddingBottom: 14,
+    gap: 8,
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../theme';
+import { Text } from './text';
+
+interface ValueLineProps {
+  label: ReactNode;
+  value: string;
+  leading?: ReactNode;
+  isTotal?: boolean;
+  labelColor?: ColorName;
+  valueColor?: ColorName;
+  /** Identifies the value. */
+  testID?: string;
+}
+
+/** One line of a sum: a label, and a figure aligned to the right. */
+export function ValueLine({
+  label,
+  value,
+  leading,
+  isTotal,
+  labelColor = isTotal ? 'text' : 'muted',
+  valueColor,
+  testID,
+}: ValueLineProps) {
+  return (
+    <View accessible style={styles.line}>
+      <View style={styles.labelGroup}>
+        {leading}
+        <Text
+          variant={isTotal ? 'heading' : 'body'}
+          color={labelColor}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+      <Text
+        variant={isTotal ? 'heading' : 'bodyStrong'}
+        color={valueColor}
+        isTabular
+        testID={testID}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  labelGroup: {
+    flexGrow: 1,
+    flexBasis: 104,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 9,
+  },
+  label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
+});
