@@ -1,0 +1,2 @@
+export { StorageFormatError } from './format';
+export { RecordStorage, type WriteOptions } from './record-storage';

@@ -1,0 +1,179 @@
+import type { RecordLookup, StoredRecord } from '@ebbwise/core';
+import { noop } from 'es-toolkit/function';
+
+import type { KeyValueStore } from '../../ports';
+import { createTaskQueue } from '../task-queue';
+import {
+  type Commit,
+  COMMIT_PREFIX,
+  type DeviceState,
+  type Entry,
+  MAX_ENTRIES_PER_VALUE,
+  serializeCommit,
+} from './format';
+import { planShards } from './shards';
+import {
+  listLedgerKeys,
+  readSnapshot,
+  type Snapshot,
+  updateSnapshot,
+} from './snapshot';
+
+const MAX_JOURNAL_LENGTH = 50;
+
+export interface WriteOptions {
+  /** False for records that came from the server. */
+  isQueued?: boolean;
+  /** Merged into the device state in the same commit. */
+  deviceState?: DeviceState;
+}
+
+/**
+ * Durable storage for records and their sync queue. Every write takes effect
+ * through a single key, and reaches memory only after that key is written.
+ */
+export class RecordStorage {
+  private readonly enqueue = createTaskQueue();
+  private readonly store: KeyValueStore;
+  private snapshot: Snapshot;
+  /** Advances on failed writes too: a rejected write may still have landed. */
+  private sequence: number;
+
+  private constructor(store: KeyValueStore, snapshot: Snapshot) {
+    this.store = store;
+    this.snapshot = snapshot;
+    this.sequence = snapshot.head;
+  }
+
+  static async open(store: KeyValueStore): Promise<RecordStorage> {
+    return new RecordStorage(store, await readSnapshot(store));
+  }
+
+  readonly getRecord: RecordLookup = (id) =>
+    this.snapshot.entries.get(id)?.record;
+
+  /** Includes tombstones and unknown record types. */
+  listRecords(): StoredRecord[] {
+    return Array.from(this.snapshot.entries.values(), ({ record }) => record);
+  }
+
+  listQueuedRecords(): StoredRecord[] {
+    return [...this.snapshot.entries.values()]
+      .filter(({ isQueued }) => isQueued)
+      .map(({ record }) => record);
+  }
+
+  getDeviceState(): DeviceState {
+    return this.snapshot.deviceState;
+  }
+
+  /** Stores all of `records` or, if it rejects, none. */
+  write(
+    records: readonly StoredRecord[],
+    { isQueued = true, deviceState = {} }: WriteOptions = {},
+  ): Promise<void> {
+    const entries = records.map((record) => ({ record, isQueued }));
+    return this.enqueue(() => this.writeEntries(entries, deviceState));
+  }
+
+  /** Dequeues each of `records` that has not been edited since it was listed. */
+  acknowledge(records: readonly StoredRecord[]): Promise<void> {
+    return this.enqueue(() => {
+      const entries = records
+        .filter((record) => this.getRecord(record.id) === record)
+        .map((record) => ({ record, isQueued: false }));
+      return this.writeEntries(entries, {});
+    });
+  }
+
+  /** Erases every record, the queue and the device state. */
+  clear(): Promise<void> {
+    return this.enqueue(async () => {
+      await this.writeCommit({ shardKeys: [], deviceState: {} });
+      this.snapshot = {
+        entries: new Map(),
+        deviceState: {},
+        shards: [],
+        journal: [],
+        head: this.sequence,
+      };
+      await this.removeObsoleteKeys();
+    });
+  }
+
+  private async writeEntries(
+    entries: Entry[],
+    deviceState: DeviceState,
+  ): Promise<void> {
+    if (entries.length > MAX_ENTRIES_PER_VALUE)
+      return this.writeCheckpoint(entries, deviceState);
+
+    const commit = { parent: this.snapshot.head, entries, deviceState };
+    await this.writeCommit(commit);
+    this.snapshot.journal.push(commit);
+    updateSnapshot(this.snapshot, entries, deviceState);
+
+    // Not awaited: the action is durable, and the next write retries a failure.
+    this.enqueue(() => this.compactLongJournal()).catch(noop);
+  }
+
+  private async compactLongJournal(): Promise<void> {
+    if (this.snapshot.journal.length >= MAX_JOURNAL_LENGTH)
+      await this.writeCheckpoint([], {});
+  }
+
+  /** Stages the journal and `entries` in new shards, then commits them with one write. */
+  private async writeCheckpoint(
+    entries: Entry[],
+    deviceState: DeviceState,
+  ): Promise<void> {
+    const { snapshot } = this;
+    const changes = new Map(
+      [...snapshot.journal.flatMap((commit) => commit.entries), ...entries].map(
+        (entry) => [entry.record.id, entry],
+      ),
+    );
+    const shards = planShards(
+      snapshot.shards,
+      new Set(changes.keys()),
+      ++this.sequence,
+    );
+    for (const { key, ids } of shards.filter(
+      (shard) => !snapshot.shards.includes(shard),
+    )) {
+      const shardEntries = ids.map(
+        (id) => changes.get(id) ?? snapshot.entries.get(id),
+      );
+      await this.store.set(key, JSON.stringify(shardEntries));
+    }
+    await this.writeCommit({
+      shardKeys: shards.map(({ key }) => key),
+      deviceState: { ...snapshot.deviceState, ...deviceState },
+    });
+
+    snapshot.shards = shards;
+    snapshot.journal = [];
+    updateSnapshot(snapshot, entries, deviceState);
+    // The checkpoint is committed. The next one removes whatever is left here.
+    await this.removeObsoleteKeys().catch(noop);
+  }
+
+  private async writeCommit(commit: Commit): Promise<void> {
+    await this.store.set(
+      `${COMMIT_PREFIX}${++this.sequence}`,
+      serializeCommit(commit),
+    );
+    this.snapshot.head = this.sequence;
+  }
+
+  /** Valid only while the head commit is a checkpoint. */
+  private async removeObsoleteKeys(): Promise<void> {
+    const { head, shards } = this.snapshot;
+    const liveKeys = new Set([
+      `${COMMIT_PREFIX}${head}`,
+      ...shards.map(({ key }) => key),
+    ]);
+    const keys = await listLedgerKeys(this.store);
+    await this.store.removeMany(keys.filter((key) => !liveKeys.has(key)));
+  }
+}

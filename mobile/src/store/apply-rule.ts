@@ -1,0 +1,36 @@
+import {
+  type Change,
+  invertChange,
+  type Rule,
+  stampChange,
+} from '@ebbwise/core';
+
+import { recordsWritten } from './ledger-slice';
+import type { AppThunk } from './state';
+
+/**
+ * Runs `rule`, stores its records, and only then updates the state. Resolves to
+ * the change that undoes it. Rejects, with nothing changed, if the write fails.
+ */
+export function applyRule<Input>(
+  rule: Rule<Input>,
+  input: Input,
+): AppThunk<Promise<Change>> {
+  return (dispatch, getState, { services, storage, enqueueWrite }) =>
+    enqueueWrite(async () => {
+      const { ledger, today } = getState();
+      const context = {
+        today,
+        now: services.clock.now(),
+        createId: services.createId,
+      };
+      const change = rule(ledger, input, context);
+      const inverse = invertChange(change, storage.getRecord);
+      const records = stampChange(change, storage.getRecord, context);
+      if (records.length > 0) {
+        await storage.write(records);
+        dispatch(recordsWritten(records));
+      }
+      return inverse;
+    });
+}

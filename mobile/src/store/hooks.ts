@@ -1,0 +1,22 @@
+import { createContext, use } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import type { Services } from '../ports';
+import { selectLedger, selectSettings, selectToday } from './selectors';
+import type { AppDispatch, AppState } from './state';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<AppState>();
+
+export const useLedger = () => useAppSelector(selectLedger);
+export const useSettings = () => useAppSelector(selectSettings);
+export const useToday = () => useAppSelector(selectToday);
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services)
+    throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

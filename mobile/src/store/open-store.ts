@@ -1,0 +1,50 @@
+import { createLedger, toCalendarDate } from '@ebbwise/core';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import { RecordStorage } from '../lib/storage';
+import { createTaskQueue } from '../lib/task-queue';
+import type { Services } from '../ports';
+import { applyAutomaticRules } from './automatic-rules';
+import {
+  type AppDispatch,
+  type AppState,
+  type Dependencies,
+  rootReducer,
+} from './state';
+
+/** Loads the stored ledger into a new store. Rejects if storage cannot be read. */
+export async function openStore(services: Services) {
+  const storage = await RecordStorage.open(services.keyValueStore);
+  const dependencies: Dependencies = {
+    services,
+    storage,
+    enqueueWrite: createTaskQueue(),
+  };
+  const listeners = createListenerMiddleware<AppState, AppDispatch>();
+
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: {
+      ledger: createLedger(storage.listRecords()),
+      today: toCalendarDate(services.clock.now()),
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks walk the whole ledger on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+    devTools: false,
+  });
+
+  await store.dispatch(applyAutomaticRules());
+  listeners.startListening({
+    predicate: (_, state, previous) =>
+      state.ledger !== previous.ledger || state.today !== previous.today,
+    effect: (_, { dispatch }) => dispatch(applyAutomaticRules()),
+  });
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof openStore>>;
