@@ -1,0 +1,4 @@
+export { StackLayout as default } from '../../src/features/navigation';
+
+// Puts the tabs under a screen that a link opens, so that Back leads to them.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { UpdateBalanceScreen as default } from '../../src/features/balance';

@@ -1,0 +1,1 @@
+export { EditBillScreen as default } from '../../../../src/features/bills';

@@ -1,0 +1,1 @@
+export { NewBillScreen as default } from '../../../src/features/bills';

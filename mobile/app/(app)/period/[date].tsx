@@ -1,0 +1,1 @@
+export { PeriodScreen as default } from '../../../src/features/periods';

@@ -1,0 +1,1 @@
+export { PaySettingsScreen as default } from '../../../src/features/settings';

@@ -1,0 +1,1 @@
+export { ThresholdScreen as default } from '../../../src/features/settings';

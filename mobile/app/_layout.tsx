@@ -1,0 +1,4 @@
+export {
+  CrashScreen as ErrorBoundary,
+  RootLayout as default,
+} from '../src/features/navigation';

@@ -1,0 +1,1 @@
+export { CashStep as default } from '../../src/features/onboarding';

@@ -1,0 +1,1 @@
+export { PayStep as default } from '../../src/features/onboarding';

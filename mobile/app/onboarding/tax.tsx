@@ -1,0 +1,1 @@
+export { TaxStep as default } from '../../src/features/onboarding';

@@ -1,0 +1,39 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@noble',
+  '@reduxjs',
+  '@shopify',
+  'd3-',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: ['node_modules/(?!@noble)'],
+      setupFiles: ['<rootDir>/../test/support/seed-properties.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: [
+        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/device/**/*.test.ts',
+      ],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      transform: { '\\.mjs$': '@swc/jest' },
+      transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+    },
+  ],
+  testTimeout: 60_000,
+};

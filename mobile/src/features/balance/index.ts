@@ -1,0 +1,2 @@
+export { OverdrawnField } from './overdrawn-field';
+export { UpdateBalanceScreen } from './update-balance-screen';

@@ -1,0 +1,109 @@
+import { type BillSummary, getMonthlyBillCost, isOverdue } from '@ebbwise/core';
+import { partition } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+
+import {
+  Button,
+  Card,
+  EmptyState,
+  Figure,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  useMoney,
+} from '../../components';
+import { selectBillSummaries, useAppSelector, useToday } from '../../store';
+import { findExpenseIcon } from '../categories';
+import { describeOccurrence, RECURRENCE_LABELS } from './bill-labels';
+
+const openNewBill = () => router.push('/bills/new');
+
+export function BillsScreen() {
+  const money = useMoney();
+  const summaries = useAppSelector(selectBillSummaries);
+  const [dueSummaries, idleSummaries] = partition(
+    summaries,
+    ({ nextUnpaid }) => nextUnpaid !== undefined,
+  );
+
+  return (
+    <Screen
+      title="Bills"
+      actions={
+        <IconButton
+          label="Add bill"
+          icon={Plus}
+          variant="primary"
+          onPress={openNewBill}
+        />
+      }
+    >
+      {summaries.length === 0 ? (
+        <EmptyState
+          icon={Repeat}
+          title="No bills yet"
+          message="Add rent, insurance and subscriptions once. Each pay period then accounts for them."
+        >
+          <Button label="Add a bill" onPress={openNewBill} />
+        </EmptyState>
+      ) : (
+        <Card>
+          <Text variant="caption" color="muted">
+            Repeating bills in an average month
+          </Text>
+          <Figure maxLength={16}>
+            {money.format(getMonthlyBillCost(summaries))}
+          </Figure>
+        </Card>
+      )}
+      <BillSection title="Coming up" summaries={dueSummaries} />
+      <BillSection title="Paused or finished" summaries={idleSummaries} />
+    </Screen>
+  );
+}
+
+function BillSection({
+  title,
+  summaries,
+}: {
+  title: string;
+  summaries: BillSummary[];
+}) {
+  const money = useMoney();
+  const today = useToday();
+  if (summaries.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {summaries.map(({ bill, terms, nextUnpaid }) => {
+          const idleStatus = terms.isActive ? 'Finished' : 'Paused';
+          return (
+            <ListRow
+              key={bill.id}
+              testID="bill-row"
+              icon={findExpenseIcon(bill.categoryId, bill.name) ?? Repeat}
+              tone={bill.tag === 'business' ? 'action' : 'neutral'}
+              title={bill.name}
+              subtitle={
+                nextUnpaid
+                  ? describeOccurrence(nextUnpaid, today)
+                  : `${RECURRENCE_LABELS[terms.recurrence]} · ${idleStatus}`
+              }
+              subtitleColor={
+                nextUnpaid && isOverdue(nextUnpaid, today) ? 'danger' : 'muted'
+              }
+              value={money.format((nextUnpaid ?? terms).amount)}
+              onPress={() => router.push(`/bills/${bill.id}`)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

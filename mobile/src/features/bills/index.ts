@@ -1,0 +1,7 @@
+export { EditBillScreen, NewBillScreen } from './bill-form-screens';
+export { BillScreen } from './bill-screen';
+export { BillsLink } from './bills-link';
+export { BillsScreen } from './bills-screen';
+export { OccurrenceRow } from './occurrence-row';
+export { OccurrenceSheet } from './occurrence-sheet';
+export { OverdueBillsCard } from './overdue-bills-card';

@@ -1,0 +1,55 @@
+import {
+  formatDate,
+  isOverdue,
+  markOccurrencePaid,
+  markOccurrenceUnpaid,
+  type Occurrence,
+} from '@ebbwise/core';
+import { useState } from 'react';
+
+import { Checkbox, ListRow, useMoney } from '../../components';
+import { useToday } from '../../store';
+import { useCommit } from '../saving';
+import { describeOccurrence } from './bill-labels';
+import { OccurrenceSheet } from './occurrence-sheet';
+
+/** One due date of a bill, with its paid toggle. Pressing it offers the other actions. */
+export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+  const commit = useCommit();
+  const money = useMoney();
+  const today = useToday();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { name, dueDate, amount, status } = occurrence;
+
+  return (
+    <>
+      <ListRow
+        testID="occurrence-row"
+        title={name}
+        subtitle={describeOccurrence(occurrence, today)}
+        subtitleColor={isOverdue(occurrence, today) ? 'danger' : 'muted'}
+        value={money.format(status === 'skipped' ? 0 : -amount)}
+        valueColor={status === 'skipped' ? 'muted' : 'text'}
+        onPress={() => setIsSheetOpen(true)}
+        leading={
+          <Checkbox
+            label={`${name}, due ${formatDate(dueDate, today)}, paid`}
+            isChecked={status === 'paid'}
+            onChange={(isPaid) =>
+              commit(
+                isPaid ? markOccurrencePaid : markOccurrenceUnpaid,
+                occurrence,
+              )
+            }
+          />
+        }
+      />
+      {isSheetOpen && (
+        <OccurrenceSheet
+          occurrence={occurrence}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './classification-options';
+export * from './expense-icons';

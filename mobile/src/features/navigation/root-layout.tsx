@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+
+import { CurrencyContext, SkiaProvider, ToastProvider } from '../../components';
+import { useServices, useSettings } from '../../store';
+import { StackLayout } from './stack-layout';
+import { useDateRefresh } from './use-date-refresh';
+
+export function RootLayout() {
+  const { currency, firstUseDate } = useSettings();
+  const { loadSkia } = useServices();
+  const isOnboarded = firstUseDate !== null;
+  useDateRefresh();
+
+  return (
+    <CurrencyContext value={currency}>
+      <SkiaProvider loadSkia={loadSkia}>
+        <ToastProvider>
+          <StackLayout>
+            <Stack.Protected guard={isOnboarded}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </StackLayout>
+        </ToastProvider>
+      </SkiaProvider>
+    </CurrencyContext>
+  );
+}

@@ -1,0 +1,74 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../components';
+import { MAX_CONTENT_WIDTH, useColors } from '../../theme';
+
+const TABS = [
+  { name: 'index', label: 'Overview', icon: Waves },
+  { name: 'transactions', label: 'Transactions', icon: ArrowLeftRight },
+];
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  const activeName = state.routes[state.index]?.name;
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, label, icon }) => {
+          const color = name === activeName ? 'action' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === activeName}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon source={icon} color={color} size={24} />
+              <Text
+                variant="smallStrong"
+                color={color}
+                maxFontSizeMultiplier={1.1}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, alignItems: 'center' },
+  tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 9,
+  },
+});

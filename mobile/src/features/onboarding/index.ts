@@ -1,0 +1,3 @@
+export { OnboardingLayout } from './onboarding-layout';
+export { CashStep, PayStep, TaxStep } from './steps';
+export { WelcomeScreen } from './welcome-screen';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  DeepCard,
+  Icon,
+  ListRow,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components';
+import { spacing } from '../../theme';
+
+export function WelcomeScreen() {
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label="Get started"
+            onPress={() => router.push('/onboarding/pay')}
+          />
+          <Text variant="caption" color="muted" align="center">
+            Three quick questions. No sign-up, no bank login.
+          </Text>
+        </>
+      }
+    >
+      <DeepCard style={styles.hero}>
+        <View style={styles.brand}>
+          <Icon source={Waves} color="deepLeftover" size={28} />
+          <Text variant="figure" color="onDeep">
+            Ebbwise
+          </Text>
+        </View>
+        <View style={styles.pitch}>
+          <Text
+            variant="lead"
+            color="onDeep"
+            role="heading"
+            style={styles.headline}
+          >
+            Know what’s really yours to spend.
+          </Text>
+          <Text color="onDeepMuted">Made for income that comes in waves.</Text>
+        </View>
+      </DeepCard>
+      <RowGroup>
+        <ListRow
+          icon={Wallet}
+          tone="good"
+          title="See what’s left"
+          subtitle="Each pay period, after bills and tax"
+        />
+        <ListRow
+          icon={TriangleAlert}
+          tone="caution"
+          title="Hear before it gets tight"
+          subtitle="Up to two weeks ahead, with a way out"
+        />
+        <ListRow
+          icon={Landmark}
+          tone="tax"
+          title="Be ready for quarterly tax"
+          subtitle="Set aside as you earn, reminded in time"
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    marginTop: spacing.margin,
+    padding: 22,
+    gap: 32,
+    justifyContent: 'space-between',
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  pitch: { gap: 10 },
+  headline: { fontSize: 36, lineHeight: 41 },
+});

@@ -1,0 +1,14 @@
+import type { PeriodSummary } from '@ebbwise/core';
+
+const DEDUCTIONS = [
+  { key: 'bills', label: 'Bills due', color: 'deepBills' },
+  { key: 'reserve', label: 'Tax reserve', color: 'deepReserve' },
+] as const;
+
+/** Returns the terms that the leftover formula subtracts from income, in display order. */
+export function listDeductions(summary: PeriodSummary) {
+  return DEDUCTIONS.map((deduction) => ({
+    ...deduction,
+    amount: summary[deduction.key],
+  }));
+}

@@ -1,0 +1,3 @@
+export { LeftoverCard } from './leftover-card';
+export { PeriodScreen } from './period-screen';
+export { TrendCard } from './trend-card';

@@ -1,0 +1,121 @@
+import {
+  type CalendarDate,
+  countDaysBetween,
+  formatDateRange,
+  type PayPeriod,
+} from '@ebbwise/core';
+import { compact } from 'es-toolkit/array';
+import { upperFirst } from 'es-toolkit/string';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  DeepCard,
+  formatCount,
+  Icon,
+  LeadAmount,
+  StackedBar,
+  Text,
+  Touchable,
+  useMoney,
+  ValueLine,
+} from '../../components';
+import {
+  selectCurrentPeriodSummary,
+  useAppSelector,
+  useToday,
+} from '../../store';
+import { type ColorName, useColors } from '../../theme';
+import { listDeductions } from './deductions';
+import { openPeriod } from './open-period';
+
+function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
+  return end === today
+    ? 'last day'
+    : `${formatCount(countDaysBetween(today, end), 'day')} to go`;
+}
+
+function Swatch({ color }: { color?: ColorName }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.swatch,
+        color
+          ? { backgroundColor: colors[color] }
+          : { borderWidth: 1, borderColor: colors.onDeep },
+      ]}
+    />
+  );
+}
+
+/** The current period's leftover and its parts. Pressing it opens the period. */
+export function LeftoverCard() {
+  const money = useMoney();
+  const today = useToday();
+  const summary = useAppSelector(selectCurrentPeriodSummary);
+  const { period, income, leftover, otherExpenses, leftoverAfterSpending } =
+    summary;
+  const deductions = listDeductions(summary);
+  const segments = [
+    ...deductions,
+    { label: 'Leftover', amount: leftover, color: 'deepLeftover' } as const,
+  ];
+  const captions = compact([
+    otherExpenses.length > 0 &&
+      `${money.format(leftoverAfterSpending)} after other spending`,
+    describeTimeLeft(period, today),
+  ]);
+  const lineColors = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
+
+  return (
+    <Touchable testID="period-card" onPress={() => openPeriod(period)}>
+      <DeepCard>
+        <View style={styles.header}>
+          <Text variant="caption" color="onDeepMuted" style={styles.title}>
+            Leftover · {formatDateRange(period, today)}
+          </Text>
+          <Icon source={ChevronRight} color="onDeepMuted" size={18} />
+        </View>
+        <LeadAmount amount={leftover} testID="leftover" />
+        <Text variant="caption" color="onDeepMuted" style={styles.caption}>
+          {upperFirst(captions.join(' · '))}
+        </Text>
+        <StackedBar
+          label={segments
+            .map(({ label, amount }) => `${label} ${money.formatShort(amount)}`)
+            .join(', ')}
+          segments={segments}
+          emptyColor="onDeepFaint"
+        />
+        <View style={styles.lines}>
+          <ValueLine
+            leading={<Swatch />}
+            label="Income"
+            value={money.format(income)}
+            testID="period-income"
+            {...lineColors}
+          />
+          {deductions.map(({ key, label, amount, color }) => (
+            <ValueLine
+              key={key}
+              leading={<Swatch color={color} />}
+              label={label}
+              value={money.format(-amount)}
+              testID={`period-${key}`}
+              {...lineColors}
+            />
+          ))}
+        </View>
+      </DeepCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  caption: { marginBottom: 12 },
+  lines: { marginTop: 14, gap: 6 },
+  swatch: { width: 9, height: 9, borderRadius: 3 },
+});

@@ -1,0 +1,2 @@
+export { useCommit } from './use-commit';
+export { useNewId } from './use-new-id';

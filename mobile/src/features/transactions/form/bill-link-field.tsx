@@ -1,0 +1,71 @@
+import {
+  findBill,
+  findOccurrenceToSettle,
+  formatDate,
+  isGeneratedPayment,
+  type Transaction,
+} from '@ebbwise/core';
+import { useWatch } from 'react-hook-form';
+
+import { FieldRow, SelectField, Text } from '../../../components';
+import { useLedger, useToday } from '../../../store';
+import { useTransactionForm } from './use-transaction-form';
+
+const LABEL = 'Pays a bill';
+
+export function BillLinkField({ existing }: { existing?: Transaction }) {
+  const ledger = useLedger();
+  const today = useToday();
+  const { control, getValues, setValue, clearErrors } = useTransactionForm();
+  const [billId, date] = useWatch({ control, name: ['billId', 'date'] });
+  const occurrence = findOccurrenceToSettle(ledger, { billId, date }, existing);
+
+  const describeLink = () => {
+    if (!occurrence)
+      return billId
+        ? 'This bill has nothing left to pay, so it won’t be linked.'
+        : undefined;
+    const isReplacing = occurrence.payments.some(
+      ({ id }) => id !== existing?.id,
+    );
+    return `${isReplacing ? 'Replaces the payment for' : 'Settles'} the one due ${formatDate(occurrence.dueDate, today)}.`;
+  };
+
+  const copyBillDetails = (selectedId: string | null) => {
+    const bill = findBill(ledger, selectedId);
+    if (!bill) return;
+    setValue('tag', bill.tag);
+    setValue('categoryId', bill.categoryId);
+    clearErrors('categoryId');
+    if (getValues('note') === '') setValue('note', bill.name);
+  };
+
+  if (
+    occurrence &&
+    existing &&
+    (isGeneratedPayment(existing) || !findBill(ledger, billId))
+  ) {
+    return (
+      <FieldRow label={LABEL} hint={describeLink()}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {occurrence.name}
+        </Text>
+      </FieldRow>
+    );
+  }
+
+  const options = [
+    { value: null, label: 'No' },
+    ...ledger.bills.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <SelectField
+      control={control}
+      name="billId"
+      label={LABEL}
+      options={options}
+      hint={describeLink()}
+      onValueChange={copyBillDetails}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  calendarDateSchema,
+  deleteTransaction,
+  findTransaction,
+  formatAmountInput,
+  getDefaultReserveRate,
+  positiveCentsSchema,
+  saveTransaction,
+  type Transaction,
+  transactionInputSchema,
+  transactionSchema,
+} from '@ebbwise/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { FormScreen, NotFoundScreen, useSchemaForm } from '../../../components';
+import { useLedger, useToday } from '../../../store';
+import { useCommit, useNewId } from '../../saving';
+import { TransactionFields } from './transaction-fields';
+import { getTransactionTitle } from '../transaction-labels';
+
+/** Links can come from outside the app, so an invalid parameter is ignored. */
+const prefillSchema = z.object({
+  kind: transactionSchema.shape.kind.catch('income'),
+  amount: z.coerce
+    .number()
+    .pipe(positiveCentsSchema)
+    .transform(formatAmountInput)
+    .catch(''),
+  date: calendarDateSchema.nullable().catch(null),
+});
+
+export function NewTransactionScreen() {
+  const commit = useCommit();
+  const today = useToday();
+  const { kind, amount, date } = prefillSchema.parse(useLocalSearchParams());
+  const form = useSchemaForm(transactionInputSchema, {
+    id: useNewId(),
+    kind,
+    amount,
+    date: date ?? today,
+    tag: 'business',
+    categoryId: null,
+    note: '',
+    isExpected: false,
+    isRefund: false,
+    billId: null,
+    reserveRate: getDefaultReserveRate(useLedger()),
+  });
+  return (
+    <FormScreen
+      title="Add transaction"
+      form={form}
+      onSubmit={(input) => commit(saveTransaction, input)}
+    >
+      <TransactionFields />
+    </FormScreen>
+  );
+}
+
+export function EditTransactionScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const ledger = useLedger();
+  // Read once, so that the form stays up while it closes after a deletion.
+  const [transaction] = useState(() => findTransaction(ledger, id));
+  return transaction ? (
+    <EditTransactionForm transaction={transaction} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+function EditTransactionForm({ transaction }: { transaction: Transaction }) {
+  const commit = useCommit();
+  const { id, amount, billLink } = transaction;
+  const form = useSchemaForm(transactionInputSchema, {
+    ...transaction,
+    amount: formatAmountInput(amount),
+    billId: billLink?.billId ?? null,
+    reserveRate: getDefaultReserveRate(useLedger(), transaction),
+  });
+  return (
+    <FormScreen
+      title="Edit transaction"
+      form={form}
+      onSubmit={(input) => commit(saveTransaction, input)}
+      deletion={{
+        title: 'Delete this transaction?',
+        message: billLink
+          ? 'The bill that it paid goes back to unpaid.'
+          : 'Your figures will be worked out without it.',
+        onConfirm: () =>
+          commit(deleteTransaction, id, {
+            undoMessage: `${getTransactionTitle(transaction)} deleted`,
+          }),
+      }}
+    >
+      <TransactionFields existing={transaction} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,153 @@
+import {
+  type CalendarDate,
+  deleteTransaction,
+  formatWeekdayDate,
+  getRelativeDayName,
+  type Transaction,
+} from '@ebbwise/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type Ref, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, SwipeToDelete, Text } from '../../components';
+import { useToday } from '../../store';
+import { radius, spacing, useColors } from '../../theme';
+import { useCommit } from '../saving';
+import { getTransactionTitle } from './transaction-labels';
+import { TransactionRow } from './transaction-row';
+
+/** A date is the heading of the transactions that follow it. */
+type ListItem = CalendarDate | Transaction;
+
+export type TransactionListRef = FlashListRef<ListItem>;
+
+function insertDayHeadings(transactions: readonly Transaction[]): ListItem[] {
+  const items: ListItem[] = [];
+  let currentDate = '';
+  for (const transaction of transactions) {
+    if (transaction.date !== currentDate) items.push(transaction.date);
+    items.push(transaction);
+    currentDate = transaction.date;
+  }
+  return items;
+}
+
+const getItemKey = (item: ListItem) =>
+  typeof item === 'string' ? item : item.id;
+const getItemType = (item: ListItem) => typeof item;
+
+function DayHeading({ date }: { date: CalendarDate }) {
+  const today = useToday();
+  return (
+    <Text
+      variant="captionStrong"
+      color="muted"
+      role="heading"
+      aria-level={2}
+      style={styles.dayHeading}
+    >
+      {getRelativeDayName(date, today) ?? formatWeekdayDate(date, today)}
+    </Text>
+  );
+}
+
+interface DayRowProps {
+  transaction: Transaction;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Draws its slice of the day's card, because the list recycles rows one by one. */
+const DayRow = memo(function DayRow({
+  transaction,
+  isFirst,
+  isLast,
+}: DayRowProps) {
+  const colors = useColors();
+  const commit = useCommit();
+  const undoMessage = `${getTransactionTitle(transaction)} deleted`;
+  return (
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+        { borderColor: colors.border },
+      ]}
+    >
+      <SwipeToDelete
+        onDelete={() =>
+          commit(deleteTransaction, transaction.id, { undoMessage })
+        }
+      >
+        {(isSwiping) => (
+          <View style={styles.rowContent}>
+            {!isFirst && <Divider />}
+            <TransactionRow transaction={transaction} disabled={isSwiping} />
+          </View>
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+interface TransactionListProps {
+  /** Newest first. */
+  transactions: readonly Transaction[];
+  header?: ReactElement;
+  emptyState: ReactElement;
+  ref?: Ref<TransactionListRef>;
+}
+
+export function TransactionList({
+  transactions,
+  header,
+  emptyState,
+  ref,
+}: TransactionListProps) {
+  const items = useMemo(() => insertDayHeadings(transactions), [transactions]);
+  return (
+    <FlashList
+      ref={ref}
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <DayHeading date={item} />
+        ) : (
+          <DayRow
+            transaction={item}
+            isFirst={typeof items[index - 1] !== 'object'}
+            isLast={typeof items[index + 1] !== 'object'}
+          />
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      // Anchoring would scroll a new top row, or a new filter's results, out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      testID="transaction-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.margin },
+  dayHeading: { paddingTop: 16, paddingBottom: 8, paddingLeft: 2 },
+  row: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  rowContent: { paddingHorizontal: spacing.cardPadding },
+});
