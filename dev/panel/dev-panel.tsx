@@ -1,0 +1,14 @@
+import { Text } from '@ebbwise/mobile/src/components';
+
+import { DateSection } from './date-section';
+import { SampleSection } from './sample-section';
+
+export function DevPanel() {
+  return (
+    <>
+      <Text variant="figure">Dev panel</Text>
+      <SampleSection />
+      <DateSection />
+    </>
+  );
+}

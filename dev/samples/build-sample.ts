@@ -1,0 +1,122 @@
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  createGeneratedPayment,
+  createTransactionDraft,
+  type Draft,
+  getDateInMonth,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+  listOverdueOccurrences,
+  recordBalanceCheck,
+  sliceByDate,
+  type TransactionFields,
+} from '@ebbwise/core';
+import { range, sumBy } from 'es-toolkit/math';
+
+import { LedgerBuilder } from './ledger-builder';
+import type { Persona } from './personas';
+
+export type SampleTransaction = Omit<TransactionFields, 'id' | 'postedAt'>;
+
+const QUARTERS = [
+  { quarter: 1, start: '01-01', end: '03-31' },
+  { quarter: 2, start: '04-01', end: '05-31' },
+  { quarter: 3, start: '06-01', end: '08-31' },
+  { quarter: 4, start: '09-01', end: '12-31' },
+] as const;
+
+function putDrafts(builder: LedgerBuilder, put: Draft[]): void {
+  builder.commit(() => ({ put }), undefined);
+}
+
+function addBills(
+  builder: LedgerBuilder,
+  bills: Persona['bills'],
+  yearCount: number,
+): void {
+  for (const { amount, dueInDays, ...overrides } of bills) {
+    const nextDue = addDays(builder.today, dueInDays);
+    const firstDue =
+      overrides.recurrence === 'weekly'
+        ? addDays(nextDue, -364 * yearCount)
+        : getDateInMonth(
+            addMonths(getMonth(nextDue), -12 * yearCount),
+            getDayOfMonth(nextDue),
+          );
+    builder.addBill(amount, firstDue, overrides);
+  }
+  const payments = listOverdueOccurrences(builder.ledger, builder.today).map(
+    (occurrence) =>
+      createGeneratedPayment(occurrence, {
+        date: occurrence.dueDate,
+        postedAt: 0,
+      }),
+  );
+  putDrafts(builder, payments);
+}
+
+/** Pays each past quarter's reserve on its due date. */
+function addTaxPayments(builder: LedgerBuilder, firstYear: number): void {
+  const payments = range(firstYear, getYear(builder.today) + 1).flatMap(
+    (taxYear) =>
+      QUARTERS.map(({ quarter, start, end }) => {
+        const incomeRange = {
+          start: `${taxYear}-${start}`,
+          end: `${taxYear}-${end}`,
+        };
+        return {
+          type: 'taxPayment',
+          id: builder.createId(),
+          taxYear,
+          quarter,
+          date: addDays(incomeRange.end, 15),
+          postedAt: 0,
+          federalAmount: sumBy(
+            sliceByDate(builder.ledger.transactions, incomeRange),
+            ({ reserveAmount }) => reserveAmount,
+          ),
+          stateAmount: 0,
+        } as const;
+      }),
+  );
+  putDrafts(
+    builder,
+    payments.filter(
+      ({ date, federalAmount }) => date < builder.today && federalAmount > 0,
+    ),
+  );
+}
+
+/** Builds the ledger of a persona who has used the app for `yearCount` years up to `today`. */
+export function buildSample(
+  persona: Persona,
+  transactions: readonly SampleTransaction[],
+  { today, yearCount }: { today: CalendarDate; yearCount: number },
+): LedgerBuilder {
+  const firstUseDate = addDays(today, -365 * yearCount);
+  const builder = new LedgerBuilder(firstUseDate, persona.getSettings?.(today));
+  builder.today = today;
+
+  const { reserveRate } = builder.ledger.settings;
+  putDrafts(
+    builder,
+    transactions.map((fields) =>
+      createTransactionDraft({
+        ...fields,
+        id: builder.createId(),
+        postedAt: 0,
+        reserveRate,
+      }),
+    ),
+  );
+  addBills(builder, persona.bills, yearCount);
+  addTaxPayments(builder, getYear(firstUseDate));
+  builder.commit(recordBalanceCheck, {
+    statedCash: persona.balance,
+    areSavingsElsewhere: true,
+  });
+  return builder;
+}
