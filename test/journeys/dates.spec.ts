@@ -1,0 +1,40 @@
+import { completeOnboarding } from '../pages/onboarding';
+import { addIncome, setFilter } from '../pages/transactions';
+import { expect, test } from '../support/fixtures';
+
+test('in Chicago, an income dated Jan 1 belongs to the new year', async ({
+  app,
+}) => {
+  await completeOnboarding(app, { today: '2026-01-05' });
+  await app.openTab('Transactions');
+  await addIncome(app, '100', { date: '2026-01-01' });
+  await setFilter(app, 'Month', 'January 2026');
+
+  await expect(app.getText('Thursday, Jan 1')).toBeVisible();
+});
+
+test.describe('in Denver at 23:30 on Dec 31', () => {
+  test.use({ timezoneId: 'America/Denver' });
+
+  test.beforeEach(async ({ app, page }) => {
+    await page.clock.install({ time: '2026-12-31T23:30:00-07:00' });
+    await completeOnboarding(app, { today: '' });
+  });
+
+  test('the default date is Dec 31', async ({ app }) => {
+    await app.tap('Add transaction');
+
+    await expect(app.getButton(/^Date/)).toContainText('Today, Dec 31');
+  });
+
+  test('an open app moves to the new day at midnight', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.fastForward('31:00');
+
+    await expect(app.getByTestId('period-card')).toContainText(
+      'Dec 31 – Jan 15',
+    );
+  });
+});

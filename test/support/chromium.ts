@@ -1,0 +1,32 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!path)
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  return path;
+}
+
+export const launchOptions: LaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+};
+
+export const PHONE_CONTEXT = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'America/Chicago',
+} satisfies BrowserContextOptions;

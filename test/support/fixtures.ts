@@ -1,0 +1,14 @@
+import { test as base, expect } from '@playwright/test';
+
+import { App } from '../pages/app';
+
+/** Fails any journey that logs an error or calls a host other than the app's own. */
+export const test = base.extend<{ app: App }>({
+  app: async ({ page }, runTest) => {
+    const app = new App(page);
+    await runTest(app);
+    expect(app.errors).toEqual([]);
+  },
+});
+
+export { expect };
