@@ -4,6 +4,7 @@ export * from './collections';
 export * from './dates';
 export * from './ledger';
 export * from './money';
+export * from './outlook';
 export * from './periods';
 export * from './settings';
 export * from './tax';

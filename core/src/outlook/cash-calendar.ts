@@ -1,0 +1,82 @@
+import { groupBy } from 'es-toolkit/array';
+
+import { listOccurrences, type Occurrence } from '../bills/occurrences';
+import { sliceByDate } from '../collections';
+import {
+  type CalendarDate,
+  type CalendarMonth,
+  countDaysBetween,
+  getMonthRange,
+  listDates,
+} from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../money';
+import type { Transaction } from '../transactions/transaction';
+import { hasDatedPayment } from './next-payment';
+import type { Outlook } from './projection';
+import { listScheduledPayDates } from './scheduled-pay';
+import { type DayStatus, getDayStatus } from './tight-alert';
+
+export interface CashCalendarDay {
+  date: CalendarDate;
+  /** Null for a past day. */
+  projection: { balance: Cents; status: DayStatus } | null;
+  hasPay: boolean;
+  hasBill: boolean;
+  /** A coming pay date of a schedule that states no usual amount. */
+  isPayDateWithoutAmount: boolean;
+  /** The day's bills that are not among its known items: paid, skipped or overdue. */
+  recordedOccurrences: Occurrence[];
+  /** The day's transactions that are neither known items nor payments of those bills. */
+  recordedTransactions: Transaction[];
+}
+
+/** Returns every day of `month` with its markers, records and projected status. */
+export function listCashCalendarDays(
+  ledger: Ledger,
+  outlook: Outlook,
+  month: CalendarMonth,
+): CashCalendarDay[] {
+  const range = getMonthRange(month);
+  const occurrencesByDate = groupBy(
+    listOccurrences(ledger, range),
+    ({ dueDate }) => dueDate,
+  );
+  const transactionsByDate = groupBy(
+    sliceByDate(ledger.transactions, range),
+    ({ date }) => date,
+  );
+  const payDatesWithoutAmount = ledger.settings.usualPay
+    ? []
+    : listScheduledPayDates(ledger.settings, range);
+
+  return listDates(range).map((date) => {
+    const day = outlook.days[countDaysBetween(outlook.today, date)];
+    const knownItems = day?.knownItems ?? [];
+    const knownIds = new Set(knownItems.map(({ id }) => id));
+    const occurrences = occurrencesByDate[date] ?? [];
+    const transactions = transactionsByDate[date] ?? [];
+
+    const hasIncome =
+      transactions.some(({ kind }) => kind === 'income') ||
+      (day !== undefined && hasDatedPayment(outlook, day));
+    const isPayDateWithoutAmount =
+      day !== undefined && !hasIncome && payDatesWithoutAmount.includes(date);
+
+    return {
+      date,
+      projection: day
+        ? { balance: day.balance, status: getDayStatus(outlook, day) }
+        : null,
+      hasPay: hasIncome || isPayDateWithoutAmount,
+      hasBill:
+        occurrences.some(({ status }) => status !== 'skipped') ||
+        knownItems.some(({ amount }) => amount < 0),
+      isPayDateWithoutAmount,
+      recordedOccurrences: occurrences.filter(({ id }) => !knownIds.has(id)),
+      recordedTransactions: transactions.filter(
+        ({ id, billLink }) => !knownIds.has(id) && billLink?.dueDate !== date,
+      ),
+    };
+  });
+}

@@ -1,0 +1,12 @@
+export * from './affordability';
+export * from './balance-age';
+export * from './cash-calendar';
+export * from './cash-flow-summary';
+export { findLowestDay } from './daily-balances';
+export { hasEnoughHistory, MIN_HISTORY_DAYS } from './estimation';
+export type { IncomeMethod } from './income-estimate';
+export type { KnownItem } from './known-items';
+export { type LateScenario, projectLatePayment } from './next-payment';
+export * from './projection';
+export * from './remedies';
+export * from './tight-alert';

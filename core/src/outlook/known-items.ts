@@ -1,0 +1,83 @@
+import { listUnpaidOccurrences, type Occurrence } from '../bills/occurrences';
+import { compareStrings, sliceByDate } from '../collections';
+import { type CalendarDate, type DateRange, getLaterDate } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../money';
+import { getSignedAmount, type Transaction } from '../transactions/transaction';
+import { listOutstandingPay } from './scheduled-pay';
+
+type KnownItemSource =
+  | { kind: 'bill'; occurrence: Occurrence }
+  | { kind: 'expense' | 'income'; transaction: Transaction }
+  | { kind: 'scheduledPay' };
+
+/** A future change of the balance that the ledger states, as opposed to an estimate. */
+export type KnownItem = KnownItemSource & {
+  id: string;
+  name: string;
+  /** Never before today: an overdue item is dated today. */
+  date: CalendarDate;
+  /** The signed effect on the balance. Income is net of its tax reserve. */
+  amount: Cents;
+};
+
+/** In every source, `range.start` is today. */
+type KnownItemLister = (ledger: Ledger, range: DateRange) => KnownItem[];
+
+const listBillItems: KnownItemLister = (ledger, { start, end }) =>
+  listUnpaidOccurrences(ledger, end).map((occurrence) => ({
+    kind: 'bill',
+    occurrence,
+    id: occurrence.id,
+    name: occurrence.name,
+    date: getLaterDate(occurrence.dueDate, start),
+    amount: -occurrence.amount,
+  }));
+
+function getDefaultName({ kind, isRefund }: Transaction): string {
+  if (kind === 'income') return 'Expected payment';
+  return isRefund ? 'Money back' : 'Planned expense';
+}
+
+/** Late income is dated before `range`, so it is not counted. */
+const listTransactionItems: KnownItemLister = ({ transactions }, range) =>
+  sliceByDate(transactions, range)
+    .filter(({ date, isExpected }) => isExpected || date > range.start)
+    .map((transaction) => ({
+      kind: transaction.kind,
+      transaction,
+      id: transaction.id,
+      name: transaction.note || getDefaultName(transaction),
+      date: transaction.date,
+      amount: getSignedAmount(transaction) - transaction.reserveAmount,
+    }));
+
+const listScheduledPayItems: KnownItemLister = (ledger, range) =>
+  listOutstandingPay(ledger, range).map(({ date, amount }) => ({
+    kind: 'scheduledPay',
+    id: `scheduled-pay:${date}`,
+    name: 'Usual pay',
+    date,
+    amount,
+  }));
+
+const KNOWN_ITEM_LISTERS = [
+  listScheduledPayItems,
+  listTransactionItems,
+  listBillItems,
+];
+
+/** Returns the known items from `today` through `end`, in date order. */
+export function listKnownItems(
+  ledger: Ledger,
+  today: CalendarDate,
+  end: CalendarDate,
+): KnownItem[] {
+  return KNOWN_ITEM_LISTERS.flatMap((listItems) =>
+    listItems(ledger, { start: today, end }),
+  ).sort((a, b) => compareStrings(a.date, b.date));
+}
+
+export function isIncomeItem({ kind }: KnownItem): boolean {
+  return kind === 'income' || kind === 'scheduledPay';
+}

@@ -1,0 +1,135 @@
+import { sortBy } from 'es-toolkit/array';
+
+import { overrideOccurrence } from '../bills/occurrence-rules';
+import type { Occurrence } from '../bills/occurrences';
+import { addDays, type CalendarDate, countDaysBetween } from '../dates';
+import type { Rule } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, FULL_RATE, MAX_AMOUNT } from '../money';
+import { splitIncome } from '../tax/reserve-rate';
+import { findLowestDay, offsetBalances } from './daily-balances';
+import { roundToUnit } from './estimation';
+import { planExtraIncome } from './extra-income';
+import type { DailyBalance, Outlook } from './projection';
+import {
+  findAlertOn,
+  findTightAlert,
+  sliceAlertWindow,
+  type TightAlert,
+} from './tight-alert';
+
+const MAX_BILL_REMEDY_COUNT = 2;
+
+/** No remedy puts a bill off for longer than this after its due date. */
+const MAX_BILL_DELAY_DAYS = 30;
+
+type RemedyAction =
+  | { kind: 'moveBill'; occurrence: Occurrence; date: CalendarDate }
+  | { kind: 'addIncome'; amount: Cents; net: Cents; date: CalendarDate };
+
+interface RemedyEffect {
+  /** The lowest balance in the alert window once the remedy is applied. */
+  lowestBalance: Cents;
+  clearsAlert: boolean;
+}
+
+export type Remedy = RemedyAction & RemedyEffect & { id: string };
+
+interface RemedyContext {
+  ledger: Ledger;
+  outlook: Outlook;
+  alert: TightAlert;
+}
+
+function getEffect(
+  { threshold }: Outlook,
+  days: readonly DailyBalance[],
+): RemedyEffect {
+  const lowestBalance = findLowestDay(sliceAlertWindow(days)).balance;
+  return { lowestBalance, clearsAlert: lowestBalance >= threshold };
+}
+
+/** Returns the day when income ends the last tight stretch that starts in the alert window. */
+function findRecoveryDate({
+  days,
+  threshold,
+}: Outlook): CalendarDate | undefined {
+  const lastTightDay = sliceAlertWindow(days)
+    .filter(({ balance }) => balance < threshold)
+    .at(-1);
+  return days.find(
+    ({ date, balance }) =>
+      lastTightDay && date > lastTightDay.date && balance >= threshold,
+  )?.date;
+}
+
+/** Autopay bills are left out: changing the date here would not stop the charge. */
+function listBillRemedies({ outlook, alert }: RemedyContext): Remedy[] {
+  const date = findRecoveryDate(outlook);
+  if (!date) return [];
+
+  const remedies = sliceAlertWindow(outlook.days)
+    .flatMap(({ knownItems }) => knownItems)
+    .flatMap((item) => (item.kind === 'bill' ? item.occurrence : []))
+    .filter(
+      ({ isAutopay, dueDate }) =>
+        !isAutopay && countDaysBetween(dueDate, date) <= MAX_BILL_DELAY_DAYS,
+    )
+    .map((occurrence) => {
+      const days = offsetBalances(outlook.days, occurrence.amount, {
+        start: occurrence.dueDate,
+        end: addDays(date, -1),
+      });
+      const action = { kind: 'moveBill', occurrence, date } as const;
+      return { id: occurrence.id, ...action, ...getEffect(outlook, days) };
+    })
+    .filter(({ lowestBalance }) => lowestBalance > alert.lowestDay.balance);
+
+  // The smallest bill that clears the alert comes first, else the one that helps most.
+  return sortBy(remedies, [
+    ({ lowestBalance }) => Math.max(0, outlook.threshold - lowestBalance),
+    ({ occurrence }) => occurrence.amount,
+  ]).slice(0, MAX_BILL_REMEDY_COUNT);
+}
+
+/** The amount includes the tax reserve that new business income sets aside. */
+function listIncomeRemedies({
+  ledger,
+  outlook,
+  alert,
+}: RemedyContext): Remedy[] {
+  const { reserveRate } = ledger.settings;
+  const amount = roundToUnit(
+    (alert.maxShortfall * FULL_RATE) / (FULL_RATE - reserveRate),
+    Math.ceil,
+  );
+  if (amount > MAX_AMOUNT) return [];
+  const { net } = splitIncome({ amount, tag: 'business', reserveRate });
+  const days = offsetBalances(outlook.days, net, { start: alert.date });
+  const action = { kind: 'addIncome', amount, net, date: alert.date } as const;
+  return [{ id: action.kind, ...action, ...getEffect(outlook, days) }];
+}
+
+/** In the order shown. None may draw on the tax reserve. */
+const REMEDY_LISTERS = [listBillRemedies, listIncomeRemedies];
+
+/** Returns the ways to clear or ease the alert, or none if there is no alert. */
+export function listRemedies(ledger: Ledger, outlook: Outlook): Remedy[] {
+  const alert = findTightAlert(outlook);
+  if (!alert) return [];
+  return REMEDY_LISTERS.flatMap((list) => list({ ledger, outlook, alert }));
+}
+
+/** Changes nothing once the alert is gone, so a double tap applies a remedy once. */
+export const applyRemedy: Rule<Remedy> = (ledger, remedy, context) => {
+  if (!findAlertOn(ledger, context.today)) return {};
+  switch (remedy.kind) {
+    case 'moveBill':
+      return overrideOccurrence(ledger, {
+        ...remedy.occurrence,
+        changes: { dueDate: remedy.date },
+      });
+    case 'addIncome':
+      return planExtraIncome(ledger, remedy, context);
+  }
+};

@@ -1,0 +1,67 @@
+import { range } from 'es-toolkit/math';
+
+import { sliceByDate } from '../collections';
+import { addDays, type CalendarDate, type DateRange } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { sumAmounts } from '../money';
+import { type DatedAmount, listIncomes } from '../periods/income-projection';
+import { getPaySequence } from '../periods/pay-schedule';
+import { getActiveSchedule } from '../periods/periods';
+import type { Settings } from '../settings/settings';
+import { splitIncome } from '../tax/reserve-rate';
+import { isLateIncome } from '../transactions/transaction';
+import { isExtraIncome } from './extra-income';
+
+/** Covers pay moved by a long weekend, without overlap between weekly pay dates. */
+const PAY_DATE_TOLERANCE_DAYS = 3;
+
+/** Returns null in Manual mode, where a stored usual pay is kept but unused. */
+export function getActiveUsualPay(settings: Settings): Settings['usualPay'] {
+  return getActiveSchedule(settings) && settings.usualPay;
+}
+
+export function listScheduledPayDates(
+  settings: Settings,
+  { start, end }: DateRange,
+): CalendarDate[] {
+  const schedule = getActiveSchedule(settings);
+  if (!schedule) return [];
+  const sequence = getPaySequence(schedule);
+  return range(
+    sequence.findIndex(addDays(start, -1)) + 1,
+    sequence.findIndex(end) + 1,
+  ).map(sequence.getDate);
+}
+
+/** Returns the net usual pay of each pay date, less the income already logged for it. */
+export function listOutstandingPay(
+  { settings, transactions }: Ledger,
+  { start: today, end }: DateRange,
+): DatedAmount[] {
+  const usualPay = getActiveUsualPay(settings);
+  if (!usualPay) return [];
+
+  const sumLoggedPay = (payDate: CalendarDate) => {
+    const incomes = sliceByDate(listIncomes(transactions), {
+      start: addDays(payDate, -PAY_DATE_TOLERANCE_DAYS),
+      end: addDays(payDate, PAY_DATE_TOLERANCE_DAYS),
+    }).filter(
+      (income) =>
+        income.tag === usualPay.tag &&
+        !isLateIncome(income, today) &&
+        !isExtraIncome(income),
+    );
+    return sumAmounts(incomes);
+  };
+
+  return listScheduledPayDates(settings, { start: today, end })
+    .map((date) => ({
+      date,
+      amount: splitIncome({
+        amount: usualPay.amount - sumLoggedPay(date),
+        tag: usualPay.tag,
+        reserveRate: settings.reserveRate,
+      }).net,
+    }))
+    .filter(({ amount }) => amount > 0);
+}
