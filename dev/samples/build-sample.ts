@@ -8,10 +8,14 @@ import {
   getDateInMonth,
   getDayOfMonth,
   getMonth,
+  getQuarterDueDate,
+  getQuarterRange,
   getYear,
   listOverdueOccurrences,
+  listQuarterKeys,
   recordBalanceCheck,
   sliceByDate,
+  type TaxPayment,
   type TransactionFields,
 } from '@ebbwise/core';
 import { range, sumBy } from 'es-toolkit/math';
@@ -20,13 +24,6 @@ import { LedgerBuilder } from './ledger-builder';
 import type { Persona } from './personas';
 
 export type SampleTransaction = Omit<TransactionFields, 'id' | 'postedAt'>;
-
-const QUARTERS = [
-  { quarter: 1, start: '01-01', end: '03-31' },
-  { quarter: 2, start: '04-01', end: '05-31' },
-  { quarter: 3, start: '06-01', end: '08-31' },
-  { quarter: 4, start: '09-01', end: '12-31' },
-] as const;
 
 function putDrafts(builder: LedgerBuilder, put: Draft[]): void {
   builder.commit(() => ({ put }), undefined);
@@ -60,28 +57,20 @@ function addBills(
 
 /** Pays each past quarter's reserve on its due date. */
 function addTaxPayments(builder: LedgerBuilder, firstYear: number): void {
-  const payments = range(firstYear, getYear(builder.today) + 1).flatMap(
-    (taxYear) =>
-      QUARTERS.map(({ quarter, start, end }) => {
-        const incomeRange = {
-          start: `${taxYear}-${start}`,
-          end: `${taxYear}-${end}`,
-        };
-        return {
-          type: 'taxPayment',
-          id: builder.createId(),
-          taxYear,
-          quarter,
-          date: addDays(incomeRange.end, 15),
-          postedAt: 0,
-          federalAmount: sumBy(
-            sliceByDate(builder.ledger.transactions, incomeRange),
-            ({ reserveAmount }) => reserveAmount,
-          ),
-          stateAmount: 0,
-        } as const;
-      }),
-  );
+  const payments = range(firstYear, getYear(builder.today) + 1)
+    .flatMap(listQuarterKeys)
+    .map((key): Draft<TaxPayment> => ({
+      ...key,
+      type: 'taxPayment',
+      id: builder.createId(),
+      date: getQuarterDueDate(key),
+      postedAt: 0,
+      federalAmount: sumBy(
+        sliceByDate(builder.ledger.transactions, getQuarterRange(key)),
+        ({ reserveAmount }) => reserveAmount,
+      ),
+      stateAmount: 0,
+    }));
   putDrafts(
     builder,
     payments.filter(
