@@ -4,10 +4,8 @@ import type { KeyValueStore } from '../src/ports';
 
 export const asyncStorageStore: KeyValueStore = {
   listKeys: () => AsyncStorage.getAllKeys(),
-  // multiGet rejects an empty key list on Android.
-  getMany: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
+  getMany: async (keys) =>
+    (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
   set: (key, value) => AsyncStorage.setItem(key, value),
-  removeMany: async (keys) => {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  },
+  removeMany: (keys) => AsyncStorage.multiRemove(keys),
 };

@@ -44,7 +44,7 @@ export function SelectRow<Value>({
   // Items carry their index, because pickers do not round-trip null or numbers.
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={String(selectedIndex)}
       onValueChange={(index) => {
