@@ -32,7 +32,10 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       transform: { '\\.mjs$': '@swc/jest' },
       transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/../test/support/mock-native-modules.ts',
+      ],
     },
   ],
   testTimeout: 60_000,

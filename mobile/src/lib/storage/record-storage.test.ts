@@ -1,0 +1,112 @@
+import { range } from 'es-toolkit/math';
+
+import { MemoryStore } from '../../../../test/support/memory-store';
+import { RecordStorage } from './record-storage';
+
+const createRecord = (id, updatedAt = 1) => ({
+  type: 'futureType',
+  id: String(id),
+  updatedAt,
+});
+const createRecords = (count) =>
+  range(count).map((index) => createRecord(index));
+
+let store;
+let storage;
+const reopenStorage = () => RecordStorage.open(store);
+const listKeys = (kind) =>
+  [...store.values.keys()].filter((key) => key.includes(kind));
+
+beforeEach(async () => {
+  store = new MemoryStore();
+  storage = await reopenStorage();
+});
+
+test('an action is one write to one key', async () => {
+  const set = jest.spyOn(store, 'set');
+  await storage.write(createRecords(3), { deviceState: { cursor: 'a' } });
+
+  expect(set).toHaveBeenCalledTimes(1);
+});
+
+test('records of an unknown type survive compaction', async () => {
+  for (const record of createRecords(120)) await storage.write([record]);
+
+  expect(listKeys('commit').length).toBeLessThan(50);
+  expect((await reopenStorage()).listRecords()).toEqual(createRecords(120));
+});
+
+test('compaction rewrites only the shard that changed', async () => {
+  await storage.write(createRecords(2000));
+  const originalShardKeys = listKeys('shard');
+  for (const updatedAt of range(2, 60))
+    await storage.write([createRecord(700, updatedAt)]);
+
+  expect(
+    listKeys('shard').filter((key) => !originalShardKeys.includes(key)),
+  ).toHaveLength(1);
+});
+
+test('device state is merged key by key', async () => {
+  await storage.write([], { deviceState: { cursor: 'a' } });
+  await storage.write(createRecords(600), { deviceState: { hour: 9 } });
+
+  expect((await reopenStorage()).getDeviceState()).toEqual({
+    cursor: 'a',
+    hour: 9,
+  });
+});
+
+test('clear leaves no record in any stored value', async () => {
+  await storage.write(createRecords(600));
+  await storage.write([createRecord('extra')]);
+  await storage.clear();
+
+  expect([...store.values.values()].join()).not.toContain('futureType');
+});
+
+describe('the sync queue', () => {
+  test('holds local writes and not pulled records', async () => {
+    await storage.write([createRecord('local')]);
+    await storage.write([createRecord('pulled')], { isQueued: false });
+
+    expect((await reopenStorage()).listQueuedRecords()).toEqual([
+      createRecord('local'),
+    ]);
+  });
+
+  test('keeps a record that was edited while its earlier version was being pushed', async () => {
+    await storage.write([createRecord('a'), createRecord('b')]);
+    const pushedRecords = storage.listQueuedRecords();
+    await storage.write([createRecord('a', 2)]);
+    await storage.acknowledge(pushedRecords);
+
+    expect((await reopenStorage()).listQueuedRecords()).toEqual([
+      createRecord('a', 2),
+    ]);
+  });
+});
+
+describe('opening', () => {
+  test.each(['shard', 'commit'])(
+    'rejects a damaged %s and writes nothing',
+    async (kind) => {
+      await storage.write(createRecords(600));
+      store.values.set(listKeys(kind)[0], '{"cut off');
+      const valuesBefore = new Map(store.values);
+
+      await expect(reopenStorage()).rejects.toMatchObject({
+        reason: 'damaged',
+      });
+      expect(store.values).toEqual(valuesBefore);
+    },
+  );
+
+  test('rejects a newer format version', async () => {
+    store.values.set('ledger:commit:1', JSON.stringify({ formatVersion: 2 }));
+
+    await expect(reopenStorage()).rejects.toMatchObject({
+      reason: 'newerVersion',
+    });
+  });
+});
