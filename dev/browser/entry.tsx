@@ -6,6 +6,7 @@ import { DevPanel } from '../panel/dev-panel';
 import { Workbench } from '../panel/workbench';
 import { LedgerLock } from './ledger-lock';
 import { browserServices } from './services';
+import { ShareSheet } from './share-sheet';
 
 registerRootComponent(() => (
   <ThemeProvider>
@@ -14,5 +15,6 @@ registerRootComponent(() => (
         <AppRoot services={browserServices} />
       </LedgerLock>
     </Workbench>
+    <ShareSheet />
   </ThemeProvider>
 ));

@@ -2,10 +2,12 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../src/ports';
 import { asyncStorageStore } from './async-storage-store';
+import { createDeviceFiles } from './device-files';
 
 export const deviceServices: Services = {
   clock: { now: Date.now },
   createId: randomUUID,
+  files: createDeviceFiles(),
   keyValueStore: asyncStorageStore,
   // Skia is linked into the native binary.
   loadSkia: () => Promise.resolve(),

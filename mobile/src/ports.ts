@@ -13,10 +13,35 @@ export interface KeyValueStore {
   removeMany: (keys: readonly string[]) => Promise<void>;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: 'application/json' | 'application/pdf' | 'text/csv';
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array;
+}
+
+export interface PickedFile {
+  name: string;
+  /** In bytes. Check it before reading. */
+  size: number;
+  /** Decodes UTF-8, dropping a BOM and replacing invalid bytes. Call it at most once. */
+  readText: () => Promise<string>;
+}
+
+export interface Files {
+  /** Opens the share sheet, and resolves when it closes. */
+  share: (file: SharedFile) => Promise<void>;
+  /** Opens a picker for files of any type. Resolves to null if it is canceled. */
+  pick: () => Promise<PickedFile | null>;
+  /** Deletes the copies that `share` and `pick` made. */
+  removeTemporaryFiles: () => void;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services {
   clock: Clock;
   createId: () => string;
+  files: Files;
   keyValueStore: KeyValueStore;
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
