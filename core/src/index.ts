@@ -7,5 +7,6 @@ export * from './money';
 export * from './outlook';
 export * from './periods';
 export * from './settings';
+export * from './statements';
 export * from './tax';
 export * from './transactions';

@@ -21,6 +21,8 @@ export interface Change {
    * below any user edit so that it never overrides one from another device.
    */
   isAutomatic?: boolean;
+  /** Marks removals that undo an import, which a later import may write again. */
+  isRollback?: boolean;
 }
 
 export interface RuleContext {
@@ -52,7 +54,7 @@ function findLiveRecord(id: string, getRecord: RecordLookup) {
 
 /** Converts `change` into the records and tombstones to store. */
 export function stampChange(
-  { put = [], remove = [], isAutomatic = false }: Change,
+  { put = [], remove = [], isAutomatic = false, isRollback }: Change,
   getRecord: RecordLookup,
   { today, now }: Pick<RuleContext, 'today' | 'now'>,
 ): StoredRecord[] {
@@ -73,6 +75,7 @@ export function stampChange(
     id,
     updatedAt: getUpdatedAt(id),
     deletedOn: today,
+    ...(isRollback && { isRollback }),
   }));
   return [...records, ...tombstones];
 }

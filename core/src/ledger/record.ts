@@ -19,6 +19,8 @@ export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 export const tombstoneSchema = storedRecordSchema.extend({
   deletedOn: calendarDateSchema,
+  /** Copied from `Change.isRollback`. */
+  isRollback: z.boolean().optional(),
 });
 
 /** Replaces a deleted record, so that the deletion reaches other devices. */

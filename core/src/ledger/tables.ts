@@ -4,6 +4,13 @@ import { balanceCheckSchema } from '../balance/balance-check';
 import { billSchema, occurrenceOverrideSchema } from '../bills/bill';
 import { settingEntrySchema } from '../settings/settings';
 import {
+  importLinkSchema,
+  payeeChoiceSchema,
+  processorTransferSchema,
+  statementImportSchema,
+  statementLayoutSchema,
+} from '../statements/import-records';
+import {
   reserveAdjustmentSchema,
   taxPaymentSchema,
   taxSettlementSchema,
@@ -14,9 +21,14 @@ import { transactionSchema } from '../transactions/transaction';
 export const TABLE_SCHEMAS = {
   balanceChecks: balanceCheckSchema,
   bills: billSchema,
+  importLinks: importLinkSchema,
   occurrenceOverrides: occurrenceOverrideSchema,
+  payeeChoices: payeeChoiceSchema,
+  processorTransfers: processorTransferSchema,
   reserveAdjustments: reserveAdjustmentSchema,
   settingEntries: settingEntrySchema,
+  statementImports: statementImportSchema,
+  statementLayouts: statementLayoutSchema,
   taxPayments: taxPaymentSchema,
   taxSettlements: taxSettlementSchema,
   transactions: transactionSchema,

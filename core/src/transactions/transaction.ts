@@ -8,6 +8,7 @@ import {
   nonNegativeCentsSchema,
   positiveCentsSchema,
 } from '../money';
+import { statementOriginSchema } from '../statements/statement-origin';
 import { reserveRateSchema, splitIncome } from '../tax/reserve-rate';
 import { classificationSchema } from './classification';
 
@@ -37,6 +38,7 @@ export const transactionSchema = createRecordSchema('transaction', {
   billLink: z
     .object({ billId: z.string(), cycle: z.int(), dueDate: calendarDateSchema })
     .nullable(),
+  statementOrigin: statementOriginSchema.nullable(),
 });
 
 export type Transaction = z.infer<typeof transactionSchema>;
@@ -70,6 +72,7 @@ export function createTransactionDraft(
     reserveAmount: splitIncome({ amount, tag, reserveRate }).reserve,
     isRefund,
     billLink: isIncome || isRefund ? null : (fields.billLink ?? null),
+    statementOrigin: fields.statementOrigin ?? null,
   };
 }
 

@@ -1,0 +1,31 @@
+export type { GroupChoice, StatementImport, Treatment } from './import-records';
+export {
+  type IncrementalTask,
+  runToCompletion,
+  scaleProgress,
+} from './incremental-task';
+export {
+  type AssignableField,
+  type ColumnAssignment,
+  isAssignmentComplete,
+  type ReadOptions,
+} from './reading/read-options';
+export * from './reading/read-statement';
+export {
+  MAX_STATEMENT_BYTES,
+  MAX_STATEMENT_ROWS,
+  type Statement,
+  STATEMENT_REFUSALS,
+  type StatementProblem,
+  type StatementRow,
+} from './reading/statement';
+export type { BillOffer } from './review/bill-offers';
+export * from './review/decisions';
+export type { ImportEntry } from './review/entries';
+export { listTreatments, type PayeeGroup } from './review/groups';
+export { reconcileInvoicePayouts } from './review/invoice-payouts';
+export type { Match } from './review/match-candidates';
+export * from './review/review-statement';
+export * from './saving/plan-import';
+export * from './saving/summarize-import';
+export * from './saving/undo-import';

@@ -1,0 +1,91 @@
+import { memoizeByReference } from '../../collections';
+import { addDays, type CalendarDate } from '../../dates';
+import {
+  addQuarters,
+  getUpcomingQuarter,
+  type QuarterKey,
+} from '../../tax/quarter-dates';
+import type { GroupChoice } from '../import-records';
+import type { ImportEntry } from './entries';
+import { filterGroup, type PayeeGroup } from './groups';
+import type { ImportReview } from './review-statement';
+
+/** Where the user has departed from a review's defaults. */
+export interface ImportDecisions {
+  /** By group id. */
+  choices: Readonly<Record<string, GroupChoice>>;
+  /** Matched or deleted entries to add as transactions of their own. */
+  separateIds: ReadonlySet<string>;
+  /** Single entries to leave out. */
+  excludedIds: ReadonlySet<string>;
+  acceptedBillIds: ReadonlySet<string>;
+  /** By entry id. */
+  quarters: Readonly<Record<string, QuarterKey>>;
+}
+
+export const DEFAULT_DECISIONS: ImportDecisions = {
+  choices: {},
+  separateIds: new Set(),
+  excludedIds: new Set(),
+  acceptedBillIds: new Set(),
+  quarters: {},
+};
+
+/** A refund follows the purchases of its payee until it has a choice of its own. */
+export function getGroupChoice(
+  group: PayeeGroup,
+  { choices }: Pick<ImportDecisions, 'choices'>,
+): GroupChoice {
+  const ownChoice = choices[group.id];
+  if (ownChoice) return ownChoice;
+  const purchaseChoice = choices[group.purchaseGroupId];
+  if (!purchaseChoice || group.defaultChoice.treatment !== 'refund') {
+    return group.defaultChoice;
+  }
+  const isExcluded = purchaseChoice.treatment === 'exclude';
+  return { ...purchaseChoice, treatment: isExcluded ? 'exclude' : 'refund' };
+}
+
+/** Returns the groups of entries that are new to the ledger, the largest total first. */
+export function listNewGroups(
+  { groups, matches, deletedIds }: ImportReview,
+  separateIds: ReadonlySet<string>,
+): PayeeGroup[] {
+  const isNew = ({ id }: ImportEntry) =>
+    separateIds.has(id) || !(matches.has(id) || deletedIds.has(id));
+  return groups
+    .map((group) => filterGroup(group, isNew))
+    .filter(({ entries }) => entries.length > 0)
+    .sort((a, b) => Math.abs(b.total) - Math.abs(a.total));
+}
+
+/** Returns the entries that match something or were deleted, oldest first. */
+export const listKnownEntries = memoizeByReference(
+  ({ groups, matches, deletedIds }: ImportReview): ImportEntry[] =>
+    groups
+      .flatMap(({ entries }) =>
+        entries.filter(({ id }) => matches.has(id) || deletedIds.has(id)),
+      )
+      .sort((a, b) => a.dayNumber - b.dayNumber),
+);
+
+/** A payment this soon after a deadline is more likely late than early for the next. */
+const LATE_PAYMENT_DAYS = 21;
+
+function suggestQuarter(date: CalendarDate): QuarterKey {
+  return getUpcomingQuarter(addDays(date, -LATE_PAYMENT_DAYS));
+}
+
+/** Returns the quarters that a payment on `date` can plausibly be for, oldest first. */
+export function listPaymentQuarters(date: CalendarDate): QuarterKey[] {
+  return [-2, -1, 0, 1].map((offset) =>
+    addQuarters(suggestQuarter(date), offset),
+  );
+}
+
+export function getPaymentQuarter(
+  { id, date }: ImportEntry,
+  { quarters }: ImportDecisions,
+): QuarterKey {
+  return quarters[id] ?? suggestQuarter(date);
+}

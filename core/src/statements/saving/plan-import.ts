@@ -1,0 +1,204 @@
+import type { BillLink } from '../../bills/payments';
+import type { CalendarDate } from '../../dates';
+import type { Change, Draft, Rule } from '../../ledger/change';
+import type { Ledger } from '../../ledger/ledger';
+import { normalizeClassification } from '../../transactions/classification';
+import type { GroupChoice } from '../import-records';
+import {
+  type IncrementalTask,
+  runToCompletion,
+  visitInBatches,
+} from '../incremental-task';
+import type { ReadOptions } from '../reading/read-options';
+import type { BillOffer } from '../review/bill-offers';
+import {
+  getGroupChoice,
+  getPaymentQuarter,
+  type ImportDecisions,
+} from '../review/decisions';
+import { indexTransactionsById } from '../review/duplicates';
+import type { ImportEntry } from '../review/entries';
+import { supersedeBankRows } from '../review/processor-transfers';
+import type { ImportReview } from '../review/review-statement';
+import { hashText } from '../text';
+import {
+  createMatchDrafts,
+  createRowDraft,
+  createTaxPaymentDrafts,
+  type DraftContext,
+} from './row-drafts';
+
+export interface ImportInput {
+  fileName: string;
+  /** The options that the statement was read with, remembered for its layout. */
+  readOptions: ReadOptions;
+  review: ImportReview;
+  decisions: ImportDecisions;
+}
+
+export interface ImportPlan {
+  importId: string;
+  change: Change;
+  /** What `change` was computed from. */
+  ledger: Ledger;
+  input: ImportInput;
+}
+
+/** Returns the offers whose charges are all being added as expenses. */
+export function listAvailableBillOffers(
+  { billOffers }: ImportReview,
+  decisions: ImportDecisions,
+): BillOffer[] {
+  const excludedIds = [...decisions.excludedIds];
+  return billOffers.filter(
+    ({ group, billLinks }) =>
+      getGroupChoice(group, decisions).treatment === 'expense' &&
+      !excludedIds.some((id) => billLinks.has(id)),
+  );
+}
+
+/** Equal on two devices that import the same rows, and distinct from earlier imports. */
+function deriveImportId(
+  { statementImports }: Ledger,
+  { groups }: ImportReview,
+) {
+  const digest = hashText(
+    groups.map(({ entries }) => [entries.length, entries[0]?.id]).join(),
+  );
+  const usedIds = new Set(statementImports.map(({ id }) => id));
+  let sequenceNumber = 0;
+  while (usedIds.has(`import:${digest}:${sequenceNumber}`)) sequenceNumber += 1;
+  return `import:${digest}:${sequenceNumber}`;
+}
+
+function createEntryDrafts(
+  entry: ImportEntry,
+  choice: GroupChoice,
+  billLink: BillLink | undefined,
+  { review, decisions }: ImportInput,
+  context: DraftContext,
+): Draft[] {
+  const isSeparate = decisions.separateIds.has(entry.id);
+  if (review.deletedIds.has(entry.id) && !isSeparate) return [];
+  // Without a processor, no later file or invoice supersedes what the user kept apart.
+  const source = isSeparate ? { ...entry, processor: null } : entry;
+  const row = createRowDraft(source, choice, context);
+
+  const match = review.matches.get(entry.id);
+  if (match && !isSeparate)
+    return createMatchDrafts(row, match, context.ledger);
+  if (choice.treatment === 'exclude' || decisions.excludedIds.has(entry.id)) {
+    return [];
+  }
+  if (choice.treatment === 'taxPayment') {
+    const quarter = getPaymentQuarter(entry, decisions);
+    return createTaxPaymentDrafts(row, quarter, entry.kind === 'taxPayment');
+  }
+  return [billLink ? { ...row, billLink } : row];
+}
+
+function createPreferenceDrafts({
+  readOptions,
+  review,
+  decisions,
+}: ImportInput): Draft[] {
+  const { layoutKey } = review.statement;
+  const choices = Object.entries(decisions.choices).map(
+    ([id, choice]): Draft => ({ type: 'payeeChoice', id, choice }),
+  );
+  if (Object.keys(readOptions).length === 0) return choices;
+  const id = `layout:${layoutKey}`;
+  return [
+    ...choices,
+    { type: 'statementLayout', id, layoutKey, options: readOptions },
+  ];
+}
+
+/** Returns everything that confirming the import writes, as one change. */
+export function* planImport(
+  ledger: Ledger,
+  input: ImportInput,
+  today: CalendarDate,
+): IncrementalTask<ImportPlan> {
+  const { fileName, review, decisions } = input;
+  const importId = deriveImportId(ledger, review);
+  const context = { ledger, importId, today };
+  const offers = listAvailableBillOffers(review, decisions).filter(({ id }) =>
+    decisions.acceptedBillIds.has(id),
+  );
+  const billLinks = new Map(offers.flatMap((offer) => [...offer.billLinks]));
+  const transactions = indexTransactionsById(ledger.transactions);
+
+  const rowDrafts: Draft[] = [];
+  let rowCount = 0;
+  const items = review.groups.flatMap((group) => {
+    const choice = getGroupChoice(group, decisions);
+    return group.entries.map((entry) => ({ entry, choice }));
+  });
+  yield* visitInBatches(items, ({ entry, choice }) => {
+    // Another device can have delivered the row during the review.
+    if (transactions.has(entry.id)) return;
+    const billLink = billLinks.get(entry.id);
+    const drafts = createEntryDrafts(entry, choice, billLink, input, context);
+    if (drafts.length > 0) rowCount += 1;
+    rowDrafts.push(...drafts);
+  });
+
+  const bills = offers.map(({ id, group, terms }): Draft => ({
+    type: 'bill',
+    id,
+    name: group.name,
+    terms,
+    ...normalizeClassification(getGroupChoice(group, decisions)),
+  }));
+  const importRecord: Draft = {
+    type: 'statementImport',
+    id: importId,
+    fileName,
+    date: today,
+    layoutKey: review.statement.layoutKey,
+    rowCount,
+    billIds: offers.map(({ id }) => id),
+  };
+  const { put = [], remove = [] } = supersedeBankRows(
+    ledger,
+    review.newTransfers,
+  );
+  // A row added again after its match was deleted no longer needs its link.
+  const obsoleteLinks = ledger.importLinks.filter(
+    ({ row }) =>
+      decisions.separateIds.has(row.id) &&
+      rowDrafts.some(({ id }) => id === row.id),
+  );
+  return {
+    importId,
+    ledger,
+    input,
+    change: {
+      put: [
+        importRecord,
+        ...rowDrafts,
+        ...bills,
+        ...review.newTransfers.map((transfer) => ({ ...transfer, importId })),
+        ...put,
+        ...createPreferenceDrafts(input),
+      ],
+      remove: [...remove, ...obsoleteLinks],
+    },
+  };
+}
+
+/** Applies `plan`, or a fresh one if the ledger has changed since it was made. */
+export const confirmImport: Rule<ImportPlan> = (ledger, plan, { today }) =>
+  ledger === plan.ledger
+    ? plan.change
+    : runToCompletion(planImport(ledger, plan.input, today)).change;
+
+/** Returns the user's last answers for files with `layoutKey`. */
+export function getRememberedOptions(
+  { statementLayouts }: Ledger,
+  layoutKey: string,
+): ReadOptions {
+  const layout = statementLayouts.find((item) => item.layoutKey === layoutKey);
+  return layout?.options ?? {};
+}

@@ -1,0 +1,119 @@
+import { sumBy } from 'es-toolkit/math';
+
+import { findBalanceCheck, getBalance } from '../../balance/balance';
+import { isIncludedInCheck } from '../../balance/balance-check';
+import { type CalendarDate, getYear } from '../../dates';
+import { type Cents, sumAmounts } from '../../money';
+import { isFiledBeforeFirstUse } from '../../tax/reserve';
+import type { IncrementalTask } from '../incremental-task';
+import { previewChange } from '../preview-change';
+import { getGroupChoice, listNewGroups } from '../review/decisions';
+import type { ImportInput, ImportPlan } from './plan-import';
+
+export interface Subtotal {
+  count: number;
+  amount: Cents;
+}
+
+export interface ImportSummary {
+  income: Subtotal;
+  businessExpenses: Subtotal;
+  personalExpenses: Subtotal;
+  refunds: Subtotal;
+  taxPayments: Subtotal;
+  addedCount: number;
+  /** What the added income sets aside, before tax payments draw on it. */
+  reserve: Cents;
+  settledBillCount: number;
+  receivedIncomeCount: number;
+  newBillCount: number;
+  /** Entries that the ledger already has, as duplicates or matches. */
+  knownCount: number;
+  excludedCount: number;
+  /** Transactions of earlier bank imports that this processor's file replaces. */
+  supersededCount: number;
+  balanceBefore: Cents;
+  balanceAfter: Cents;
+  /** The date of the balance check, if its cash already includes some added rows. */
+  coveringCheckDate: CalendarDate | null;
+}
+
+function createSubtotal(items: readonly { amount: Cents }[]): Subtotal {
+  return { count: items.length, amount: sumAmounts(items) };
+}
+
+function countExcludedEntries({ review, decisions }: ImportInput): number {
+  return sumBy(listNewGroups(review, decisions.separateIds), (group) =>
+    getGroupChoice(group, decisions).treatment === 'exclude'
+      ? group.entries.length
+      : group.entries.filter(({ id }) => decisions.excludedIds.has(id)).length,
+  );
+}
+
+export function* summarizeImport(
+  { importId, change, ledger, input }: ImportPlan,
+  today: CalendarDate,
+): IncrementalTask<ImportSummary> {
+  const { review, decisions } = input;
+  const { put = [], remove = [] } = change;
+  const ledgerAfter = yield* previewChange(ledger, change, today);
+  const balanceAfter = getBalance(ledgerAfter, today).balance;
+  yield 1;
+
+  const added = put
+    .filter((draft) => draft.type === 'transaction')
+    .filter(({ statementOrigin }) => statementOrigin?.importId === importId);
+  const incomes = added.filter(({ kind }) => kind === 'income');
+  const purchases = added.filter(
+    ({ kind, isRefund }) => kind === 'expense' && !isRefund,
+  );
+  const taxPayments = put
+    .filter((draft) => draft.type === 'taxPayment')
+    .map((payment) => ({
+      amount: payment.federalAmount + payment.stateAmount,
+    }));
+  const reservingIncomes = incomes.filter(
+    ({ isExpected, date }) =>
+      !isExpected && !isFiledBeforeFirstUse(ledger.settings, getYear(date)),
+  );
+  const matches = [...review.matches].filter(
+    ([id]) => !decisions.separateIds.has(id),
+  );
+  const settledBillCount = matches.filter(
+    ([, match]) => match.occurrence,
+  ).length;
+  const receivedIncomeCount = put.filter(
+    (draft) => draft.type === 'importLink' && draft.previousValues?.isExpected,
+  ).length;
+  const check = findBalanceCheck(ledger);
+
+  return {
+    income: createSubtotal(incomes),
+    businessExpenses: createSubtotal(
+      purchases.filter(({ tag }) => tag === 'business'),
+    ),
+    personalExpenses: createSubtotal(
+      purchases.filter(({ tag }) => tag === 'personal'),
+    ),
+    refunds: createSubtotal(added.filter(({ isRefund }) => isRefund)),
+    taxPayments: createSubtotal(taxPayments),
+    addedCount: added.length + taxPayments.length,
+    reserve: sumBy(reservingIncomes, ({ reserveAmount }) => reserveAmount),
+    settledBillCount,
+    receivedIncomeCount,
+    newBillCount: put.filter(({ type }) => type === 'bill').length,
+    knownCount:
+      review.duplicates.length +
+      matches.length -
+      settledBillCount -
+      receivedIncomeCount,
+    excludedCount: countExcludedEntries(input) + review.foreignRows.length,
+    supersededCount: remove.filter(({ type }) => type === 'transaction').length,
+    balanceBefore: getBalance(ledger, today).balance,
+    balanceAfter,
+    coveringCheckDate:
+      check && added.some((row) => isIncludedInCheck(check, row))
+        ? check.date
+        : null,
+  };
+}
