@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import { spacing } from '../../theme';
+import { WaveIllustration } from './wave-illustration';
 
 export function WelcomeScreen() {
   return (
@@ -49,6 +50,7 @@ export function WelcomeScreen() {
           </Text>
           <Text color="onDeepMuted">Made for income that comes in waves.</Text>
         </View>
+        <WaveIllustration />
       </DeepCard>
       <RowGroup>
         <ListRow
@@ -78,11 +80,10 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     marginTop: spacing.margin,
-    padding: 22,
-    gap: 32,
+    padding: 0,
     justifyContent: 'space-between',
   },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  pitch: { gap: 10 },
-  headline: { fontSize: 36, lineHeight: 41 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 22 },
+  pitch: { gap: 8, paddingHorizontal: 22, paddingBottom: 16 },
+  headline: { fontSize: 32, lineHeight: 38 },
 });
