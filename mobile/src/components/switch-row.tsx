@@ -12,6 +12,7 @@ export interface SwitchRowProps extends Pick<
   onChange: (isOn: boolean) => unknown;
 }
 
+/** The label extends the switch's touch area. Assistive technology uses the switch itself. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
   // react-native-web reads the "on" color from activeThumbColor.
@@ -19,18 +20,22 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
     thumbColor: colors.onDeep,
     activeThumbColor: colors.onDeep,
   };
+  const toggle = () => {
+    playHaptic();
+    onChange(!isOn);
+  };
   return (
     <ListRow
       {...rowProps}
+      role="none"
+      tabIndex={-1}
+      hasChevron={false}
+      onPress={toggle}
       trailing={
         <Switch
           aria-label={rowProps.title}
           value={isOn}
-          onValueChange={(value) => {
-            playHaptic();
-            onChange(value);
-          }}
-          hitSlop={12}
+          onValueChange={toggle}
           trackColor={{ false: colors.outline, true: colors.action }}
           {...thumbProps}
         />
