@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { MAX_CONTENT_WIDTH, useColors } from '../../theme';
 
 const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
+  { name: 'calendar', label: 'Calendar', icon: CalendarDays },
   { name: 'transactions', label: 'Transactions', icon: ArrowLeftRight },
 ];
 

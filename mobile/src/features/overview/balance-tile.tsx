@@ -1,14 +1,13 @@
 import { findBalanceCheck, formatDate, hasBalance } from '@ebbwise/core';
 import { router } from 'expo-router';
 
-import { Figure, LinkButton, Text, useMoney } from '../../components';
+import { Figure, LinkButton, Text, Tile, useMoney } from '../../components';
 import {
   selectBalance,
   useAppSelector,
   useLedger,
   useToday,
 } from '../../store';
-import { Tile } from './tile';
 
 export function BalanceTile() {
   const money = useMoney();
@@ -21,6 +20,7 @@ export function BalanceTile() {
     <Tile
       testID="balance-tile"
       title="Balance today"
+      onPress={() => router.push('/outlook')}
       footer={
         <LinkButton
           label="Update balance"

@@ -6,10 +6,16 @@ import {
   projectNextIncome,
 } from '@ebbwise/core';
 
-import { Figure, formatCount, Pill, Text, useMoney } from '../../components';
+import {
+  Figure,
+  formatCount,
+  Pill,
+  Text,
+  Tile,
+  useMoney,
+} from '../../components';
 import { createLedgerSelector, useAppSelector, useToday } from '../../store';
 import type { Tone } from '../../theme';
-import { Tile } from './tile';
 
 const CONFIDENCE_BADGES: Record<Confidence, { label: string; tone: Tone }> = {
   high: { label: 'High confidence', tone: 'good' },

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen } from '../../components';
-import { spacing } from '../../theme';
+import { IconButton, Screen, TileRow } from '../../components';
 import { OverdueBillsCard } from '../bills';
+import { TightBanner } from '../outlook';
 import { LeftoverCard, TrendCard } from '../periods';
 import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
@@ -28,19 +27,16 @@ export function OverviewScreen() {
         </>
       }
     >
+      <TightBanner />
       <LeftoverCard />
       <FirstStepsCard />
       <WeeklyOffer />
-      <View style={styles.tiles}>
+      <TileRow>
         <BalanceTile />
         <NextIncomeTile />
-      </View>
+      </TileRow>
       <OverdueBillsCard />
       <TrendCard />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-});

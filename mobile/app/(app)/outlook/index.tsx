@@ -1,0 +1,1 @@
+export { OutlookScreen as default } from '../../../src/features/outlook';

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+
+export function Legend({ children }: PropsWithChildren) {
+  return <View style={styles.legend}>{children}</View>;
+}
+
+/** Its children draw the symbol that `label` explains. */
+export function LegendItem({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>) {
+  return (
+    <View style={styles.item}>
+      {children}
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 6 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

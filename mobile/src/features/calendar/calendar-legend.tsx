@@ -1,0 +1,44 @@
+import type { DayStatus } from '@ebbwise/core';
+import { StyleSheet, View } from 'react-native';
+
+import { Legend, LegendItem } from '../../components';
+import { useSettings } from '../../store';
+import { TONES, useColors } from '../../theme';
+import { getStatusFill, STATUS_TONES, useStatusLabels } from './day-status';
+import { BillMarker, PayMarker } from './markers';
+
+function StatusItem({ status }: { status: DayStatus }) {
+  const colors = useColors();
+  const backgroundColor = colors[getStatusFill(status)];
+  const borderColor = colors[TONES[STATUS_TONES[status]].foreground];
+  return (
+    <LegendItem label={useStatusLabels()[status]}>
+      <View style={[styles.swatch, { backgroundColor, borderColor }]} />
+    </LegendItem>
+  );
+}
+
+export function CalendarLegend() {
+  const { tightThreshold } = useSettings();
+  return (
+    <View style={styles.legend}>
+      <Legend>
+        <LegendItem label="Pay">
+          <PayMarker />
+        </LegendItem>
+        <LegendItem label="Bill">
+          <BillMarker />
+        </LegendItem>
+        <StatusItem status="covered" />
+        {tightThreshold > 0 && <StatusItem status="underThreshold" />}
+        <StatusItem status="belowZero" />
+        <StatusItem status="alert" />
+      </Legend>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { paddingHorizontal: 6, paddingVertical: 4 },
+  swatch: { width: 11, height: 11, borderRadius: 3, borderWidth: 1 },
+});

@@ -1,0 +1,97 @@
+import {
+  addMonths,
+  type CalendarDate,
+  formatMonth,
+  getDateInMonth,
+  getDayOfMonth,
+  getLaterDate,
+  getMonth,
+  getOutlookRange,
+  listCashCalendarDays,
+} from '@ebbwise/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, IconButton, MonthGrid, Screen } from '../../components';
+import { useAppSelector, useLedger, useToday } from '../../store';
+import { NoBalanceState, selectOutlook, TightBanner } from '../outlook';
+import { CalendarLegend } from './calendar-legend';
+import { DayCell, DayNumber } from './day-cell';
+import { DayDetail } from './day-detail';
+
+export function CalendarScreen() {
+  const today = useToday();
+  // The key resets the selection, which a new date can put out of range.
+  return <CashCalendar key={today} today={today} />;
+}
+
+function CashCalendar({ today }: { today: CalendarDate }) {
+  const ledger = useLedger();
+  const outlook = useAppSelector(selectOutlook);
+  const [selectedDate, setSelectedDate] = useState(today);
+  const month = getMonth(selectedDate);
+  const days = useMemo(
+    () => (outlook ? listCashCalendarDays(ledger, outlook, month) : []),
+    [ledger, outlook, month],
+  );
+  const findDay = (date: CalendarDate) => days[getDayOfMonth(date) - 1];
+  const selectedDay = findDay(selectedDate);
+
+  const changeMonth = (monthCount: number) =>
+    setSelectedDate(
+      getLaterDate(getDateInMonth(addMonths(month, monthCount), 1), today),
+    );
+
+  const renderDay = (date: CalendarDate) => {
+    const day = findDay(date);
+    return day ? (
+      <DayCell
+        day={day}
+        isSelected={date === selectedDate}
+        onPress={() => setSelectedDate(date)}
+      />
+    ) : (
+      <DayNumber date={date} color="muted" />
+    );
+  };
+
+  return (
+    <Screen
+      kind="tab"
+      title={formatMonth(month)}
+      actions={
+        <>
+          <IconButton
+            label="Previous month"
+            icon={ChevronLeft}
+            disabled={month === getMonth(today)}
+            onPress={() => changeMonth(-1)}
+          />
+          <IconButton
+            label="Next month"
+            icon={ChevronRight}
+            disabled={month === getMonth(getOutlookRange(today).end)}
+            onPress={() => changeMonth(1)}
+          />
+        </>
+      }
+    >
+      <TightBanner />
+      <Card style={styles.grid}>
+        <MonthGrid month={month} renderDay={renderDay} />
+        {outlook && <CalendarLegend />}
+      </Card>
+      {outlook && selectedDay ? (
+        <DayDetail day={selectedDay} outlook={outlook} />
+      ) : (
+        <NoBalanceState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: 8 },
+});

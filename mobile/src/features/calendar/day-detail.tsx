@@ -1,0 +1,88 @@
+import {
+  type CashCalendarDay,
+  formatWeekdayDate,
+  getBalance,
+  type Outlook,
+} from '@ebbwise/core';
+import Plus from 'lucide-react-native/icons/plus';
+
+import {
+  Button,
+  Card,
+  Footnote,
+  HeadingRow,
+  Pill,
+  RowGroup,
+  Section,
+  useMoney,
+  ValueLine,
+} from '../../components';
+import { useLedger } from '../../store';
+import { OccurrenceRow } from '../bills';
+import { CashFlowRows } from '../outlook';
+import { openNewTransaction, TransactionRow } from '../transactions';
+import { STATUS_TONES, useStatusLabels } from './day-status';
+
+interface DayDetailProps {
+  day: CashCalendarDay;
+  outlook: Outlook;
+}
+
+export function DayDetail({ day, outlook }: DayDetailProps) {
+  const ledger = useLedger();
+  const money = useMoney();
+  const statusLabels = useStatusLabels();
+  const { date, projection, recordedOccurrences, recordedTransactions } = day;
+  const hasRecords =
+    recordedOccurrences.length + recordedTransactions.length > 0;
+
+  return (
+    <>
+      <Card testID="day-detail">
+        <HeadingRow title={formatWeekdayDate(date, outlook.today)}>
+          {projection && (
+            <Pill
+              label={statusLabels[projection.status]}
+              tone={STATUS_TONES[projection.status]}
+            />
+          )}
+        </HeadingRow>
+        {projection ? (
+          <CashFlowRows outlook={outlook} range={{ start: date, end: date }} />
+        ) : (
+          <ValueLine
+            testID="end-balance"
+            label="Balance at day end"
+            value={money.format(getBalance(ledger, date).balance)}
+          />
+        )}
+      </Card>
+      {day.isPayDateWithoutAmount && (
+        <Footnote>
+          This is a pay day. To count it, add the payment you expect, or set
+          your usual pay in Settings.
+        </Footnote>
+      )}
+      {hasRecords && (
+        <Section title={projection ? 'Already recorded' : 'On this day'}>
+          <RowGroup>
+            {recordedOccurrences.map((occurrence) => (
+              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+            ))}
+            {recordedTransactions.map((transaction) => (
+              <TransactionRow key={transaction.id} transaction={transaction} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={
+          date > outlook.today ? 'Add an expected payment' : 'Add a transaction'
+        }
+        onPress={() => openNewTransaction({ kind: 'income', date })}
+      />
+    </>
+  );
+}

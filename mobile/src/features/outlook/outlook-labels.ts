@@ -1,0 +1,99 @@
+import {
+  type AlertCause,
+  type CalendarDate,
+  type Cents,
+  countDaysBetween,
+  type DailyBalance,
+  formatDate,
+  getAlertCause,
+  getRelativeDayName,
+  type KnownItem,
+  type MoneyFormatter,
+  type Outlook,
+  type TightAlert,
+} from '@ebbwise/core';
+import { compact } from 'es-toolkit/array';
+
+import { formatCount } from '../../components';
+
+/** `today`, `tomorrow`, `on Jan 19` */
+export function formatOnDate(date: CalendarDate, today: CalendarDate): string {
+  return (
+    getRelativeDayName(date, today)?.toLowerCase() ??
+    `on ${formatDate(date, today)}`
+  );
+}
+
+/** `Today`, `Tomorrow`, `In 12 days` */
+export function formatLeadTime(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return (
+    getRelativeDayName(date, today) ??
+    `In ${formatCount(countDaysBetween(today, date), 'day')}`
+  );
+}
+
+/** `$40 on Jan 19` */
+export function formatDailyBalance(
+  { balance, date }: DailyBalance,
+  today: CalendarDate,
+  money: MoneyFormatter,
+): string {
+  return `${money.formatShort(balance)} ${formatOnDate(date, today)}`;
+}
+
+// Hermes does not implement Intl.ListFormat.
+function formatList(phrases: readonly string[]): string {
+  return compact([phrases.slice(0, -1).join(', '), phrases.at(-1)]).join(
+    ' and ',
+  );
+}
+
+function describeOutflows(cause: AlertCause, money: MoneyFormatter): string {
+  const describeItems = (items: KnownItem[], total: Cents, noun: string) =>
+    items[0] &&
+    `${money.formatShort(total)} for ${items.length === 1 ? items[0].name : formatCount(items.length, noun)}`;
+  return formatList(
+    compact([
+      describeItems(cause.bills, cause.billTotal, 'bill'),
+      describeItems(
+        cause.otherPayments,
+        cause.otherPaymentTotal,
+        'planned payment',
+      ),
+      cause.estimatedSpending > 0 &&
+        `about ${money.formatRounded(cause.estimatedSpending)} of everyday spending`,
+    ]),
+  );
+}
+
+function describeLaterIncome(
+  { nextIncomeDate }: AlertCause,
+  { incomeMethod, today }: Outlook,
+): string | null {
+  if (nextIncomeDate) {
+    return `More income is expected around ${formatDate(nextIncomeDate, today)}.`;
+  }
+  return incomeMethod && 'Only income that you can count on is included.';
+}
+
+export function describeAlertCause(
+  outlook: Outlook,
+  alert: TightAlert,
+  money: MoneyFormatter,
+): string {
+  const { today, currentBalance, threshold } = outlook;
+  const cause = getAlertCause(outlook, alert.date);
+  const outflows = describeOutflows(cause, money);
+  const limit = `your ${money.formatShort(threshold)} threshold`;
+  return compact([
+    outflows
+      ? `After ${outflows}, you’re down to ${money.formatShort(alert.balance)}, under ${limit}.`
+      : `Your balance of ${money.formatShort(currentBalance)} is already under ${limit}.`,
+    alert.lowestDay.date !== alert.date &&
+      `It falls to ${formatDailyBalance(alert.lowestDay, today, money)}.`,
+    describeLaterIncome(cause, outlook),
+  ]).join(' ');
+}

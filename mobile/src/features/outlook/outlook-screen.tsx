@@ -1,0 +1,72 @@
+import {
+  addDays,
+  ALERT_WINDOW_DAYS,
+  findLowestDay,
+  findTightAlert,
+  hasEnoughHistory,
+  MIN_HISTORY_DAYS,
+  sliceAlertWindow,
+} from '@ebbwise/core';
+import { router } from 'expo-router';
+
+import { Button, Card, Footnote, Screen, Section } from '../../components';
+import { useAppSelector, useLedger } from '../../store';
+import { CashFlowRows } from './cash-flow-rows';
+import { NoBalanceState } from './no-balance-state';
+import { OutlookChartCard } from './outlook-chart-card';
+import { OutlookHeadline } from './outlook-headline';
+import { RemedySections } from './remedy-sections';
+import { selectLongRangeOutlook } from './selectors';
+import { SpendingLimitTiles } from './spending-limit-tiles';
+import { StaleBalanceBanner } from './stale-balance-banner';
+import { UncountedIncomeSection } from './uncounted-income-section';
+
+const TITLE = 'Cash outlook';
+
+export function OutlookScreen() {
+  const ledger = useLedger();
+  const outlook = useAppSelector(selectLongRangeOutlook);
+  if (!outlook) {
+    return (
+      <Screen title={TITLE}>
+        <NoBalanceState />
+      </Screen>
+    );
+  }
+
+  const { today } = outlook;
+  const alert = findTightAlert(outlook);
+  const lowestDay = findLowestDay(sliceAlertWindow(outlook.days));
+  const end = alert?.lowestDay.date ?? addDays(today, ALERT_WINDOW_DAYS);
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Can I afford something?"
+          variant="secondary"
+          onPress={() => router.push('/outlook/afford')}
+        />
+      }
+    >
+      <OutlookHeadline outlook={outlook} alert={alert} lowestDay={lowestDay} />
+      <OutlookChartCard outlook={outlook} markedDay={alert ?? lowestDay} />
+      <StaleBalanceBanner />
+      <RemedySections outlook={outlook} />
+      <SpendingLimitTiles outlook={outlook} />
+      <UncountedIncomeSection />
+      <Section title={alert ? 'What causes the dip' : 'What’s ahead'}>
+        <Card>
+          <CashFlowRows outlook={outlook} range={{ start: today, end }} />
+        </Card>
+        {!hasEnoughHistory(ledger, today) && (
+          <Footnote>
+            Once you have {MIN_HISTORY_DAYS} days of history, this also
+            estimates your everyday spending and your income.
+          </Footnote>
+        )}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import {
+  applyRemedy,
+  type CalendarDate,
+  formatDate,
+  listRemedies,
+  type MoneyFormatter,
+  type Outlook,
+  type Remedy,
+} from '@ebbwise/core';
+import { partition } from 'es-toolkit/array';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+
+import {
+  type IconSource,
+  ListRow,
+  RowGroup,
+  Section,
+  useMoney,
+} from '../../components';
+import { useLedger, useToday } from '../../store';
+import { useCommit } from '../saving';
+import { formatOnDate } from './outlook-labels';
+
+interface RemedyLabels {
+  icon: IconSource;
+  title: string;
+  subtitle: string;
+  undoMessage: string;
+}
+
+function describeRemedy(
+  remedy: Remedy,
+  today: CalendarDate,
+  money: MoneyFormatter,
+): RemedyLabels {
+  const effect = `Lowest balance becomes ${money.formatShort(remedy.lowestBalance)}`;
+  switch (remedy.kind) {
+    case 'moveBill':
+      return {
+        icon: CalendarClock,
+        title: `Pay ${remedy.occurrence.name} ${formatOnDate(remedy.date, today)}`,
+        subtitle: effect,
+        undoMessage: `${remedy.occurrence.name} moved to ${formatDate(remedy.date, today)}`,
+      };
+    case 'addIncome': {
+      const amount = money.formatShort(remedy.amount);
+      const deadline =
+        remedy.date === today
+          ? 'today'
+          : `by ${formatDate(remedy.date, today)}`;
+      return {
+        icon: HandCoins,
+        title: `Bring in ${amount} more ${deadline}`,
+        subtitle:
+          remedy.net < remedy.amount ? `${effect}, after tax reserve` : effect,
+        undoMessage: `${amount} added as expected income`,
+      };
+    }
+  }
+}
+
+function RemedySection({
+  title,
+  remedies,
+}: {
+  title: string;
+  remedies: readonly Remedy[];
+}) {
+  const commit = useCommit();
+  const money = useMoney();
+  const today = useToday();
+  if (remedies.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {remedies.map((remedy) => {
+          const { undoMessage, ...labels } = describeRemedy(
+            remedy,
+            today,
+            money,
+          );
+          return (
+            <ListRow
+              key={remedy.id}
+              tone="action"
+              {...labels}
+              onPress={() => commit(applyRemedy, remedy, { undoMessage })}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function RemedySections({ outlook }: { outlook: Outlook }) {
+  const [fullRemedies, partialRemedies] = partition(
+    listRemedies(useLedger(), outlook),
+    ({ clearsAlert }) => clearsAlert,
+  );
+  return (
+    <>
+      <RemedySection
+        title={
+          fullRemedies.length > 1
+            ? 'Any one of these clears it'
+            : 'This clears it'
+        }
+        remedies={fullRemedies}
+      />
+      <RemedySection title="Part of the way" remedies={partialRemedies} />
+    </>
+  );
+}
