@@ -1,4 +1,7 @@
+export * from './business-year';
+export * from './deductions';
 export * from './quarter-dates';
 export * from './reserve';
 export * from './reserve-rate';
+export * from './reserve-year';
 export * from './tax-records';

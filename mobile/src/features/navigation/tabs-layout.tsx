@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
   { name: 'calendar', label: 'Calendar', icon: CalendarDays },
   { name: 'transactions', label: 'Transactions', icon: ArrowLeftRight },
+  { name: 'taxes', label: 'Taxes', icon: Landmark },
 ];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -1,0 +1,91 @@
+import { sumBy } from 'es-toolkit/math';
+
+import { sliceByDate } from '../collections';
+import type { CalendarDate } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, sumAmounts } from '../money';
+import {
+  isFiledBeforeFirstUse,
+  listReserveMovements,
+  type ReserveMovement,
+} from './reserve';
+import { getPaymentTotal, type TaxSettlement } from './tax-records';
+
+/** `reserved` − `released` − `paid` + `paidFromBalance` = `held`. */
+export interface ReserveYear {
+  /** Set aside from income, plus manual additions. */
+  reserved: Cents;
+  /** Returned to the balance, manually or by the settlement. */
+  released: Cents;
+  /** Estimated payments and the final payment. */
+  paid: Cents;
+  /** The part of `paid` that the reserve did not cover. */
+  paidFromBalance: Cents;
+  held: Cents;
+  /** Oldest first. */
+  movements: ReserveMovement[];
+  settlement: TaxSettlement | undefined;
+  isSettled: boolean;
+}
+
+export function findTaxSettlement(
+  { taxSettlements }: Ledger,
+  taxYear: number,
+): TaxSettlement | undefined {
+  return taxSettlements.find((settlement) => settlement.taxYear === taxYear);
+}
+
+export function isYearSettled(ledger: Ledger, taxYear: number): boolean {
+  return (
+    isFiledBeforeFirstUse(ledger.settings, taxYear) ||
+    findTaxSettlement(ledger, taxYear) !== undefined
+  );
+}
+
+/** Splits a final payment between the reserve and the balance. */
+export function splitFinalPayment(
+  held: Cents,
+  finalPayment: Cents,
+): { fromBalance: Cents; released: Cents } {
+  return {
+    fromBalance: Math.max(0, finalPayment - held),
+    released: Math.max(0, held - finalPayment),
+  };
+}
+
+function getReleasedAmount({ event, amount }: ReserveMovement): Cents {
+  if (event.type === 'taxSettlement')
+    return splitFinalPayment(-amount, event.finalPayment).released;
+  return event.type === 'reserveAdjustment' ? Math.max(0, -amount) : 0;
+}
+
+export function summarizeReserveYear(
+  ledger: Ledger,
+  taxYear: number,
+  today: CalendarDate,
+): ReserveYear {
+  const selectYear = <Item extends { date: CalendarDate; taxYear: number }>(
+    items: readonly Item[],
+  ) =>
+    sliceByDate(items, { end: today }).filter(
+      (item) => item.taxYear === taxYear,
+    );
+  const movements = selectYear(listReserveMovements(ledger));
+  const settlement = findTaxSettlement(ledger, taxYear);
+  const reserved = sumAmounts(movements.filter(({ amount }) => amount > 0));
+  const released = sumBy(movements, getReleasedAmount);
+  const held = sumAmounts(movements);
+  const paid =
+    sumBy(selectYear(ledger.taxPayments), getPaymentTotal) +
+    (settlement?.finalPayment ?? 0);
+  return {
+    reserved,
+    released,
+    paid,
+    paidFromBalance: paid - (reserved - released - held),
+    held,
+    movements,
+    settlement,
+    isSettled: isYearSettled(ledger, taxYear),
+  };
+}

@@ -1,0 +1,1 @@
+export { BusinessTransactionsScreen as default } from '../../src/features/taxes';

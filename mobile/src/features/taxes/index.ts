@@ -1,0 +1,2 @@
+export { BusinessTransactionsScreen } from './business-transactions-screen';
+export { TaxesScreen } from './taxes-screen';
