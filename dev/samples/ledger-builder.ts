@@ -6,8 +6,10 @@ import {
   completeOnboarding,
   createLedger,
   getDayOfMonth,
+  type GoalInput,
   type Rule,
   saveBill,
+  saveGoal,
   saveTransaction,
   type Settings,
   stampChange,
@@ -88,6 +90,23 @@ export class LedgerBuilder {
       ...overrides,
     };
     this.commit(saveBill, input);
+    return input.id;
+  }
+
+  /** Saves an active goal with a 50% share, unless overridden, and returns its id. */
+  addGoal(target: Cents, overrides: Partial<GoalInput> = {}): string {
+    const input: GoalInput = {
+      id: this.createId(),
+      name: 'Emergency fund',
+      target,
+      share: 50_00,
+      deadline: null,
+      isActive: true,
+      startingAmount: 0,
+      isStartingAmountInBalance: true,
+      ...overrides,
+    };
+    this.commit(saveGoal, input);
     return input.id;
   }
 

@@ -2,9 +2,10 @@ import { sumBy } from 'es-toolkit/math';
 
 import { sliceByDate } from '../collections';
 import { addDays, type CalendarDate, type DateRange } from '../dates';
+import { sumGoalMovements } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
-import type { Cents } from '../money';
-import { getReserveHeld } from '../tax/reserve';
+import { type Cents, sumAmounts } from '../money';
+import { getReserveHeld, listReserveMovements } from '../tax/reserve';
 import { getPaymentTotal } from '../tax/tax-records';
 import { sumCashFlow } from '../transactions/transaction';
 import {
@@ -16,6 +17,7 @@ import {
 export interface BalanceBreakdown {
   cash: Cents;
   reserveHeld: Cents;
+  goalSavings: Cents;
   /** The money that is free to use. */
   balance: Cents;
 }
@@ -49,6 +51,9 @@ function sumMovements(
     sumBy(
       selectMovements(ledger.taxSettlements),
       ({ refund, finalPayment }) => refund - finalPayment,
+    ) +
+    sumAmounts(
+      selectMovements(ledger.goalTransfers).filter(({ addsCash }) => addsCash),
     )
   );
 }
@@ -82,5 +87,16 @@ export function getBalance(
 ): BalanceBreakdown {
   const cash = getCash(ledger, date);
   const reserveHeld = getReserveHeld(ledger, date);
-  return { cash, reserveHeld, balance: cash - reserveHeld };
+  const goalSavings = sumGoalMovements(ledger, { end: date });
+  const balance = cash - reserveHeld - goalSavings;
+  return { cash, reserveHeld, goalSavings, balance };
+}
+
+/** Returns the balance at the end of `range` less the balance before it. */
+export function getBalanceChange(ledger: Ledger, range: DateRange): Cents {
+  return (
+    sumMovements(ledger, range, () => true) -
+    sumAmounts(sliceByDate(listReserveMovements(ledger), range)) -
+    sumGoalMovements(ledger, range)
+  );
 }

@@ -21,6 +21,11 @@ export interface Change {
    * below any user edit so that it never overrides one from another device.
    */
   isAutomatic?: boolean;
+  /**
+   * The stamp of an automatic write, far below any real time. Of two automatic
+   * versions of a record, the one with the higher stamp wins. Defaults to 0.
+   */
+  automaticStamp?: number;
   /** Marks removals that undo an import, which a later import may write again. */
   isRollback?: boolean;
 }
@@ -54,11 +59,17 @@ function findLiveRecord(id: string, getRecord: RecordLookup) {
 
 /** Converts `change` into the records and tombstones to store. */
 export function stampChange(
-  { put = [], remove = [], isAutomatic = false, isRollback }: Change,
+  {
+    put = [],
+    remove = [],
+    isAutomatic = false,
+    automaticStamp = 0,
+    isRollback,
+  }: Change,
   getRecord: RecordLookup,
   { today, now }: Pick<RuleContext, 'today' | 'now'>,
 ): StoredRecord[] {
-  const timestamp = isAutomatic ? 0 : now;
+  const timestamp = isAutomatic ? automaticStamp : now;
   // Exceeding the previous stamp lets an edit win even when the clock is behind.
   const getUpdatedAt = (id: string) =>
     Math.max(timestamp, (getRecord(id)?.updatedAt ?? 0) + 1);

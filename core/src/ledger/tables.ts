@@ -2,6 +2,11 @@ import type { z } from 'zod';
 
 import { balanceCheckSchema } from '../balance/balance-check';
 import { billSchema, occurrenceOverrideSchema } from '../bills/bill';
+import {
+  goalSchema,
+  goalTransferSchema,
+  periodCloseSchema,
+} from '../goals/goal-records';
 import { settingEntrySchema } from '../settings/settings';
 import {
   importLinkSchema,
@@ -21,10 +26,13 @@ import { transactionSchema } from '../transactions/transaction';
 export const TABLE_SCHEMAS = {
   balanceChecks: balanceCheckSchema,
   bills: billSchema,
+  goals: goalSchema,
+  goalTransfers: goalTransferSchema,
   importLinks: importLinkSchema,
   occurrenceOverrides: occurrenceOverrideSchema,
   payeeChoices: payeeChoiceSchema,
   processorTransfers: processorTransferSchema,
+  periodCloses: periodCloseSchema,
   reserveAdjustments: reserveAdjustmentSchema,
   settingEntries: settingEntrySchema,
   statementImports: statementImportSchema,

@@ -1,6 +1,7 @@
 import { listUnpaidOccurrences, type Occurrence } from '../bills/occurrences';
 import { compareStrings, sliceByDate } from '../collections';
 import { type CalendarDate, type DateRange, getLaterDate } from '../dates';
+import { getGoalAmount } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { getSignedAmount, type Transaction } from '../transactions/transaction';
@@ -40,8 +41,8 @@ function getDefaultName({ kind, isRefund }: Transaction): string {
 }
 
 /** Late income is dated before `range`, so it is not counted. */
-const listTransactionItems: KnownItemLister = ({ transactions }, range) =>
-  sliceByDate(transactions, range)
+const listTransactionItems: KnownItemLister = (ledger, range) =>
+  sliceByDate(ledger.transactions, range)
     .filter(({ date, isExpected }) => isExpected || date > range.start)
     .map((transaction) => ({
       kind: transaction.kind,
@@ -49,7 +50,10 @@ const listTransactionItems: KnownItemLister = ({ transactions }, range) =>
       id: transaction.id,
       name: transaction.note || getDefaultName(transaction),
       date: transaction.date,
-      amount: getSignedAmount(transaction) - transaction.reserveAmount,
+      amount:
+        getSignedAmount(transaction) -
+        transaction.reserveAmount +
+        getGoalAmount(ledger, transaction),
     }));
 
 const listScheduledPayItems: KnownItemLister = (ledger, range) =>

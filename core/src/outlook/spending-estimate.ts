@@ -20,8 +20,8 @@ const SPENDING_MARGIN: BasisPoints = 10_00;
 const OUTLIER_RANK = 4;
 const OUTLIER_FACTOR = 3;
 
-function isUnlinkedExpense({ kind, billLink }: Transaction): boolean {
-  return kind === 'expense' && !billLink;
+function isUnlinkedExpense({ kind, billLink, goalId }: Transaction): boolean {
+  return kind === 'expense' && !billLink && !goalId;
 }
 
 /** True for a payment that predates its bill, such as rent in an imported statement. */

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 
 import { listOccurrences, type Occurrence } from '../bills/occurrences';
 import { sliceByDate } from '../collections';
+import { getGoalAmount } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import {
@@ -21,7 +22,10 @@ export interface PeriodSummary {
   income: Cents;
   bills: Cents;
   reserve: Cents;
+  /** What the closes that begin in the period allocated. */
+  goals: Cents;
   leftover: Cents;
+  /** Omits what goals paid for, which an earlier leftover has already counted. */
   otherSpending: Cents;
   leftoverAfterSpending: Cents;
 }
@@ -43,8 +47,12 @@ export function summarizePeriod(
     occurrences.filter(({ status }) => status !== 'skipped'),
   );
   const reserve = sumBy(receivedIncomes, ({ reserveAmount }) => reserveAmount);
-  const leftover = income - bills - reserve;
-  const otherSpending = sumSpending(otherExpenses);
+  const sumGoalAmounts = (records: readonly { id: string }[]) =>
+    sumBy(records, (record) => getGoalAmount(ledger, record));
+  const goals = sumGoalAmounts(sliceByDate(ledger.periodCloses, period));
+  const leftover = income - bills - reserve - goals;
+  const otherSpending =
+    sumSpending(otherExpenses) - sumGoalAmounts(otherExpenses);
 
   return {
     period,
@@ -54,6 +62,7 @@ export function summarizePeriod(
     income,
     bills,
     reserve,
+    goals,
     leftover,
     otherSpending,
     leftoverAfterSpending: leftover - otherSpending,

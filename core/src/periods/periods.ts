@@ -19,7 +19,7 @@ import {
 } from './income-projection';
 import { getPaySequence, type PaySchedule } from './pay-schedule';
 
-const DEFAULT_OPEN_PERIOD_DAYS = 14;
+export const DEFAULT_OPEN_PERIOD_DAYS = 14;
 
 export type PayPeriod = DateRange;
 
@@ -35,6 +35,7 @@ const findEarliestDate = memoizeByReference((ledger: Ledger) =>
   [
     ledger.settings.firstUseDate,
     ledger.transactions[0]?.date,
+    ledger.periodCloses[0]?.date,
     ...listPaymentGroups(ledger.transactions).map(({ link }) => link.dueDate),
     ...ledger.bills.flatMap(({ terms }) =>
       terms.map(({ firstDue }) => firstDue),

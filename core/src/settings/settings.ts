@@ -13,6 +13,8 @@ export const payModeSchema = z.enum(['schedule', 'manual']);
 export type PayMode = z.infer<typeof payModeSchema>;
 
 export const settingsSchema = z.object({
+  /** The last day of the latest close whose notice was dismissed. */
+  closeNoticeDismissedThrough: calendarDateSchema.nullable().default(null),
   currency: z
     .string()
     .regex(/^[A-Z]{3}$/)

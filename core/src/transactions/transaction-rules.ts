@@ -30,6 +30,7 @@ export const transactionInputSchema = transactionSchema
   .extend({
     amount: amountInputSchema,
     billId: z.string().nullable(),
+    goalId: transactionSchema.shape.goalId.optional(),
     /** Overrides `getDefaultReserveRate` for this income. */
     reserveRate: transactionSchema.shape.reserveRate.optional(),
   })

@@ -34,6 +34,8 @@ export const transactionSchema = createRecordSchema('transaction', {
   reserveAmount: nonNegativeCentsSchema,
   /** An expense that returns money. */
   isRefund: z.boolean(),
+  /** The goal whose savings pay for this expense. */
+  goalId: z.string().nullable(),
   /** The bill occurrence that this expense pays. It outlives the bill. */
   billLink: z
     .object({ billId: z.string(), cycle: z.int(), dueDate: calendarDateSchema })
@@ -71,6 +73,8 @@ export function createTransactionDraft(
     reserveRate,
     reserveAmount: splitIncome({ amount, tag, reserveRate }).reserve,
     isRefund,
+    goalId:
+      isIncome || isRefund || fields.billLink ? null : (fields.goalId ?? null),
     billLink: isIncome || isRefund ? null : (fields.billLink ?? null),
     statementOrigin: fields.statementOrigin ?? null,
   };

@@ -8,7 +8,7 @@ export function BalanceBreakdownCard({
   breakdown: BalanceBreakdown;
 }) {
   const money = useMoney();
-  const { cash, reserveHeld, balance } = breakdown;
+  const { cash, reserveHeld, goalSavings, balance } = breakdown;
   return (
     <Card>
       <ValueLine
@@ -21,6 +21,11 @@ export function BalanceBreakdownCard({
         value={money.format(-reserveHeld)}
         valueColor="tax"
         testID="breakdown-reserve"
+      />
+      <ValueLine
+        label="Saved in goals"
+        value={money.format(-goalSavings)}
+        testID="breakdown-goals"
       />
       <Divider />
       <ValueLine

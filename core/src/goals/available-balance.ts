@@ -1,0 +1,72 @@
+import { getBalance, getBalanceChange } from '../balance/balance';
+import { listUnpaidOccurrences } from '../bills/occurrences';
+import { listPaymentGroups } from '../bills/payments';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getLaterDate,
+  MAX_DATE,
+} from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, sumAmounts } from '../money';
+
+interface BillDebt {
+  amount: Cents;
+  dueDate: CalendarDate;
+  /** MAX_DATE if it is still unpaid. */
+  paidOn: CalendarDate;
+}
+
+/** Returns the bills that were unpaid at the end of any day in `range`. */
+function listBillDebts(ledger: Ledger, range: DateRange): BillDebt[] {
+  const unpaid = listUnpaidOccurrences(ledger, range.end).map(
+    ({ amount, dueDate }) => ({ amount, dueDate, paidOn: MAX_DATE }),
+  );
+  const paid = listPaymentGroups(ledger.transactions).flatMap(
+    ({ link: { dueDate }, payments }) =>
+      payments
+        .filter(({ date }) => date > range.start && date > dueDate)
+        .map(({ amount, date }) => ({ amount, dueDate, paidOn: date })),
+  );
+  return [...unpaid, ...paid];
+}
+
+/**
+ * Returns, for each of the ascending period `ends`, the balance on that day
+ * less the bills then unpaid. For a past day it is at most today's balance less
+ * overdue bills: a late close cannot use money that has been spent since.
+ */
+export function listAvailableBalances(
+  ledger: Ledger,
+  ends: readonly CalendarDate[],
+  today: CalendarDate,
+): Cents[] {
+  const [firstEnd] = ends;
+  if (!firstEnd) return [];
+  const debts = listBillDebts(ledger, {
+    start: firstEnd,
+    end: ends.reduce(getLaterDate, today),
+  });
+  const sumDebts = (dueBy: CalendarDate, unpaidOn: CalendarDate) =>
+    sumAmounts(
+      debts.filter(
+        ({ dueDate, paidOn }) => dueDate <= dueBy && paidOn > unpaidOn,
+      ),
+    );
+  const availableToday =
+    getBalance(ledger, today).balance - sumDebts(addDays(today, -1), today);
+
+  // Rolling forward reads each transaction once, however many periods there are.
+  let balance = getBalance(ledger, firstEnd).balance;
+  let previousEnd = firstEnd;
+  return ends.map((end) => {
+    balance += getBalanceChange(ledger, {
+      start: addDays(previousEnd, 1),
+      end,
+    });
+    previousEnd = end;
+    const available = balance - sumDebts(end, end);
+    return end < today ? Math.min(available, availableToday) : available;
+  });
+}

@@ -1,0 +1,75 @@
+import type { DateRange } from '../dates';
+import { type Change, mergeChanges } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, sumAmounts } from '../money';
+import { updateSettings } from '../settings/settings-rules';
+import { listPaidAllocations } from './close-status';
+import { listEffectiveCloses } from './closes';
+import type { Allocation } from './goal-records';
+
+/** What the latest run of automatic closes put where. */
+export interface CloseNotice {
+  closeIds: string[];
+  range: DateRange;
+  /** One per goal, summed over the closes. */
+  allocations: Allocation[];
+  total: Cents;
+}
+
+function sumAllocationsByGoal(allocations: readonly Allocation[]) {
+  const totals = new Map<string, Allocation>();
+  for (const allocation of allocations) {
+    const total = totals.get(allocation.goalId);
+    totals.set(allocation.goalId, {
+      ...allocation,
+      shareAmount: allocation.shareAmount + (total?.shareAmount ?? 0),
+      amount: allocation.amount + (total?.amount ?? 0),
+      limit: allocation.limit ?? total?.limit ?? null,
+    });
+  }
+  return [...totals.values()];
+}
+
+/** Returns null if no automatic close has moved money since the last dismissal. */
+export function findCloseNotice(ledger: Ledger): CloseNotice | null {
+  const dismissedThrough = ledger.settings.closeNoticeDismissedThrough ?? '';
+  const unseenCloses = listEffectiveCloses(ledger.periodCloses).filter(
+    ({ status, end, allocations }) =>
+      status === 'automatic' &&
+      end > dismissedThrough &&
+      sumAmounts(allocations) > 0,
+  );
+  const latest = unseenCloses.at(-1);
+  if (!latest) return null;
+
+  const closes = unseenCloses.filter(
+    ({ postedAt }) => postedAt === latest.postedAt,
+  );
+  const allocations = sumAllocationsByGoal(listPaidAllocations(ledger, closes));
+  const total = sumAmounts(allocations);
+  if (total === 0) return null;
+  return {
+    closeIds: closes.map(({ id }) => id),
+    range: { start: (closes[0] ?? latest).date, end: latest.end },
+    allocations,
+    total,
+  };
+}
+
+export function dismissCloseNotice(
+  ledger: Ledger,
+  { range }: CloseNotice,
+): Change {
+  return updateSettings(ledger, { closeNoticeDismissedThrough: range.end });
+}
+
+/** Empties the closes instead of deleting them, or they would run again at once. */
+export function undoCloses(ledger: Ledger, notice: CloseNotice): Change {
+  const undoneCloses = ledger.periodCloses
+    .filter(({ id }) => notice.closeIds.includes(id))
+    .map((close) => ({ ...close, status: 'undone' as const, allocations: [] }));
+  return mergeChanges([
+    { put: undoneCloses },
+    dismissCloseNotice(ledger, notice),
+  ]);
+}

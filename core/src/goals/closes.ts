@@ -1,0 +1,64 @@
+import { compareStrings, memoizeByReference } from '../collections';
+import {
+  addDays,
+  type DateRange,
+  getEarlierDate,
+  getLaterDate,
+  MAX_DATE,
+} from '../dates';
+import type { PeriodClose } from './goal-records';
+
+const MIN_DATE = '0000-01-01';
+
+/**
+ * Returns the closes that count, oldest first. Offline devices with different
+ * period boundaries can close one income under two ids. The precedence depends
+ * only on the records, so every device then discards the same close.
+ */
+export const listEffectiveCloses = memoizeByReference(
+  (closes: readonly PeriodClose[]) => {
+    const usedIncomeIds = new Set<string>();
+    const discarded = new Set<PeriodClose>();
+    const byPrecedence = [...closes].sort(
+      (a, b) => b.createdAt - a.createdAt || compareStrings(a.id, b.id),
+    );
+    for (const close of byPrecedence) {
+      if (close.incomeIds.some((id) => usedIncomeIds.has(id))) {
+        discarded.add(close);
+      } else {
+        for (const id of close.incomeIds) usedIncomeIds.add(id);
+      }
+    }
+    return closes.filter((close) => !discarded.has(close));
+  },
+);
+
+export const getClosedIncomeIds = memoizeByReference(
+  (closes: readonly PeriodClose[]): ReadonlySet<string> =>
+    new Set(listEffectiveCloses(closes).flatMap(({ incomeIds }) => incomeIds)),
+);
+
+const listRangesBetweenCloses = memoizeByReference(
+  (closes: readonly PeriodClose[]): DateRange[] => {
+    const ranges: DateRange[] = [];
+    let start = MIN_DATE;
+    for (const { date, end } of listEffectiveCloses(closes)) {
+      if (date > start) ranges.push({ start, end: addDays(date, -1) });
+      start = getLaterDate(start, addDays(end, 1));
+    }
+    return [...ranges, { start, end: MAX_DATE }];
+  },
+);
+
+/** Returns the parts of `range` that no close covers, oldest first. */
+export function listUnclosedRanges(
+  closes: readonly PeriodClose[],
+  range: DateRange,
+): DateRange[] {
+  return listRangesBetweenCloses(closes)
+    .map(({ start, end }) => ({
+      start: getLaterDate(start, range.start),
+      end: getEarlierDate(end, range.end),
+    }))
+    .filter(({ start, end }) => start <= end);
+}

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../dates';
+import { createRecordSchema, timestampSchema } from '../ledger/record';
+import { centsSchema, FULL_RATE, positiveCentsSchema } from '../money';
+
+const MAX_GOAL_NAME_LENGTH = 40;
+
+const shareSchema = z.int().min(0).max(FULL_RATE);
+
+/** What a goal holds, and whether it is done, are derived in `goal-movements.ts`. */
+export const goalSchema = createRecordSchema('goal', {
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name')
+    .max(
+      MAX_GOAL_NAME_LENGTH,
+      `Keep the name to ${MAX_GOAL_NAME_LENGTH} characters`,
+    ),
+  target: positiveCentsSchema,
+  /** The goal's part of each leftover, in basis points. */
+  share: shareSchema,
+  /** Lower values are paid first. */
+  priority: z.int(),
+  deadline: calendarDateSchema.nullable(),
+  isPaused: z.boolean(),
+  /** The goal shares in the period that contains this date, and in later ones. */
+  startDate: calendarDateSchema,
+  /** When the user last dismissed the celebration of reaching the target. */
+  celebratedOn: calendarDateSchema.nullable(),
+});
+
+export type Goal = z.infer<typeof goalSchema>;
+
+/** Money that the user moved into or out of a goal by hand. */
+export const goalTransferSchema = createRecordSchema('goalTransfer', {
+  goalId: z.string(),
+  /** A `withdrawal` lowers the goal's progress. A `release` does not. */
+  kind: z.enum(['startingAmount', 'deposit', 'withdrawal', 'release']),
+  amount: positiveCentsSchema,
+  /** The goal's target at the time, which caps a deposit. */
+  target: positiveCentsSchema,
+  /** True if `amount` was not part of the ledger's cash, and so adds to it. */
+  addsCash: z.boolean(),
+  date: calendarDateSchema,
+  postedAt: timestampSchema,
+});
+
+export type GoalTransfer = z.infer<typeof goalTransferSchema>;
+
+const allocationSchema = z.object({
+  goalId: z.string(),
+  /** The goal's share and target at the time. */
+  share: shareSchema,
+  target: positiveCentsSchema,
+  /** `share` of the leftover, before any limit. */
+  shareAmount: centsSchema.nonnegative(),
+  amount: centsSchema.nonnegative(),
+  /** Why `amount` is less than `shareAmount`, or null if they are equal. */
+  limit: z.enum(['target', 'leftover', 'spending', 'balance']).nullable(),
+});
+
+export type Allocation = z.infer<typeof allocationSchema>;
+
+/** The close of the days from `date` through `end`, with all of its allocations. */
+export const periodCloseSchema = createRecordSchema('periodClose', {
+  date: calendarDateSchema,
+  end: calendarDateSchema,
+  /** The day on which the allocations leave the balance. */
+  allocatedOn: calendarDateSchema,
+  postedAt: timestampSchema,
+  status: z.enum(['automatic', 'manual', 'undone']),
+  /** No other close may use these incomes, even if their dates change. */
+  incomeIds: z.array(z.string()),
+  /** The figures that the allocations were computed from. */
+  leftover: centsSchema,
+  otherSpending: centsSchema,
+  /** In priority order. */
+  allocations: z.array(allocationSchema),
+});
+
+export type PeriodClose = z.infer<typeof periodCloseSchema>;

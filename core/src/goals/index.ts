@@ -1,0 +1,11 @@
+export * from './close-notice';
+export type { ClosePlan } from './close-plan';
+export * from './close-rules';
+export * from './close-status';
+export * from './goal-forecast';
+export * from './goal-input';
+export * from './goal-movements';
+export * from './goal-records';
+export * from './goal-rules';
+export * from './goal-states';
+export * from './transfer-rules';
