@@ -1,4 +1,5 @@
 import {
+  addPastIncomes,
   createBuilder,
   getDateIn,
   getOutlook,
@@ -69,6 +70,16 @@ test('a scheduled pay date is marked even without a usual amount', () => {
 
   expect(findDay(builder, getDateIn(8))).toMatchObject({
     hasPay: true,
-    isPayDateWithoutAmount: true,
+    hasUncountedPay: true,
+  });
+});
+
+test('the projected date of irregular income is marked but not counted', () => {
+  const builder = createBuilder(500_00);
+  addPastIncomes(builder, 900_00, [37, 32, 22, 2]);
+
+  expect(findDay(builder, getDateIn(8))).toMatchObject({
+    hasUncountedPay: true,
+    projection: { balance: 500_00 },
   });
 });

@@ -40,6 +40,6 @@ test('the cause totals what goes out by the day of the alert', () => {
   expect(getAlertCause(createOutlook(), getDateIn(12))).toMatchObject({
     billTotal: 800_00,
     otherPaymentTotal: 60_00,
-    nextIncomeDate: getDateIn(14),
+    recoveryDate: getDateIn(14),
   });
 });

@@ -4,8 +4,8 @@ import { sumBy } from 'es-toolkit/math';
 import { sliceByDate } from '../collections';
 import type { CalendarDate, DateRange } from '../dates';
 import { type Cents, sumAmounts } from '../money';
+import { findRecoveryDate } from './dip';
 import type { KnownItem } from './known-items';
-import { hasDatedPayment } from './next-payment';
 import type { Outlook, OutlookDay } from './projection';
 
 export type CashFlowItem = KnownItem & { balanceAfter: Cents };
@@ -58,8 +58,8 @@ export interface AlertCause {
   otherPayments: KnownItem[];
   otherPaymentTotal: Cents;
   estimatedSpending: Cents;
-  /** The first dated payment after the day of the alert. */
-  nextIncomeDate: CalendarDate | null;
+  /** The day when income lifts the balance back to the threshold, if that is near. */
+  recoveryDate: CalendarDate | null;
 }
 
 export function getAlertCause(
@@ -74,15 +74,12 @@ export function getAlertCause(
     knownItems.filter(({ amount }) => amount < 0),
     ({ kind }) => kind === 'bill',
   );
-  const nextIncomeDay = outlook.days.find(
-    (day) => day.date > alertDate && hasDatedPayment(outlook, day),
-  );
   return {
     bills,
     billTotal: Math.abs(sumAmounts(bills)),
     otherPayments,
     otherPaymentTotal: Math.abs(sumAmounts(otherPayments)),
     estimatedSpending,
-    nextIncomeDate: nextIncomeDay?.date ?? null,
+    recoveryDate: findRecoveryDate(outlook),
   };
 }

@@ -8,8 +8,9 @@ import {
   getOutlook,
 } from '../../../test/support/outlook-ledgers';
 import { findLowestDay } from './daily-balances';
+import { sliceDip } from './dip';
 import { applyRemedy, listRemedies } from './remedies';
-import { findTightAlert, sliceAlertWindow } from './tight-alert';
+import { findTightAlert } from './tight-alert';
 
 const getRemedies = (builder) =>
   listRemedies(builder.ledger, getOutlook(builder));
@@ -76,6 +77,28 @@ test('the amount to bring in covers its own tax reserve', () => {
   ]);
 });
 
+describe('when the dip deepens after the alert window', () => {
+  function createDeepeningDip() {
+    const builder = createBuilder(500_00, { reserveRate: 0 });
+    builder.addBill(460_00, getDateIn(10));
+    builder.addExpense(420_00, { date: getDateIn(17) });
+    builder.addIncome(2000_00, { date: getDateIn(20) });
+    return builder;
+  }
+
+  test('the amount to bring in lasts until the income', () => {
+    expect(filterRemedies(createDeepeningDip(), 'addIncome')).toMatchObject([
+      { amount: 480_00, tightDate: null },
+    ]);
+  });
+
+  test('a move that only postpones the dip names the next tight day', () => {
+    expect(filterRemedies(createDeepeningDip(), 'moveBill')).toMatchObject([
+      { clearsAlert: true, tightDate: getDateIn(17) },
+    ]);
+  });
+});
+
 test('extra income adds to estimated income instead of replacing it', () => {
   const builder = createBuilder(500_00);
   addPastIncomes(builder, 1000_00, [52, 38, 24, 10]);
@@ -102,12 +125,14 @@ test('an applied remedy has exactly the effect that it states', () => {
       const remedies = getRemedies(builder);
       fc.pre(remedies.length > 0);
       const remedy = remedies[choice % remedies.length];
+      const previousOutlook = getOutlook(builder);
 
       builder.commit(applyRemedy, remedy);
 
       const outlook = getOutlook(builder);
       expect(remedy).toMatchObject({
-        lowestBalance: findLowestDay(sliceAlertWindow(outlook.days)).balance,
+        lowestBalance: findLowestDay(sliceDip(previousOutlook, outlook.days))
+          .balance,
         clearsAlert: findTightAlert(outlook) === null,
       });
     }),

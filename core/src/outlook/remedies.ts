@@ -8,6 +8,7 @@ import type { Ledger } from '../ledger/ledger';
 import { type Cents, FULL_RATE, MAX_AMOUNT } from '../money';
 import { splitIncome } from '../tax/reserve-rate';
 import { findLowestDay, offsetBalances } from './daily-balances';
+import { findRecoveryDate, getDipShortfall, sliceDip } from './dip';
 import { roundToUnit } from './estimation';
 import { planExtraIncome } from './extra-income';
 import type { DailyBalance, Outlook } from './projection';
@@ -28,8 +29,10 @@ type RemedyAction =
   | { kind: 'addIncome'; amount: Cents; net: Cents; date: CalendarDate };
 
 interface RemedyEffect {
-  /** The lowest balance in the alert window once the remedy is applied. */
+  /** The lowest balance in the dip once the remedy is applied. */
   lowestBalance: Cents;
+  /** The first day of the dip that stays tight. It can lie beyond the alert window. */
+  tightDate: CalendarDate | null;
   clearsAlert: boolean;
 }
 
@@ -42,32 +45,24 @@ interface RemedyContext {
 }
 
 function getEffect(
-  { threshold }: Outlook,
+  outlook: Outlook,
   days: readonly DailyBalance[],
 ): RemedyEffect {
-  const lowestBalance = findLowestDay(sliceAlertWindow(days)).balance;
-  return { lowestBalance, clearsAlert: lowestBalance >= threshold };
-}
-
-/** Returns the day when income ends the last tight stretch that starts in the alert window. */
-function findRecoveryDate({
-  days,
-  threshold,
-}: Outlook): CalendarDate | undefined {
-  const lastTightDay = sliceAlertWindow(days)
-    .filter(({ balance }) => balance < threshold)
-    .at(-1);
-  return days.find(
-    ({ date, balance }) =>
-      lastTightDay && date > lastTightDay.date && balance >= threshold,
-  )?.date;
+  const isTight = ({ balance }: DailyBalance) => balance < outlook.threshold;
+  const dipDays = sliceDip(outlook, days);
+  return {
+    lowestBalance: findLowestDay(dipDays).balance,
+    tightDate: dipDays.find(isTight)?.date ?? null,
+    clearsAlert: !sliceAlertWindow(days).some(isTight),
+  };
 }
 
 /** Autopay bills are left out: changing the date here would not stop the charge. */
-function listBillRemedies({ outlook, alert }: RemedyContext): Remedy[] {
+function listBillRemedies({ outlook }: RemedyContext): Remedy[] {
   const date = findRecoveryDate(outlook);
   if (!date) return [];
 
+  const currentLowestBalance = getEffect(outlook, outlook.days).lowestBalance;
   const remedies = sliceAlertWindow(outlook.days)
     .flatMap(({ knownItems }) => knownItems)
     .flatMap((item) => (item.kind === 'bill' ? item.occurrence : []))
@@ -83,10 +78,11 @@ function listBillRemedies({ outlook, alert }: RemedyContext): Remedy[] {
       const action = { kind: 'moveBill', occurrence, date } as const;
       return { id: occurrence.id, ...action, ...getEffect(outlook, days) };
     })
-    .filter(({ lowestBalance }) => lowestBalance > alert.lowestDay.balance);
+    .filter(({ lowestBalance }) => lowestBalance > currentLowestBalance);
+  const fullRemedies = remedies.filter(({ clearsAlert }) => clearsAlert);
 
-  // The smallest bill that clears the alert comes first, else the one that helps most.
-  return sortBy(remedies, [
+  // The smallest bill that covers the dip comes first, else the one that helps most.
+  return sortBy(fullRemedies.length > 0 ? fullRemedies : remedies, [
     ({ lowestBalance }) => Math.max(0, outlook.threshold - lowestBalance),
     ({ occurrence }) => occurrence.amount,
   ]).slice(0, MAX_BILL_REMEDY_COUNT);
@@ -100,7 +96,7 @@ function listIncomeRemedies({
 }: RemedyContext): Remedy[] {
   const { reserveRate } = ledger.settings;
   const amount = roundToUnit(
-    (alert.maxShortfall * FULL_RATE) / (FULL_RATE - reserveRate),
+    (getDipShortfall(outlook) * FULL_RATE) / (FULL_RATE - reserveRate),
     Math.ceil,
   );
   if (amount > MAX_AMOUNT) return [];

@@ -1,7 +1,13 @@
 import { range } from 'es-toolkit/math';
 
+import { findBalanceCheck } from '../balance/balance';
 import { sliceByDate } from '../collections';
-import { addDays, type CalendarDate, type DateRange } from '../dates';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  getLaterDate,
+} from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { sumAmounts } from '../money';
 import { type DatedAmount, listIncomes } from '../periods/income-projection';
@@ -9,6 +15,7 @@ import { getPaySequence } from '../periods/pay-schedule';
 import { getActiveSchedule } from '../periods/periods';
 import type { Settings } from '../settings/settings';
 import { splitIncome } from '../tax/reserve-rate';
+import type { Tag } from '../transactions/classification';
 import { isLateIncome } from '../transactions/transaction';
 import { isExtraIncome } from './extra-income';
 
@@ -64,4 +71,30 @@ export function listOutstandingPay(
       }).net,
     }))
     .filter(({ amount }) => amount > 0);
+}
+
+/**
+ * Returns the usual pay of each past pay date that is in neither the balance
+ * check nor a later income. The projection stops counting it after its date.
+ */
+export function listUnloggedPay(
+  ledger: Ledger,
+  today: CalendarDate,
+): (DatedAmount & { tag: Tag })[] {
+  const { settings, transactions } = ledger;
+  const usualPay = getActiveUsualPay(settings);
+  if (!usualPay) return [];
+
+  const checkDate =
+    findBalanceCheck(ledger)?.date ?? settings.firstUseDate ?? today;
+  const latestPay = sliceByDate(listIncomes(transactions), { end: today })
+    .filter(({ tag }) => tag === usualPay.tag)
+    .at(-1);
+  const loggedThrough = latestPay
+    ? getLaterDate(checkDate, addDays(latestPay.date, PAY_DATE_TOLERANCE_DAYS))
+    : checkDate;
+  return listScheduledPayDates(settings, {
+    start: addDays(loggedThrough, 1),
+    end: addDays(today, -1),
+  }).map((date) => ({ ...usualPay, date }));
 }

@@ -18,8 +18,6 @@ export interface TightAlert extends DailyBalance {
   /** How far `balance` is under the threshold. */
   shortfall: Cents;
   lowestDay: DailyBalance;
-  /** How far `lowestDay` is under the threshold: what it takes to clear the alert. */
-  maxShortfall: Cents;
 }
 
 export type DayStatus = 'covered' | 'underThreshold' | 'belowZero' | 'alert';
@@ -36,14 +34,12 @@ export function findTightAlert({
   const windowDays = sliceAlertWindow(days);
   const tightDay = windowDays.find(({ balance }) => balance < threshold);
   if (!tightDay) return null;
-  const lowestDay = findLowestDay(windowDays);
   return {
     date: tightDay.date,
     balance: tightDay.balance,
     threshold,
     shortfall: threshold - tightDay.balance,
-    lowestDay,
-    maxShortfall: threshold - lowestDay.balance,
+    lowestDay: findLowestDay(windowDays),
   };
 }
 

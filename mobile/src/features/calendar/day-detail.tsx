@@ -3,6 +3,7 @@ import {
   formatWeekdayDate,
   getBalance,
   type Outlook,
+  type PayMode,
 } from '@ebbwise/core';
 import Plus from 'lucide-react-native/icons/plus';
 
@@ -22,6 +23,13 @@ import { OccurrenceRow } from '../bills';
 import { CashFlowRows } from '../outlook';
 import { openNewTransaction, TransactionRow } from '../transactions';
 import { STATUS_TONES, useStatusLabels } from './day-status';
+
+const UNCOUNTED_PAY_NOTES: Record<PayMode, string> = {
+  schedule:
+    'This is a pay day. To count it, add the payment you expect, or set your usual pay in Settings.',
+  manual:
+    'Your next income is likely around this day. It isn’t sure enough to count in full, unless you add it as expected.',
+};
 
 interface DayDetailProps {
   day: CashCalendarDay;
@@ -57,11 +65,8 @@ export function DayDetail({ day, outlook }: DayDetailProps) {
           />
         )}
       </Card>
-      {day.isPayDateWithoutAmount && (
-        <Footnote>
-          This is a pay day. To count it, add the payment you expect, or set
-          your usual pay in Settings.
-        </Footnote>
+      {day.hasUncountedPay && (
+        <Footnote>{UNCOUNTED_PAY_NOTES[ledger.settings.payMode]}</Footnote>
       )}
       {hasRecords && (
         <Section title={projection ? 'Already recorded' : 'On this day'}>

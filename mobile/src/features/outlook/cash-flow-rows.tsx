@@ -93,7 +93,7 @@ export function CashFlowRows({ outlook, range }: CashFlowRowsProps) {
               subtitle={
                 isOneDay
                   ? 'Your daily average, plus 10%'
-                  : `${money.formatShort(dailySpending)} a day: your average, plus 10%`
+                  : `About ${money.formatShort(dailySpending)} a day`
               }
               value={money.format(-estimatedSpending)}
             />

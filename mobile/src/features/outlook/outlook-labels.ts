@@ -35,13 +35,18 @@ export function formatLeadTime(
   );
 }
 
+/** A word joiner stops a sentence from wrapping between the minus and currency signs. */
+function formatBalance(balance: Cents, money: MoneyFormatter): string {
+  return money.formatShort(balance).replace('−', '−\u2060');
+}
+
 /** `$40 on Jan 19` */
 export function formatDailyBalance(
   { balance, date }: DailyBalance,
   today: CalendarDate,
   money: MoneyFormatter,
 ): string {
-  return `${money.formatShort(balance)} ${formatOnDate(date, today)}`;
+  return `${formatBalance(balance, money)} ${formatOnDate(date, today)}`;
 }
 
 // Hermes does not implement Intl.ListFormat.
@@ -69,14 +74,18 @@ function describeOutflows(cause: AlertCause, money: MoneyFormatter): string {
   );
 }
 
-function describeLaterIncome(
-  { nextIncomeDate }: AlertCause,
-  { incomeMethod, today }: Outlook,
+function describeRecovery(
+  { recoveryDate }: AlertCause,
+  { date, lowestDay }: TightAlert,
+  today: CalendarDate,
 ): string | null {
-  if (nextIncomeDate) {
-    return `More income is expected around ${formatDate(nextIncomeDate, today)}.`;
-  }
-  return incomeMethod && 'Only income that you can count on is included.';
+  const fallsFurther = lowestDay.date > date;
+  if (!recoveryDate)
+    return fallsFurther ? 'It falls further after that.' : null;
+  const recovery = formatDate(recoveryDate, today);
+  return fallsFurther
+    ? `It falls further until income lifts it around ${recovery}.`
+    : `Income should lift it around ${recovery}.`;
 }
 
 export function describeAlertCause(
@@ -84,16 +93,15 @@ export function describeAlertCause(
   alert: TightAlert,
   money: MoneyFormatter,
 ): string {
-  const { today, currentBalance, threshold } = outlook;
+  const { today, threshold } = outlook;
   const cause = getAlertCause(outlook, alert.date);
   const outflows = describeOutflows(cause, money);
+  const balance = formatBalance(alert.balance, money);
   const limit = `your ${money.formatShort(threshold)} threshold`;
   return compact([
     outflows
-      ? `After ${outflows}, you’re down to ${money.formatShort(alert.balance)}, under ${limit}.`
-      : `Your balance of ${money.formatShort(currentBalance)} is already under ${limit}.`,
-    alert.lowestDay.date !== alert.date &&
-      `It falls to ${formatDailyBalance(alert.lowestDay, today, money)}.`,
-    describeLaterIncome(cause, outlook),
+      ? `After ${outflows}, you’re at ${balance}, under ${limit}.`
+      : `Your balance of ${balance} is already under ${limit}.`,
+    describeRecovery(cause, alert, today),
   ]).join(' ');
 }

@@ -53,9 +53,9 @@ export function OutlookScreen() {
       <OutlookHeadline outlook={outlook} alert={alert} lowestDay={lowestDay} />
       <OutlookChartCard outlook={outlook} markedDay={alert ?? lowestDay} />
       <StaleBalanceBanner />
+      <UncountedIncomeSection />
       <RemedySections outlook={outlook} />
       <SpendingLimitTiles outlook={outlook} />
-      <UncountedIncomeSection />
       <Section title={alert ? 'What causes the dip' : 'What’s ahead'}>
         <Card>
           <CashFlowRows outlook={outlook} range={{ start: today, end }} />

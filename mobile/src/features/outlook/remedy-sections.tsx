@@ -34,7 +34,10 @@ function describeRemedy(
   today: CalendarDate,
   money: MoneyFormatter,
 ): RemedyLabels {
-  const effect = `Lowest balance becomes ${money.formatShort(remedy.lowestBalance)}`;
+  const effect =
+    remedy.clearsAlert && remedy.tightDate
+      ? `Puts the tight day off until ${formatDate(remedy.tightDate, today)}`
+      : `Lowest balance becomes ${money.formatShort(remedy.lowestBalance)}`;
   switch (remedy.kind) {
     case 'moveBill':
       return {
@@ -53,7 +56,9 @@ function describeRemedy(
         icon: HandCoins,
         title: `Bring in ${amount} more ${deadline}`,
         subtitle:
-          remedy.net < remedy.amount ? `${effect}, after tax reserve` : effect,
+          remedy.net < remedy.amount
+            ? `Covers the dip with ${money.formatShort(remedy.net)} after tax`
+            : effect,
         undoMessage: `${amount} added as expected income`,
       };
     }

@@ -1,27 +1,54 @@
-import { isLateIncome, listIncomes } from '@ebbwise/core';
+import {
+  formatDate,
+  isLateIncome,
+  listIncomes,
+  listUnloggedPay,
+} from '@ebbwise/core';
+import Clock from 'lucide-react-native/icons/clock';
 
-import { Footnote, RowGroup, Section } from '../../components';
-import { createLedgerSelector, useAppSelector } from '../../store';
-import { TransactionRow } from '../transactions';
+import {
+  Footnote,
+  ListRow,
+  RowGroup,
+  Section,
+  useMoney,
+} from '../../components';
+import { createLedgerSelector, useAppSelector, useToday } from '../../store';
+import { openNewTransaction, TransactionRow } from '../transactions';
 
 const selectLateIncomes = createLedgerSelector(({ transactions }, today) =>
   listIncomes(transactions).filter((income) => isLateIncome(income, today)),
 );
+const selectUnloggedPay = createLedgerSelector(listUnloggedPay);
 
 export function UncountedIncomeSection() {
+  const money = useMoney();
+  const today = useToday();
   const lateIncomes = useAppSelector(selectLateIncomes);
-  if (lateIncomes.length === 0) return null;
+  const unloggedPay = useAppSelector(selectUnloggedPay);
+  if (lateIncomes.length + unloggedPay.length === 0) return null;
 
   return (
     <Section title="Late, so not counted">
       <RowGroup>
+        {unloggedPay.map((pay) => (
+          <ListRow
+            key={pay.date}
+            icon={Clock}
+            tone="caution"
+            title="Usual pay"
+            subtitle={`${formatDate(pay.date, today)} · Not logged yet`}
+            value={money.formatSigned(pay.amount)}
+            valueColor="muted"
+            onPress={() => openNewTransaction({ kind: 'income', ...pay })}
+          />
+        ))}
         {lateIncomes.map((income) => (
           <TransactionRow key={income.id} transaction={income} showsDate />
         ))}
       </RowGroup>
       <Footnote>
-        A late payment counts again once you mark it received or give it a new
-        date.
+        Tap a payment to say that it arrived, or to give it a new date.
       </Footnote>
     </Section>
   );

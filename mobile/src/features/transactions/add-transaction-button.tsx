@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { IconButton } from '../../components';
 
 export function openNewTransaction(
-  prefill: Partial<Pick<Transaction, 'kind' | 'amount' | 'date'>> = {},
+  prefill: Partial<Pick<Transaction, 'kind' | 'amount' | 'date' | 'tag'>> = {},
 ): void {
   router.push({ pathname: '/transaction/new', params: prefill });
 }

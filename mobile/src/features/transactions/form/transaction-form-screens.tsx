@@ -29,18 +29,21 @@ const prefillSchema = z.object({
     .transform(formatAmountInput)
     .catch(''),
   date: calendarDateSchema.nullable().catch(null),
+  tag: transactionSchema.shape.tag.catch('business'),
 });
 
 export function NewTransactionScreen() {
   const commit = useCommit();
   const today = useToday();
-  const { kind, amount, date } = prefillSchema.parse(useLocalSearchParams());
+  const { kind, amount, date, tag } = prefillSchema.parse(
+    useLocalSearchParams(),
+  );
   const form = useSchemaForm(transactionInputSchema, {
     id: useNewId(),
     kind,
     amount,
     date: date ?? today,
-    tag: 'business',
+    tag,
     categoryId: null,
     note: '',
     isExpected: false,

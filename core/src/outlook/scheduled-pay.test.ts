@@ -1,0 +1,42 @@
+import {
+  createBuilder,
+  getDateIn,
+} from '../../../test/support/outlook-ledgers';
+import { recordBalanceCheck } from '../balance';
+import { createPaySchedule } from '../periods';
+import { listUnloggedPay } from './scheduled-pay';
+
+/** Pay dates have passed on days 1 and 8 after the balance check. */
+function createAfterTwoPayDates() {
+  const builder = createBuilder(0, {
+    payMode: 'schedule',
+    paySchedule: createPaySchedule('weekly', getDateIn(1)),
+    usualPay: { amount: 900_00, tag: 'business' },
+  });
+  builder.today = getDateIn(10);
+  return builder;
+}
+
+const listUnloggedDates = ({ ledger, today }) =>
+  listUnloggedPay(ledger, today).map(({ date }) => date);
+
+test('lists each pay date since the balance check that has no income', () => {
+  expect(listUnloggedDates(createAfterTwoPayDates())).toEqual([
+    getDateIn(1),
+    getDateIn(8),
+  ]);
+});
+
+test('pay that arrived a day early counts as logged', () => {
+  const builder = createAfterTwoPayDates();
+  builder.addIncome(900_00, { date: getDateIn(0) });
+
+  expect(listUnloggedDates(builder)).toEqual([getDateIn(8)]);
+});
+
+test('a later balance check already includes the pay', () => {
+  const builder = createAfterTwoPayDates();
+  builder.commit(recordBalanceCheck, { statedCash: 1800_00 });
+
+  expect(listUnloggedDates(builder)).toEqual([]);
+});
