@@ -10,4 +10,5 @@ export * from './periods';
 export * from './settings';
 export * from './statements';
 export * from './tax';
+export * from './tax-estimate';
 export * from './transactions';

@@ -20,6 +20,7 @@ import {
   taxPaymentSchema,
   taxSettlementSchema,
 } from '../tax/tax-records';
+import { taxProfileRecordSchema } from '../tax-estimate/tax-profile';
 import { transactionSchema } from '../transactions/transaction';
 
 /** One table per record type. An entry here is all that a new type needs. */
@@ -38,6 +39,7 @@ export const TABLE_SCHEMAS = {
   statementImports: statementImportSchema,
   statementLayouts: statementLayoutSchema,
   taxPayments: taxPaymentSchema,
+  taxProfiles: taxProfileRecordSchema,
   taxSettlements: taxSettlementSchema,
   transactions: transactionSchema,
 };

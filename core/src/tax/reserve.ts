@@ -29,12 +29,17 @@ export interface ReserveMovement {
   amount: Cents;
 }
 
+/** Returns the day on which the return for `taxYear` is due. */
+export function getFilingDeadline(taxYear: number): CalendarDate {
+  return `${taxYear + 1}-04-15`;
+}
+
 /** True if the return for `taxYear` was due before the user's first day. */
 export function isFiledBeforeFirstUse(
   { firstUseDate }: Settings,
   taxYear: number,
 ): boolean {
-  return firstUseDate !== null && firstUseDate > `${taxYear + 1}-04-15`;
+  return firstUseDate !== null && firstUseDate > getFilingDeadline(taxYear);
 }
 
 function applyEvent(held: Cents, event: ReserveEvent): Cents {

@@ -1,0 +1,112 @@
+import { sliceByDate } from '../collections';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  getEarlierDate,
+  getYear,
+  getYearRange,
+} from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, sumAmounts } from '../money';
+import { getYearToDate } from '../tax/business-year';
+import { getDeductibleProfit } from '../tax/deductions';
+import { isReceivedIncome } from '../transactions/transaction';
+import { measureRunRate, type RunRate } from './run-rate';
+
+/** The expected totals of a whole tax year. */
+export interface ProfitForecast {
+  income: Cents;
+  deductions: Cents;
+  profit: Cents;
+  /** The deductible profit in the ledger so far. */
+  profitToDate: Cents;
+  /** The part of `income` that is still to be received. */
+  remainingIncome: Cents;
+  /** Null for an ended year, and when the last 365 days hold no income. */
+  runRate: RunRate | null;
+}
+
+function forecastRemainingIncome(
+  { transactions }: Ledger,
+  taxYear: number,
+  runRate: RunRate | null,
+): Cents {
+  const yearRange = getYearRange(taxYear);
+  const expectedIncome = sumAmounts(
+    sliceByDate(transactions, yearRange).filter(
+      ({ tag, isExpected }) => tag === 'business' && isExpected,
+    ),
+  );
+  const extrapolatedIncome = runRate
+    ? runRate.dailyIncome * countDaysBetween(runRate.window.end, yearRange.end)
+    : 0;
+  // The run rate already includes the usual invoices, so the two are not added.
+  return Math.max(expectedIncome, Math.round(extrapolatedIncome));
+}
+
+/** Adds the rest of `taxYear`, at the current run rate, to its actual figures. */
+export function forecastProfit(
+  ledger: Ledger,
+  taxYear: number,
+  today: CalendarDate,
+): ProfitForecast {
+  const actual = getDeductibleProfit(ledger, getYearToDate(taxYear, today));
+  const hasEnded = taxYear < getYear(today);
+  const runRate = hasEnded ? null : measureRunRate(ledger, today);
+  const remainingIncome = hasEnded
+    ? 0
+    : forecastRemainingIncome(ledger, taxYear, runRate);
+  const income = actual.income + remainingIncome;
+  const deductions =
+    actual.deductions +
+    Math.round(remainingIncome * (runRate?.deductionRatio ?? 0));
+  return {
+    income,
+    deductions,
+    profit: income - deductions,
+    profitToDate: actual.profit,
+    remainingIncome,
+    runRate,
+  };
+}
+
+/** Returns `forecast` with the income and deductions that `profit` implies. */
+export function overrideProfit(
+  forecast: ProfitForecast,
+  { profit, hasEnded }: { profit: Cents; hasEnded: boolean },
+): ProfitForecast {
+  const margin = 1 - (forecast.runRate?.deductionRatio ?? 0);
+  const impliedIncome = Math.round(
+    Math.max(0, profit - forecast.profitToDate) / margin,
+  );
+  const income = forecast.income - forecast.remainingIncome + impliedIncome;
+  return {
+    ...forecast,
+    income,
+    deductions: income - profit,
+    profit,
+    remainingIncome: hasEnded ? 0 : impliedIncome,
+  };
+}
+
+/**
+ * Returns the ledger's first day if it lies after January of `taxYear`. Income
+ * from earlier in that year may then be missing.
+ */
+export function findMidYearStart(
+  { transactions, settings }: Ledger,
+  taxYear: number,
+  today: CalendarDate,
+): CalendarDate | null {
+  const firstIncome = transactions.find(
+    (transaction) =>
+      transaction.tag === 'business' && isReceivedIncome(transaction),
+  );
+  const start = getEarlierDate(
+    firstIncome?.date ?? today,
+    settings.firstUseDate ?? today,
+  );
+  return getYear(start) === taxYear && start > `${taxYear}-01-31`
+    ? start
+    : null;
+}
