@@ -2,6 +2,7 @@ export * from './balance';
 export * from './bills';
 export * from './collections';
 export * from './dates';
+export * from './exports';
 export * from './goals';
 export * from './ledger';
 export * from './money';

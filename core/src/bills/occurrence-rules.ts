@@ -95,7 +95,11 @@ export const payAutopayBills: Rule<undefined> = (ledger, _, { today }) => {
     const tombstone = ledger.tombstones.get(
       getGeneratedPaymentKey(occurrence).id,
     );
-    return tombstone !== undefined && tombstone.deletedOn >= occurrence.dueDate;
+    return (
+      tombstone !== undefined &&
+      !tombstone.isRollback &&
+      tombstone.deletedOn >= occurrence.dueDate
+    );
   };
   return {
     isAutomatic: true,

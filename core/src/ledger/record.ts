@@ -19,7 +19,7 @@ export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 export const tombstoneSchema = storedRecordSchema.extend({
   deletedOn: calendarDateSchema,
-  /** Copied from `Change.isRollback`. */
+  /** Set by undoing an import and by a restore: the record may be written again. */
   isRollback: z.boolean().optional(),
 });
 

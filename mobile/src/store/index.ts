@@ -1,4 +1,6 @@
 export * from './apply-rule';
+export * from './data-export';
+export * from './delete-all-data';
 export * from './hooks';
 export * from './open-store';
 export * from './selectors';

@@ -33,7 +33,8 @@ export interface Toast {
 const CurrentToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<(toast: Toast | null) => void>(noop);
 
-export function useToast(): (toast: Toast) => void {
+/** Returns a function that shows a toast, or dismisses the current one if given null. */
+export function useToast(): (toast: Toast | null) => void {
   return use(SetToastContext);
 }
 

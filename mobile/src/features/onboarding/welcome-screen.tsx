@@ -29,6 +29,11 @@ export function WelcomeScreen() {
           <Text variant="caption" color="muted" align="center">
             Three quick questions. No sign-up, no bank login.
           </Text>
+          <Button
+            label="Restore from an export"
+            variant="plain"
+            onPress={() => router.push('/onboarding/restore')}
+          />
         </>
       }
     >

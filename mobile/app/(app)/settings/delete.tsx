@@ -1,0 +1,1 @@
+export { DeleteAllScreen as default } from '../../../src/features/data';

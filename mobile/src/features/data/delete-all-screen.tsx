@@ -1,0 +1,89 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { z } from 'zod';
+
+import {
+  Banner,
+  Button,
+  Card,
+  RowGroup,
+  Screen,
+  TextField,
+  useSchemaForm,
+  useSubmit,
+  useToast,
+} from '../../components';
+import { deleteAllData, useAppDispatch, useLedger } from '../../store';
+import { ExportAllRow } from './export-rows';
+import { RecordCounts } from './record-counts';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+const confirmationSchema = z.object({
+  confirmation: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (text) => text === CONFIRMATION_WORD,
+      `Type the word ${CONFIRMATION_WORD} to confirm`,
+    ),
+});
+
+export function DeleteAllScreen() {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const ledger = useLedger();
+  const form = useSchemaForm(confirmationSchema, { confirmation: '' });
+
+  const deleteData = async () => {
+    try {
+      await dispatch(deleteAllData());
+      // An earlier toast's Undo would write deleted records again.
+      showToast(null);
+      return true;
+    } catch (error) {
+      console.warn('Failed to delete all data', error);
+      showToast({
+        isError: true,
+        message: 'Your data couldn’t be deleted. Try again.',
+      });
+      return false;
+    }
+  };
+  const submit = useSubmit({ form, onSubmit: deleteData });
+
+  return (
+    <Screen
+      title="Delete all data"
+      footer={
+        <Button label="Delete everything" variant="danger" onPress={submit} />
+      }
+    >
+      <Banner
+        tone="danger"
+        icon={TriangleAlert}
+        title="This can’t be undone"
+        message="Everything below is erased from this device and from sync, and your reminders stop. Your other devices will ask whether to keep their own copy."
+      />
+      <Card>
+        <RecordCounts ledger={ledger} />
+      </Card>
+      <RowGroup>
+        <ExportAllRow
+          title="Export a copy first"
+          subtitle="You may need these records for tax"
+        />
+      </RowGroup>
+      <RowGroup>
+        <TextField
+          control={form.control}
+          name="confirmation"
+          label={`Type ${CONFIRMATION_WORD}`}
+          placeholder="to confirm"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { DataSection } from './data-section';
+export { DeleteAllScreen } from './delete-all-screen';
+export { RestoreScreen } from './restore-screen';

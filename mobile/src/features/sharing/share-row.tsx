@@ -1,0 +1,23 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { Icon, ListRow, type ListRowProps } from '../../components';
+import { type FileBuilder, useFileShare } from './use-file-share';
+
+/** A row that builds a file, shows its progress, and opens the share sheet. */
+export function ShareRow({
+  buildFile,
+  subtitle,
+  ...props
+}: ListRowProps & { buildFile: FileBuilder }) {
+  const { share, progressLabel } = useFileShare(buildFile);
+  return (
+    <ListRow
+      subtitle={progressLabel ?? subtitle}
+      accessory={<Icon source={Share} color="action" size={18} />}
+      hasChevron={false}
+      aria-busy={progressLabel !== null}
+      onPress={share}
+      {...props}
+    />
+  );
+}
