@@ -33,10 +33,14 @@ function resolveColumns(
 ): { columnMap: ColumnMap; isUncertain: boolean } {
   const namedColumns = mapColumnsByName(header?.cells ?? []);
   if (manualAssignment) {
+    // An unchanged field keeps its fallback columns, and so its rows keep their ids.
+    const changedFields = ASSIGNABLE_FIELDS.filter(
+      (field) => manualAssignment[field] !== namedColumns[field]?.[0],
+    );
     return {
       columnMap: {
-        ...omit(namedColumns, ASSIGNABLE_FIELDS),
         ...toColumnMap(manualAssignment),
+        ...omit(namedColumns, changedFields),
       },
       isUncertain: false,
     };

@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { unescape } from 'es-toolkit/string';
 
 import { type IncrementalTask, visitInBatches } from '../incremental-task';
 import type { RawRow, RawStatement } from './fields';
@@ -6,8 +6,11 @@ import { MAX_STATEMENT_ROWS, type StatementRefusal } from './statement';
 
 const HEADER_LENGTH = 4000;
 
-/** Far above any real transaction. The parser is quadratic in unclosed elements. */
+/** Far above any real transaction. It bounds the scan for an unclosed CDATA section. */
 const MAX_SEGMENT_LENGTH = 20_000;
+
+/** SGML leaves value elements unclosed, which XML parsers reject: a value ends at the next tag. */
+const ELEMENT = /<([\w.]+)>\s*(?:<!\[CDATA\[([^]*?)\]\]>|([^<]*))/g;
 
 /** The text of each element, by uppercase tag name. */
 type ElementValues = Partial<Record<string, string>>;
@@ -16,26 +19,22 @@ export function isOfx(text: string): boolean {
   return /<OFX[\s>]/i.test(text.slice(0, HEADER_LENGTH));
 }
 
-/** SGML leaves value elements unclosed, so a value ends at the next tag of any kind. */
+function decodeEntities(text: string): string {
+  return unescape(
+    text
+      .replaceAll('&apos;', "'")
+      .replace(/&#(x[\da-f]+|\d+);/gi, (_, code: string) =>
+        String.fromCharCode(Number(code.replace(/^x/i, '0x'))),
+      ),
+  );
+}
+
 function readElements(markup: string): ElementValues {
   const values: ElementValues = {};
-  let tagName = '';
-  const parser = new Parser(
-    {
-      onopentagname: (name) => {
-        tagName = name.toUpperCase();
-        values[tagName] = '';
-      },
-      ontext: (text) => {
-        values[tagName] = (values[tagName] ?? '') + text;
-      },
-      onclosetag: () => {
-        tagName = '';
-      },
-    },
-    { xmlMode: true },
-  );
-  parser.end(markup.slice(0, MAX_SEGMENT_LENGTH));
+  const elements = markup.slice(0, MAX_SEGMENT_LENGTH).matchAll(ELEMENT);
+  for (const [, name = '', cdata, text = ''] of elements) {
+    values[name.toUpperCase()] = cdata ?? decodeEntities(text);
+  }
   return values;
 }
 

@@ -25,20 +25,22 @@ export type RowResult =
 /** The apostrophe that an export adds so that a spreadsheet runs no formula. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@\t\n])/;
 
+/** The types in Ebbwise's own export, whose empty descriptions must stay empty. */
+const EXPORTED_TYPE = /^(income|expense|refund)$/i;
+
 function toNote(text: string): string {
   return cleanText(text.replace(FORMULA_ESCAPE, '').slice(0, MAX_NOTE_LENGTH));
 }
 
 function readParties({ fields }: RawRow, amount: Cents) {
+  const { type = '' } = fields;
   const otherParty = amount > 0 ? fields.sender : fields.recipient;
   // In a payment request the sender is the one who asks, and so receives the money.
   const requestParty = amount > 0 ? fields.recipient : fields.sender;
-  const party = /^charge$/i.test(fields.type ?? '') ? requestParty : otherParty;
+  const party = /^charge$/i.test(type) ? requestParty : otherParty;
+  const typeLabel = EXPORTED_TYPE.test(type) ? '' : type;
   const description = toNote(
-    [party, fields.description].filter(Boolean).join(': ') ||
-      (/^(income|expense|refund)$/i.test(fields.type ?? '')
-        ? ''
-        : (fields.type ?? '')),
+    [party, fields.description].filter(Boolean).join(': ') || typeLabel,
   );
   const counterparty = party ?? fields.merchant;
   return {
@@ -54,7 +56,7 @@ function getAmountText({ fields }: RawRow): string {
 function findSkipCause(
   raw: RawRow,
   hasDate: boolean,
-  { description, status }: RowWords,
+  { description, status, type }: RowWords,
   profile: SourceProfile | null,
 ): string | null {
   if (BALANCE_LINE.test(description)) return 'A balance, not a transaction';
@@ -66,6 +68,7 @@ function findSkipCause(
       return 'A total, not a transaction';
     }
   }
+  if (profile?.memoTypes?.test(type)) return 'A note, not a transaction';
   const isUnsettled = profile?.processor
     ? status !== '' && !SETTLED_STATUS.test(status)
     : UNSETTLED_STATUS.test(status);

@@ -10,6 +10,8 @@ export interface SourceProfile {
   processor?: ProcessorId;
   /** Normalized values of the type column that mean a transfer. */
   transferTypes?: RegExp;
+  /** Normalized values of the type column for rows that move no money. */
+  memoTypes?: RegExp;
   /** True if the amount column is what remains after the fee. */
   isAmountNet?: boolean;
 }
@@ -37,7 +39,11 @@ const SOURCE_PROFILES: (SourceProfile & { columnNames: string[] })[] = [
     columnNames: ['trans date', 'post date', 'category'],
     ...POSITIVE_CARD,
   },
-  { name: 'Capital One card', columnNames: ['card no'], isCard: true },
+  {
+    name: 'Capital One card',
+    columnNames: ['card no', 'posted date', 'category'],
+    isCard: true,
+  },
   {
     name: 'Chase card',
     columnNames: ['transaction date', 'post date', 'category', 'type'],
@@ -70,6 +76,7 @@ const SOURCE_PROFILES: (SourceProfile & { columnNames: string[] })[] = [
     processor: 'paypal',
     positiveDirection: 'in',
     transferTypes: /withdraw|(bank|card) deposit|\bhold\b|reserve|release/,
+    memoTypes: /authorization|cart item|invoice (sent|received|item)|^order$/,
   },
   { ...STRIPE, columnNames: ['reporting category'] },
   { ...STRIPE, columnNames: ['available on utc'] },

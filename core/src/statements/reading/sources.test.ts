@@ -50,6 +50,14 @@ describe('CSV exports', () => {
     ]);
   });
 
+  test('skips a PayPal authorization, which its payment repeats', () => {
+    const { rows } = readStatement(
+      'Date,Name,Type,Status,Gross,Fee,Transaction ID\n' +
+        '11/14/2026,FontShop,General Authorization,Completed,-40.00,0.00,A1',
+    );
+    expect(rows).toEqual([]);
+  });
+
   test('takes the tag from QuickBooks Self-Employed', () => {
     const { rows } = readStatement(readFixture('quickbooks-self-employed.csv'));
     expect(rows.map(({ tag }) => tag)).toEqual(['personal', 'business']);
@@ -102,12 +110,14 @@ describe('transfer detection', () => {
 
 describe('OFX', () => {
   test('reads SGML with entities', () => {
-    const text = createOfx(['a1,20261104120000,B&amp;H PHOTO,-59.9900']);
+    const text = createOfx([
+      'a1,20261104120000,B&amp;H&apos;S CAF&#201;,-59.9900',
+    ]);
     expect(readStatement(text).rows).toMatchObject([
       {
         date: '2026-11-04',
         amount: -59_99,
-        description: 'B&H PHOTO',
+        description: "B&H'S CAFÉ",
         externalId: 'a1',
         currency: 'USD',
       },

@@ -59,6 +59,22 @@ export function listNewGroups(
     .sort((a, b) => Math.abs(b.total) - Math.abs(a.total));
 }
 
+/** False if the default decisions would write nothing for any entry. */
+export function hasEntriesToImport({
+  groups,
+  matches,
+  deletedIds,
+}: ImportReview): boolean {
+  return (
+    matches.size > 0 ||
+    groups.some(
+      ({ defaultChoice, entries }) =>
+        defaultChoice.treatment !== 'exclude' &&
+        entries.some(({ id }) => !deletedIds.has(id)),
+    )
+  );
+}
+
 /** Returns the entries that match something or were deleted, oldest first. */
 export const listKnownEntries = memoizeByReference(
   ({ groups, matches, deletedIds }: ImportReview): ImportEntry[] =>

@@ -90,6 +90,11 @@ describe('an import that writes every kind of record', () => {
   });
 });
 
+test('an import that leaves out every row is not recorded', () => {
+  importText(builder, createBankCsv('2026-11-02,Transfer to savings,-500.00'));
+  expect(builder.ledger.statementImports).toEqual([]);
+});
+
 test('undo leaves other imports alone', () => {
   const { importId } = importText(
     builder,

@@ -176,7 +176,7 @@ export function* planImport(
     input,
     change: {
       put: [
-        importRecord,
+        ...(rowCount + review.newTransfers.length > 0 ? [importRecord] : []),
         ...rowDrafts,
         ...bills,
         ...review.newTransfers.map((transfer) => ({ ...transfer, importId })),
