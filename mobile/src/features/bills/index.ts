@@ -1,4 +1,5 @@
 export { EditBillScreen, NewBillScreen } from './bill-form-screens';
+export { RECURRENCE_LABELS } from './bill-labels';
 export { BillScreen } from './bill-screen';
 export { BillsLink } from './bills-link';
 export { BillsScreen } from './bills-screen';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, HeadingRow, Text } from '../../components';
 import { useLedger } from '../../store';
+import { ImportButton } from '../statement-import';
 import { openNewTransaction } from '../transactions';
 
 /** Someone who has logged this many transactions without a bill has none to add. */
@@ -36,6 +37,7 @@ export function FirstStepsCard() {
         variant="secondary"
         onPress={() => router.push('/bills/new')}
       />
+      <ImportButton />
     </Card>
   );
 }

@@ -6,15 +6,22 @@ import {
   type Transaction,
 } from '@ebbwise/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type Ref, useMemo } from 'react';
+import { memo, type ReactElement, type Ref, use, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, SwipeToDelete, Text } from '../../components';
+import {
+  CheckMark,
+  Divider,
+  type ListRowProps,
+  SwipeToDelete,
+  Text,
+} from '../../components';
 import { useToday } from '../../store';
 import { radius, spacing, useColors } from '../../theme';
 import { useCommit } from '../saving';
 import { getTransactionTitle } from './transaction-labels';
 import { TransactionRow } from './transaction-row';
+import { SelectionContext } from './use-selection';
 
 /** A date is the heading of the transactions that follow it. */
 type ListItem = CalendarDate | Transaction;
@@ -51,6 +58,23 @@ function DayHeading({ date }: { date: CalendarDate }) {
   );
 }
 
+/** A long press starts a selection, during which a row is a checkbox. */
+function useSelectionProps(id: string): Partial<ListRowProps> {
+  const selection = use(SelectionContext);
+  if (!selection) return {};
+  const toggleRow = () => selection.toggleId(id);
+  if (!selection.selectedIds) return { onLongPress: toggleRow };
+  const isSelected = selection.selectedIds.has(id);
+  return {
+    role: 'checkbox',
+    'aria-checked': isSelected,
+    accessory: <CheckMark isChecked={isSelected} />,
+    onPress: toggleRow,
+    // Without a handler, releasing the long press that began the selection would count as a press.
+    onLongPress: toggleRow,
+  };
+}
+
 interface DayRowProps {
   transaction: Transaction;
   isFirst: boolean;
@@ -65,6 +89,7 @@ const DayRow = memo(function DayRow({
 }: DayRowProps) {
   const colors = useColors();
   const commit = useCommit();
+  const selectionProps = useSelectionProps(transaction.id);
   const undoMessage = `${getTransactionTitle(transaction)} deleted`;
   return (
     <View
@@ -83,7 +108,11 @@ const DayRow = memo(function DayRow({
         {(isSwiping) => (
           <View style={styles.rowContent}>
             {!isFirst && <Divider />}
-            <TransactionRow transaction={transaction} disabled={isSwiping} />
+            <TransactionRow
+              transaction={transaction}
+              disabled={isSwiping}
+              {...selectionProps}
+            />
           </View>
         )}
       </SwipeToDelete>

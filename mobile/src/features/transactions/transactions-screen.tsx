@@ -4,7 +4,9 @@ import {
   type TransactionFilter,
 } from '@ebbwise/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +15,8 @@ import {
   Card,
   EmptyState,
   formatCount,
+  IconButton,
+  LinkButton,
   Screen,
   SearchBox,
   useMoney,
@@ -21,12 +25,15 @@ import {
 import { selectTransactions, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { BillsLink } from '../bills';
+import { ImportButton, ImportIconButton } from '../statement-import';
 import {
   AddTransactionButton,
   openNewTransaction,
 } from './add-transaction-button';
 import { FilterBar } from './filter-bar';
+import { RetagBar } from './retag-bar';
 import { TransactionList, type TransactionListRef } from './transaction-list';
+import { SelectionContext, useSelection } from './use-selection';
 
 export function TransactionsScreen() {
   const money = useMoney();
@@ -38,6 +45,8 @@ export function TransactionsScreen() {
     [transactions, filter],
   );
   const isFiltered = Object.values(filter).some(Boolean);
+  const selection = useSelection();
+  const { selectedIds, setSelectedIds } = selection;
 
   const updateFilter = (changes: TransactionFilter) => {
     setFilter({ ...filter, ...changes });
@@ -75,30 +84,74 @@ export function TransactionsScreen() {
       message="What you earn and spend shows up here, day by day."
     >
       <Button label="Add a transaction" onPress={openNewTransaction} />
+      <ImportButton />
     </EmptyState>
+  );
+  const actions = selectedIds ? (
+    <>
+      <LinkButton
+        label="Select all"
+        onPress={() => setSelectedIds(new Set(matches.map(({ id }) => id)))}
+      />
+      <IconButton
+        label="Stop selecting"
+        icon={X}
+        onPress={() => setSelectedIds(null)}
+      />
+    </>
+  ) : (
+    <>
+      <ImportIconButton />
+      <AddTransactionButton />
+    </>
   );
 
   return (
     <Screen
       kind="tab"
-      title="Transactions"
-      actions={<AddTransactionButton />}
+      title={
+        selectedIds
+          ? formatCount(selectedIds.size, 'selected', 'selected')
+          : 'Transactions'
+      }
+      actions={actions}
+      footer={
+        selectedIds && (
+          <RetagBar
+            transactions={transactions.filter(({ id }) => selectedIds.has(id))}
+            onSaved={() => setSelectedIds(null)}
+          />
+        )
+      }
       isScrollable={false}
     >
       <View style={styles.controls}>
-        <SearchBox
-          label="Search notes or amounts"
-          value={filter.query ?? ''}
-          onChange={(query) => updateFilter({ query })}
-        />
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            <SearchBox
+              label="Search notes or amounts"
+              value={filter.query ?? ''}
+              onChange={(query) => updateFilter({ query })}
+            />
+          </View>
+          {!selectedIds && transactions.length > 0 && (
+            <IconButton
+              label="Select transactions"
+              icon={ListChecks}
+              onPress={() => setSelectedIds(new Set())}
+            />
+          )}
+        </View>
         <FilterBar filter={filter} onChange={updateFilter} />
       </View>
-      <TransactionList
-        ref={listRef}
-        transactions={matches}
-        header={header}
-        emptyState={emptyState}
-      />
+      <SelectionContext value={selection}>
+        <TransactionList
+          ref={listRef}
+          transactions={matches}
+          header={header}
+          emptyState={emptyState}
+        />
+      </SelectionContext>
     </Screen>
   );
 }
@@ -109,4 +162,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
     gap: spacing.gap,
   },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  search: { flex: 1 },
 });

@@ -1,0 +1,2 @@
+export { ImportButton, ImportIconButton } from './import-buttons';
+export { ImportScreen } from './import-screen';

@@ -1,0 +1,149 @@
+import {
+  getRememberedOptions,
+  type IncrementalTask,
+  type Ledger,
+  type ReadOptions,
+  readStatementIncrementally,
+  reviewStatement,
+  scaleProgress,
+  STATEMENT_REFUSALS,
+  type ImportReview,
+  type ReviewOptions,
+} from '@ebbwise/core';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useCallback, useState } from 'react';
+
+import { Button, EmptyState, Screen } from '../../components';
+import { useLedger, useToday } from '../../store';
+import type { StatementFile } from './choose/choose-file-step';
+import { ProgressState } from './progress-state';
+import { ColumnsStep } from './questions/columns-step';
+import { CurrencyQuestion, ReadingQuestion } from './questions/questions';
+import { readPreview } from './questions/read-preview';
+import { ReviewSteps } from './review/review-steps';
+import type { ImportOutcome } from './summary/done-step';
+import { useTask } from './use-task';
+
+function* readAndReview(
+  ledger: Ledger,
+  text: string,
+  readOptions: ReadOptions,
+  reviewOptions: ReviewOptions,
+): IncrementalTask<ImportReview> {
+  const statement = yield* scaleProgress(
+    0,
+    0.5,
+    readStatementIncrementally(text, readOptions),
+  );
+  return yield* scaleProgress(
+    0.5,
+    1,
+    reviewStatement(ledger, statement, reviewOptions),
+  );
+}
+
+interface ReadStepProps {
+  file: StatementFile;
+  onSaved: (outcome: ImportOutcome) => void;
+  onRestart: () => void;
+}
+
+/** Reads the file, asks what it leaves open, and then starts the review. */
+export function ReadStep({ file, onSaved, onRestart }: ReadStepProps) {
+  // Snapshots: a sync or midnight must not restart a review in progress.
+  const [ledger] = useState(useLedger());
+  const [today] = useState(useToday());
+  const [remembered] = useState(() =>
+    getRememberedOptions(ledger, readPreview(file.text, {}).layoutKey),
+  );
+  // Two banks can share a header and not a sign, so other answers are only preselected.
+  const [readOptions, setReadOptions] = useState<ReadOptions>(
+    remembered.columns ? { columns: remembered.columns } : {},
+  );
+  const [includesForeignRows, setIncludesForeignRows] = useState<boolean>();
+  const [isEditingColumns, setIsEditingColumns] = useState(false);
+  const { progress, result: review } = useTask(
+    useCallback(
+      () =>
+        readAndReview(ledger, file.text, readOptions, {
+          today,
+          includesForeignRows,
+        }),
+      [ledger, file, readOptions, today, includesForeignRows],
+    ),
+  );
+
+  if (!review) {
+    return (
+      <Screen title="Import a statement">
+        <ProgressState
+          title="Reading your statement"
+          fileName={file.name}
+          fraction={progress}
+        />
+      </Screen>
+    );
+  }
+
+  const { statement } = review;
+  if (statement.refusal) {
+    return (
+      <Screen title="Import a statement">
+        <EmptyState
+          icon={FileX}
+          tone="danger"
+          title="That file can’t be imported"
+          message={STATEMENT_REFUSALS[statement.refusal]}
+        >
+          <Button label="Choose another file" onPress={onRestart} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const [question] = statement.questions;
+  if (isEditingColumns || question === 'columns') {
+    return (
+      <ColumnsStep
+        text={file.text}
+        statement={statement}
+        initialOptions={readOptions}
+        onDone={(options) => {
+          setIsEditingColumns(false);
+          setReadOptions(options);
+        }}
+        onBack={isEditingColumns ? () => setIsEditingColumns(false) : onRestart}
+      />
+    );
+  }
+  if (question) {
+    return (
+      <ReadingQuestion
+        key={question}
+        question={question}
+        text={file.text}
+        options={readOptions}
+        remembered={remembered}
+        onAnswer={setReadOptions}
+      />
+    );
+  }
+  if (includesForeignRows === undefined && review.foreignRows.length > 0) {
+    return (
+      <CurrencyQuestion
+        rows={review.foreignRows}
+        onAnswer={setIncludesForeignRows}
+      />
+    );
+  }
+  return (
+    <ReviewSteps
+      fileName={file.name}
+      readOptions={readOptions}
+      review={review}
+      onEditColumns={() => setIsEditingColumns(true)}
+      onSaved={onSaved}
+      onRestart={onRestart}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { findBalanceCheck, type ImportSummary } from '@ebbwise/core';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState } from 'react';
+
+import {
+  Button,
+  EmptyState,
+  formatCount,
+  goBack,
+  ListRow,
+  RowGroup,
+  Screen,
+  useMoney,
+} from '../../../components';
+import { selectBalance, useAppSelector, useLedger } from '../../../store';
+import { UndoImportSheet } from '../undo-import-sheet';
+
+export interface ImportOutcome {
+  importId: string;
+  summary: ImportSummary;
+}
+
+interface DoneStepProps {
+  outcome: ImportOutcome;
+  onRestart: () => void;
+}
+
+export function DoneStep({
+  outcome: { importId, summary },
+  onRestart,
+}: DoneStepProps) {
+  const money = useMoney();
+  const { balance } = useAppSelector(selectBalance);
+  const ledger = useLedger();
+  const canUndo = ledger.statementImports.some(({ id }) => id === importId);
+  const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+
+  const footer = (
+    <>
+      <Button label="Done" onPress={goBack} />
+      {canUndo && (
+        <Button
+          label="Undo this import"
+          variant="plain"
+          onPress={() => setIsConfirmingUndo(true)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen title="Import a statement" footer={footer}>
+      <EmptyState
+        icon={Check}
+        tone="good"
+        title={
+          summary.addedCount > 0
+            ? `${formatCount(summary.addedCount, 'transaction')} imported`
+            : 'You’re up to date'
+        }
+        message={`Your balance is ${money.format(balance)}.`}
+      />
+      <RowGroup>
+        {!findBalanceCheck(ledger) && (
+          <ListRow
+            icon={Wallet}
+            tone="action"
+            title="Update your balance"
+            subtitle="It starts from zero until you say what your accounts hold"
+            onPress={() => router.push('/balance')}
+          />
+        )}
+        {summary.reserve > 0 && (
+          <ListRow
+            icon={Landmark}
+            tone="tax"
+            title="Record tax you already paid"
+            subtitle="Paid from another account? Recording it frees that reserve"
+            onPress={() => router.dismissTo('/taxes')}
+          />
+        )}
+        <ListRow
+          icon={Download}
+          title="Import another file"
+          onPress={onRestart}
+        />
+      </RowGroup>
+      {isConfirmingUndo && (
+        <UndoImportSheet
+          importId={importId}
+          onUndone={onRestart}
+          onClose={() => setIsConfirmingUndo(false)}
+        />
+      )}
+    </Screen>
+  );
+}
