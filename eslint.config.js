@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'api/test/**'];
 const FEATURES_DIRECTORY = 'mobile/src/features';
 
 const forbidImports = (target, ...from) => ({ target, from });
@@ -11,8 +11,10 @@ const inMobileSource = (...names) => names.map((name) => `mobile/src/${name}`);
 
 /** Imports run one way: routes, features, store, lib, core. */
 const layerZones = [
-  forbidImports('core', 'mobile', 'dev', 'test', 'bench'),
-  forbidImports('mobile', 'dev', 'test', 'bench'),
+  forbidImports('core', 'contracts', 'api', 'mobile', 'dev', 'test', 'bench'),
+  forbidImports('contracts', 'core', 'api', 'mobile', 'dev', 'test', 'bench'),
+  forbidImports('api', 'core', 'mobile', 'dev', 'test', 'bench'),
+  forbidImports('mobile', 'api', 'dev', 'test', 'bench'),
   forbidImports('dev', 'test', 'bench'),
   forbidImports('mobile/src', 'mobile/device', 'mobile/app'),
   forbidImports(
@@ -59,6 +61,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/dist',
     '**/.expo',
+    'contracts/src/generated',
     'dev/public',
     'playwright-report',
     'test-results',
@@ -86,6 +89,8 @@ module.exports = defineConfig([
         'error',
         { ignoreArrowShorthand: true },
       ],
+      // Nest and expo-crypto declare classes for values that they never construct.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       // Returning z.NEVER is zod's documented way to abort a transform.
       '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/no-unused-vars': [
@@ -102,6 +107,17 @@ module.exports = defineConfig([
         { basePath: __dirname, zones: [...layerZones, ...featureZones] },
       ],
       'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['api/src/**'],
+    rules: {
+      // A Nest module is an empty decorated class.
+      '@typescript-eslint/no-extraneous-class': [
+        'error',
+        { allowWithDecorator: true },
+      ],
+      'no-console': 'error',
     },
   },
   {

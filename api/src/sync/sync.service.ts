@@ -1,0 +1,105 @@
+import type {
+  EncryptedRecord,
+  PullRecordsData,
+  PushReceipt,
+  RecordPage,
+} from '@ebbwise/contracts';
+import { Inject, Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+
+import type { Principal } from '../auth/principal';
+import { CONFIG, type Config } from '../config/config';
+import { formatCursor, getNextPosition, parseCursor } from '../database/cursor';
+import { DatabaseService } from '../database/database.service';
+import { accounts } from '../database/schema';
+import { ApiError } from '../http/api-error';
+import { exchangeCheckpoint } from './checkpoint';
+import {
+  countRecordsAfter,
+  selectRecordPage,
+  upsertRecords,
+} from './record-queries';
+
+export type SyncQuery = NonNullable<PullRecordsData['query']>;
+
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly database: DatabaseService,
+    @Inject(CONFIG) private readonly config: Config,
+  ) {}
+
+  pushRecords(
+    device: Principal,
+    batch: EncryptedRecord[],
+    query: SyncQuery,
+  ): Promise<PushReceipt> {
+    return this.database.withAccountLock(
+      device.accountId,
+      async (transaction, account) => {
+        const checkpoint = await exchangeCheckpoint(transaction, {
+          deviceId: device.id,
+          presented: query.checkpoint,
+          shouldAdvance: true,
+        });
+        const firstPosition = getNextPosition(account.lastRecordPosition);
+        const { addedBytes } = await upsertRecords(
+          transaction,
+          account.id,
+          batch,
+          firstPosition,
+        );
+
+        const storedBytes = account.storedBytes + addedBytes;
+        if (addedBytes > 0 && storedBytes > this.config.MAX_ACCOUNT_BYTES) {
+          throw new ApiError(
+            'account_full',
+            `An account can hold at most ${this.config.MAX_ACCOUNT_BYTES} bytes.`,
+          );
+        }
+        const lastRecordPosition = firstPosition + batch.length - 1;
+        await transaction
+          .update(accounts)
+          .set({ lastRecordPosition, storedBytes })
+          .where(eq(accounts.id, account.id));
+        return {
+          previousCursor: formatCursor(account.lastRecordPosition),
+          cursor: formatCursor(lastRecordPosition),
+          checkpoint,
+        };
+      },
+    );
+  }
+
+  async pullRecords(device: Principal, query: SyncQuery): Promise<RecordPage> {
+    const { executor } = this.database;
+    const sincePosition = parseCursor(query.since);
+    const rows = await selectRecordPage(
+      executor,
+      device.accountId,
+      sincePosition,
+    );
+    const lastRow = rows.at(-1);
+    const remainingCount = lastRow
+      ? await countRecordsAfter(executor, device.accountId, lastRow.position)
+      : 0;
+    // After the read, so that a backup with this checkpoint also has these rows.
+    const checkpoint = await exchangeCheckpoint(executor, {
+      deviceId: device.id,
+      presented: query.checkpoint,
+      shouldAdvance: rows.length > 0,
+    });
+    return {
+      records: rows.map(({ id, updatedAt, deleted, payload }) => ({
+        id,
+        updatedAt: new Date(updatedAt).toISOString(),
+        deleted,
+        payload: payload.toString('base64'),
+      })),
+      cursor: formatCursor(lastRow?.position ?? sincePosition),
+      more: remainingCount > 0,
+      remainingCount,
+      checkpoint,
+    };
+  }
+}

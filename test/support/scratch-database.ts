@@ -1,0 +1,32 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+
+import {
+  createDatabaseIfMissing,
+  findDatabaseUrl,
+  replaceDatabaseName,
+  runQuery,
+  runServerQuery,
+} from '../../dev/server/local-database';
+
+export type ScratchDatabase = Awaited<ReturnType<typeof createScratchDatabase>>;
+
+/** Creates an empty database under a random name, so that no test touches development data. */
+export async function createScratchDatabase() {
+  const name = `ebbwise_test_${randomBytes(6).toString('hex')}`;
+  const url = replaceDatabaseName(await findDatabaseUrl(), name);
+  await createDatabaseIfMissing(url);
+
+  return {
+    url,
+    runQuery: (text: string) => runQuery(url, text),
+    createDump: () =>
+      execFileSync('pg_dump', ['--clean', '--dbname', url], {
+        encoding: 'utf8',
+        maxBuffer: Infinity,
+      }),
+    restoreDump: (dump: string) =>
+      execFileSync('psql', ['--no-psqlrc', '--dbname', url], { input: dump }),
+    drop: () => runServerQuery(url, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
