@@ -4,6 +4,7 @@ export * from './collections';
 export * from './dates';
 export * from './exports';
 export * from './goals';
+export * from './invoices';
 export * from './ledger';
 export * from './money';
 export * from './outlook';

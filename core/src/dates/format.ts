@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   type DateRange,
   getYear,
+  toCalendarDate,
 } from './calendar-date';
 import { type CalendarMonth, LAST_DAY_OF_MONTH } from './calendar-month';
 
@@ -45,6 +46,14 @@ export function getRelativeDayName(
   today: CalendarDate,
 ): string | undefined {
   return RELATIVE_DAY_NAMES.get(countDaysBetween(today, date));
+}
+
+/** `today at 4:05 PM`, or `Jan 7 at 4:05 PM`, in the device's time zone. */
+export function formatInstant(instant: number, today: CalendarDate): string {
+  const date = toCalendarDate(instant);
+  const day =
+    getRelativeDayName(date, today)?.toLowerCase() ?? formatDate(date, today);
+  return `${day} at ${format(instant, 'h:mm a')}`;
 }
 
 /** `Jan 4 – Jan 21` */

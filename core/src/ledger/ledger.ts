@@ -77,3 +77,11 @@ export function applyRecords(
 export function createLedger(records: readonly StoredRecord[] = []): Ledger {
   return applyRecords({}, records);
 }
+
+/** Counts live records other than settings. */
+export function countUserRecords(ledger: Ledger): number {
+  return TABLE_NAMES.filter((name) => name !== 'settingEntries').reduce(
+    (count, name) => count + ledger[name].length,
+    0,
+  );
+}

@@ -7,6 +7,7 @@ import {
   goalTransferSchema,
   periodCloseSchema,
 } from '../goals/goal-records';
+import { invoiceReviewSchema } from '../invoices/invoice-review-record';
 import { settingEntrySchema } from '../settings/settings';
 import {
   importLinkSchema,
@@ -30,6 +31,7 @@ export const TABLE_SCHEMAS = {
   goals: goalSchema,
   goalTransfers: goalTransferSchema,
   importLinks: importLinkSchema,
+  invoiceReviews: invoiceReviewSchema,
   occurrenceOverrides: occurrenceOverrideSchema,
   payeeChoices: payeeChoiceSchema,
   processorTransfers: processorTransferSchema,

@@ -22,6 +22,7 @@ export const settingsSchema = z.object({
   /** Null until onboarding is complete. */
   firstUseDate: calendarDateSchema.nullable().default(null),
   hasAnsweredWeeklyOffer: z.boolean().default(false),
+  importInvoices: z.boolean().default(true),
   payMode: payModeSchema.default('manual'),
   paySchedule: payScheduleSchema.nullable().default(null),
   reserveRate: reserveRateSchema.default(25_00),

@@ -1,0 +1,2 @@
+export * from './invoice-import';
+export * from './invoice-review';

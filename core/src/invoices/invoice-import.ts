@@ -1,0 +1,57 @@
+import { uniqBy } from 'es-toolkit/array';
+
+import { addDays, type CalendarDate } from '../dates';
+import type { Rule } from '../ledger/change';
+import type { Cents } from '../money';
+import { createTransactionDraft } from '../transactions/transaction';
+
+export interface PaidInvoice {
+  externalInvoiceId: string;
+  amount: Cents;
+  paidOn: CalendarDate;
+}
+
+/** Derived, so that two devices create one income, whose tombstone blocks a re-import. */
+function getIncomeId({
+  externalInvoiceId,
+}: Pick<PaidInvoice, 'externalInvoiceId'>): string {
+  return `invoice:${externalInvoiceId}`;
+}
+
+/** Adds each invoice as business income, unless the ledger has it or once had it. */
+export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
+  { settings, tombstones, transactions },
+  invoices,
+  { today, now },
+) => {
+  // An income that was merged with an invoice keeps its own id.
+  const knownIds = new Set(
+    transactions.map(({ id, externalInvoiceId }) =>
+      externalInvoiceId === null ? id : getIncomeId({ externalInvoiceId }),
+    ),
+  );
+  const newInvoices = uniqBy(invoices, getIncomeId).filter((invoice) => {
+    const id = getIncomeId(invoice);
+    return !knownIds.has(id) && !tombstones.has(id);
+  });
+  // The sender's time zone can be a day ahead of this device's.
+  const lastReceivedDate = addDays(today, 1);
+  return {
+    isAutomatic: true,
+    put: newInvoices.map((invoice) =>
+      createTransactionDraft({
+        id: getIncomeId(invoice),
+        kind: 'income',
+        tag: 'business',
+        amount: invoice.amount,
+        date: invoice.paidOn,
+        note: `Invoice ${invoice.externalInvoiceId}`,
+        source: 'invoice',
+        externalInvoiceId: invoice.externalInvoiceId,
+        isExpected: invoice.paidOn > lastReceivedDate,
+        reserveRate: settings.reserveRate,
+        postedAt: now,
+      }),
+    ),
+  };
+};
