@@ -1,5 +1,16 @@
 import { AppRoot } from '@ebbwise/mobile/app-root';
+import { createBackendClient } from '@ebbwise/mobile/device/backend-client';
 import { deviceServices } from '@ebbwise/mobile/device/services';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 
-registerRootComponent(() => <AppRoot services={deviceServices} />);
+import { getDevApiUrl } from './api-url';
+
+const bundlerHostname = Constants.expoConfig?.hostUri?.split(':')[0];
+const apiUrl = getDevApiUrl(bundlerHostname ?? 'localhost');
+const services = {
+  ...deviceServices,
+  backend: apiUrl ? createBackendClient(apiUrl) : null,
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

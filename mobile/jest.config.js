@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@?expo',
   '@noble',
   '@reduxjs',
+  '@scure',
   '@shopify',
   'd3-',
   'immer',
@@ -11,6 +12,7 @@ const ESM_PACKAGES = [
   'lucide-react-native',
   'react-redux',
   'standard-navigation',
+  'uqr',
 ];
 
 module.exports = {
@@ -19,7 +21,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       transform: { '\\.[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: ['node_modules/(?!@noble)'],
+      transformIgnorePatterns: ['node_modules/(?!@noble|@scure)'],
       setupFiles: ['<rootDir>/../test/support/seed-properties.ts'],
     },
     {

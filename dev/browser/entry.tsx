@@ -7,12 +7,15 @@ import { Workbench } from '../panel/workbench';
 import { LedgerLock } from './ledger-lock';
 import { browserServices } from './services';
 import { ShareSheet } from './share-sheet';
+import { TestInvoiceSender } from './test-invoices';
 
 registerRootComponent(() => (
   <ThemeProvider>
     <Workbench panel={<DevPanel />}>
       <LedgerLock>
-        <AppRoot services={browserServices} />
+        <AppRoot services={browserServices}>
+          <TestInvoiceSender />
+        </AppRoot>
       </LedgerLock>
     </Workbench>
     <ShareSheet />

@@ -7,6 +7,11 @@ const STORAGE_KEY = 'ebbwise-dev-options';
 
 /** An empty or invalid value resets its option. */
 const optionsSchema = z.object({
+  /** Overrides the API that `npm run dev` starts. */
+  api: z.url().nullable().catch(null),
+  /** The id of a test invoice to deliver at launch. */
+  invoice: z.string().min(1).nullable().catch(null),
+  network: z.enum(['online', 'offline']).catch('online'),
   sample: z.enum(SAMPLE_NAMES).nullable().catch(null),
   /** The transaction count and seed of the `large` sample. */
   size: z.coerce.number().int().positive().catch(5000),

@@ -5,14 +5,20 @@ import { browserFiles } from './files';
 import { createIndexedDbStore } from './indexed-db-store';
 import { loadSkia } from './load-skia';
 import { devOptions } from './options';
+import { pastingQrScanner } from './qr-scanner';
+import { createSyncServices } from './sync-services';
 
 /** Each sample has its own database, so loading one never touches the user's ledger. */
 export const databaseName = `ebbwise-${devOptions.sample ?? 'own'}`;
 
+const keyValueStore = createIndexedDbStore(databaseName);
+
 export const browserServices: Services = {
+  ...createSyncServices(keyValueStore),
   clock: createShiftedClock(devOptions.today),
   createId: () => crypto.randomUUID(),
   files: browserFiles,
-  keyValueStore: createIndexedDbStore(databaseName),
+  keyValueStore,
   loadSkia,
+  qrScanner: pastingQrScanner,
 };

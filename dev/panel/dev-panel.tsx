@@ -2,6 +2,7 @@ import { Text } from '@ebbwise/mobile/src/components';
 
 import { DateSection } from './date-section';
 import { SampleSection } from './sample-section';
+import { SyncSection } from './sync-section';
 
 export function DevPanel() {
   return (
@@ -9,6 +10,7 @@ export function DevPanel() {
       <Text variant="figure">Dev panel</Text>
       <SampleSection />
       <DateSection />
+      <SyncSection />
     </>
   );
 }

@@ -3,12 +3,16 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../src/ports';
 import { asyncStorageStore } from './async-storage-store';
 import { createDeviceFiles } from './device-files';
+import { qrScanner } from './qr-scanner';
+import { syncServices } from './sync-services';
 
 export const deviceServices: Services = {
+  ...syncServices,
   clock: { now: Date.now },
   createId: randomUUID,
   files: createDeviceFiles(),
   keyValueStore: asyncStorageStore,
   // Skia is linked into the native binary.
   loadSkia: () => Promise.resolve(),
+  qrScanner,
 };

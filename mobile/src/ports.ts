@@ -1,4 +1,7 @@
 import type { Timestamp } from '@ebbwise/core';
+import type { ComponentType } from 'react';
+
+import type { SyncServices } from './sync-ports';
 
 export interface Clock {
   now: () => Timestamp;
@@ -37,12 +40,19 @@ export interface Files {
   removeTemporaryFiles: () => void;
 }
 
+export interface QrScanner {
+  requestPermission: () => Promise<boolean>;
+  /** Fills its parent, and may report one code many times. */
+  Viewfinder: ComponentType<{ onScan: (text: string) => void }>;
+}
+
 /** Everything that an entry point hands to the app. */
-export interface Services {
+export interface Services extends SyncServices {
   clock: Clock;
   createId: () => string;
   files: Files;
   keyValueStore: KeyValueStore;
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
+  qrScanner: QrScanner;
 }

@@ -10,7 +10,13 @@ export const useAppSelector = useSelector.withTypes<AppState>();
 
 export const useLedger = () => useAppSelector(selectLedger);
 export const useSettings = () => useAppSelector(selectSettings);
+export const useSyncStatus = () => useAppSelector((state) => state.sync);
 export const useToday = () => useAppSelector(selectToday);
+
+export function useSyncEngine() {
+  const dispatch = useAppDispatch();
+  return dispatch((_dispatch, _getState, { syncEngine }) => syncEngine);
+}
 
 export const ServicesContext = createContext<Services | null>(null);
 

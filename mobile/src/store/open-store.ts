@@ -5,6 +5,7 @@ import { RecordStorage } from '../lib/storage';
 import { createTaskQueue } from '../lib/task-queue';
 import type { Services } from '../ports';
 import { applyAutomaticRules } from './automatic-rules';
+import { createSyncEngine } from './create-sync-engine';
 import {
   type AppDispatch,
   type AppState,
@@ -15,10 +16,16 @@ import {
 /** Loads the stored ledger into a new store. Rejects if storage cannot be read. */
 export async function openStore(services: Services) {
   const storage = await RecordStorage.open(services.keyValueStore);
+  const enqueueWrite = createTaskQueue();
+  const syncEngine = createSyncEngine(
+    { services, storage, enqueueWrite },
+    () => store,
+  );
   const dependencies: Dependencies = {
     services,
     storage,
-    enqueueWrite: createTaskQueue(),
+    enqueueWrite,
+    syncEngine,
   };
   const listeners = createListenerMiddleware<AppState, AppDispatch>();
 
@@ -38,6 +45,7 @@ export async function openStore(services: Services) {
     devTools: false,
   });
 
+  syncEngine.publishStatus();
   await store.dispatch(applyAutomaticRules());
   listeners.startListening({
     predicate: (_, state, previous) =>

@@ -6,13 +6,16 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { RecordStorage } from '../lib/storage';
+import type { SyncEngine } from '../lib/sync';
 import type { TaskQueue } from '../lib/task-queue';
 import type { Services } from '../ports';
 import { ledgerReducer } from './ledger-slice';
+import { syncSlice } from './sync-slice';
 import { todaySlice } from './today-slice';
 
 export const rootReducer = combineReducers({
   ledger: ledgerReducer,
+  sync: syncSlice.reducer,
   today: todaySlice.reducer,
 });
 
@@ -21,6 +24,7 @@ export type AppState = ReturnType<typeof rootReducer>;
 export interface Dependencies {
   services: Services;
   storage: RecordStorage;
+  syncEngine: SyncEngine;
   /** Serializes read-modify-write cycles, so that each sees the last one's result. */
   enqueueWrite: TaskQueue;
 }

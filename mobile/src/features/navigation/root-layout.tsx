@@ -2,12 +2,13 @@ import { Stack } from 'expo-router';
 
 import { CurrencyContext, SkiaProvider, ToastProvider } from '../../components';
 import { useServices, useSettings } from '../../store';
+import { AutomaticSync } from '../sync';
 import { StackLayout } from './stack-layout';
 import { useDateRefresh } from './use-date-refresh';
 
 export function RootLayout() {
   const { currency, firstUseDate } = useSettings();
-  const { loadSkia } = useServices();
+  const { backend, loadSkia } = useServices();
   const isOnboarded = firstUseDate !== null;
   useDateRefresh();
 
@@ -15,6 +16,7 @@ export function RootLayout() {
     <CurrencyContext value={currency}>
       <SkiaProvider loadSkia={loadSkia}>
         <ToastProvider>
+          {backend && <AutomaticSync />}
           <StackLayout>
             <Stack.Protected guard={isOnboarded}>
               <Stack.Screen name="(app)" />

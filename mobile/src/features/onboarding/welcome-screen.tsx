@@ -9,15 +9,18 @@ import {
   Button,
   DeepCard,
   Icon,
+  LinkButton,
   ListRow,
   RowGroup,
   Screen,
   Text,
 } from '../../components';
+import { useServices } from '../../store';
 import { spacing } from '../../theme';
 import { WaveIllustration } from './wave-illustration';
 
 export function WelcomeScreen() {
+  const hasServer = useServices().backend !== null;
   return (
     <Screen
       footer={
@@ -29,11 +32,18 @@ export function WelcomeScreen() {
           <Text variant="caption" color="muted" align="center">
             Three quick questions. No sign-up, no bank login.
           </Text>
-          <Button
-            label="Restore from an export"
-            variant="plain"
-            onPress={() => router.push('/onboarding/restore')}
-          />
+          <View style={styles.links}>
+            {hasServer && (
+              <LinkButton
+                label="Join your other device"
+                onPress={() => router.push('/onboarding/join')}
+              />
+            )}
+            <LinkButton
+              label="Restore from an export"
+              onPress={() => router.push('/onboarding/restore')}
+            />
+          </View>
         </>
       }
     >
@@ -82,6 +92,13 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 26,
+    paddingVertical: 10,
+  },
   hero: {
     flexGrow: 1,
     marginTop: spacing.margin,

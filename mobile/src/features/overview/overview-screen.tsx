@@ -4,7 +4,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { IconButton, Screen, TileRow } from '../../components';
 import { OverdueBillsCard } from '../bills';
 import { TightBanner } from '../outlook';
+import { InvoiceBanner } from '../invoices';
 import { LeftoverCard, TrendCard } from '../periods';
+import { SkippedItemsBanner, SyncBanner } from '../sync';
 import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
 import { FirstStepsCard } from './first-steps-card';
@@ -35,6 +37,9 @@ export function OverviewScreen() {
         <BalanceTile />
         <NextIncomeTile />
       </TileRow>
+      <InvoiceBanner />
+      <SyncBanner />
+      <SkippedItemsBanner />
       <OverdueBillsCard />
       <TrendCard />
     </Screen>

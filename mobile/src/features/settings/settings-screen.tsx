@@ -1,11 +1,13 @@
 import { Screen } from '../../components';
 import { DataSection } from '../data';
+import { SyncSection } from '../sync';
 import { PlanningSection } from './planning-section';
 
 export function SettingsScreen() {
   return (
     <Screen title="Settings">
       <PlanningSection />
+      <SyncSection />
       <DataSection />
     </Screen>
   );

@@ -77,12 +77,15 @@ export class RecordStorage {
   }
 
   /** Dequeues each of `records` that has not been edited since it was listed. */
-  acknowledge(records: readonly StoredRecord[]): Promise<void> {
+  acknowledge(
+    records: readonly StoredRecord[],
+    deviceState: DeviceState = {},
+  ): Promise<void> {
     return this.enqueue(() => {
       const entries = records
         .filter((record) => this.getRecord(record.id) === record)
         .map((record) => ({ record, isQueued: false }));
-      return this.writeEntries(entries, {});
+      return this.writeEntries(entries, deviceState);
     });
   }
 

@@ -1,0 +1,1 @@
+export { CompanionAppsScreen as default } from '../../../src/features/invoices';

@@ -1,0 +1,2 @@
+export { CompanionAppsScreen } from './companion-apps-screen';
+export { InvoiceBanner } from './invoice-banner';

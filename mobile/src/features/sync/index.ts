@@ -1,0 +1,13 @@
+export { AddDeviceScreen } from './add-device-screen';
+export { AutomaticSync } from './automatic-sync';
+export { DevicesScreen } from './devices-screen';
+export { GrantList } from './grant-list';
+export { JoinScreen } from './join-screen';
+export { RecoveryKeyScreen } from './recovery-key-screen';
+export { SecretCard } from './secret-card';
+export { SkippedItemsBanner } from './skipped-items-banner';
+export { SyncBanner } from './sync-banner';
+export { SyncSection } from './sync-section';
+export { useIsSyncOn } from './use-is-sync-on';
+export { useSyncAction } from './use-sync-action';
+export { useSyncQuery } from './use-sync-query';

@@ -1,0 +1,65 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useEffect, useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { Banner, FieldError, LinkButton, Sheet } from '../../components';
+import { type RecoveryKey, recoveryKeyInputSchema } from '../../lib/sync';
+import { useServices } from '../../store';
+import { radius, useColors } from '../../theme';
+
+interface ScanSheetProps {
+  onScan: (recoveryKey: RecoveryKey) => void;
+  onClose: () => void;
+}
+
+export function ScanSheet({ onScan, onClose }: ScanSheetProps) {
+  const colors = useColors();
+  const { qrScanner } = useServices();
+  const [isPermitted, setIsPermitted] = useState<boolean | null>(null);
+  const [error, setError] = useState<string>();
+
+  useEffect(() => {
+    qrScanner
+      .requestPermission()
+      .then(setIsPermitted, () => setIsPermitted(false));
+  }, [qrScanner]);
+
+  const readCode = (text: string) => {
+    const { data: recoveryKey } = recoveryKeyInputSchema.safeParse(text);
+    if (recoveryKey) onScan(recoveryKey);
+    else
+      setError('That isn’t an Ebbwise code. Scan the one under Add a device.');
+  };
+
+  return (
+    <Sheet title="Scan the code" onClose={onClose}>
+      {isPermitted === false ? (
+        <Banner
+          tone="caution"
+          icon={CameraOff}
+          title="Ebbwise can’t use the camera"
+          message="Allow it in your phone’s settings, or type the key instead."
+          actions={
+            <LinkButton
+              label="Open settings"
+              onPress={() => Linking.openSettings()}
+            />
+          }
+        />
+      ) : (
+        <View style={[styles.viewfinder, { backgroundColor: colors.deep }]}>
+          {isPermitted && <qrScanner.Viewfinder onScan={readCode} />}
+        </View>
+      )}
+      <FieldError>{error}</FieldError>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    aspectRatio: 1,
+    borderRadius: radius.deepCard,
+    overflow: 'hidden',
+  },
+});

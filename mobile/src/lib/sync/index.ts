@@ -1,0 +1,18 @@
+export type { Account } from './account';
+export * from './account-access';
+export * from './backend-error';
+export {
+  formatRecoveryKey,
+  type RecoveryKey,
+  recoveryKeyInputSchema,
+} from './recovery-key';
+export { SyncScheduler } from './scheduler';
+export { MAX_NAME_LENGTH, type Session } from './session';
+export { SyncEngine } from './sync-engine';
+export type { Suspension } from './sync-state';
+export {
+  createSyncStatus,
+  type SyncFailure,
+  type SyncProgress,
+  type SyncStatus,
+} from './sync-status';

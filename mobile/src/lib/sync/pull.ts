@@ -1,0 +1,98 @@
+import type { EncryptedRecord } from '@ebbwise/contracts';
+import type { CalendarDate, StoredRecord } from '@ebbwise/core';
+
+import { getFingerprint } from './account-keys';
+import {
+  type LocalRecords,
+  planFirstMerge,
+  planFullMerge,
+  planIncrementalMerge,
+} from './merge';
+import type { Session } from './session';
+import type { SyncPosition } from './sync-state';
+import type { SyncProgress } from './sync-status';
+
+/**
+ * One pull. Its pages are merged together at the end, because automatic rules
+ * would draw wrong conclusions from part of a ledger. After a failure, `run`
+ * resumes at the page that failed.
+ */
+export class Pull {
+  readonly session: Session;
+  private readonly records = new Map<string, StoredRecord>();
+  private readonly unreadableIds: Set<string>;
+  private readonly startPosition: SyncPosition | null;
+  private position: SyncPosition | null;
+
+  constructor(session: Session) {
+    const { position, unreadableRecordIds } = session.replica.getState();
+    const isIncremental =
+      position?.tokenFingerprint === getFingerprint(session.token);
+    this.session = session;
+    this.startPosition = isIncremental ? position : null;
+    this.position = this.startPosition;
+    this.unreadableIds = new Set(isIncremental ? unreadableRecordIds : []);
+  }
+
+  async run(
+    today: CalendarDate,
+    onProgress: (progress: SyncProgress) => void,
+  ): Promise<SyncPosition> {
+    const position = await this.downloadPages(onProgress);
+    if (position.cursor !== this.startPosition?.cursor)
+      await this.mergeRecords(position, today);
+    return position;
+  }
+
+  private async downloadPages(
+    onProgress: (progress: SyncProgress) => void,
+  ): Promise<SyncPosition> {
+    const { backend, token } = this.session;
+    const tokenFingerprint = getFingerprint(token);
+    for (;;) {
+      const { records, cursor, checkpoint, more, remainingCount } =
+        await backend.pullRecords(token, {
+          since: this.position?.cursor,
+          checkpoint: this.position?.checkpoint,
+        });
+      await Promise.all(records.map((record) => this.addRecord(record)));
+      this.position = { tokenFingerprint, cursor, checkpoint };
+      if (!more) return this.position;
+
+      const completedCount = this.records.size;
+      onProgress({
+        completedCount,
+        totalCount: completedCount + remainingCount,
+      });
+    }
+  }
+
+  private async addRecord(encrypted: EncryptedRecord): Promise<void> {
+    try {
+      const record = await this.session.keys.decryptRecord(encrypted);
+      this.records.set(record.id, record);
+      this.unreadableIds.delete(encrypted.id);
+    } catch {
+      this.unreadableIds.add(encrypted.id);
+    }
+  }
+
+  private mergeRecords(
+    position: SyncPosition,
+    today: CalendarDate,
+  ): Promise<void> {
+    const { replica, recoveryKey } = this.session;
+    const keyFingerprint = getFingerprint(recoveryKey);
+    const planMerge = (local: LocalRecords) => {
+      if (this.startPosition) return planIncrementalMerge(local, this.records);
+      return replica.getState().keyFingerprint === keyFingerprint
+        ? planFullMerge(local, this.records)
+        : planFirstMerge(local, this.records, today);
+    };
+    return replica.merge(planMerge, {
+      keyFingerprint,
+      position,
+      unreadableRecordIds: [...this.unreadableIds],
+    });
+  }
+}

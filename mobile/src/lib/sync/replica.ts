@@ -1,0 +1,119 @@
+import type { StoredRecord } from '@ebbwise/core';
+
+import type { SecureStore } from '../../sync-ports';
+import type { RecordStorage } from '../storage';
+import type { TaskQueue } from '../task-queue';
+import {
+  type Credentials,
+  readCredentials,
+  writeCredentials,
+} from './credentials';
+import type { LocalRecords, MergePlan } from './merge';
+import { INITIAL_SYNC_STATE, type SyncState } from './sync-state';
+
+export interface ReplicaDependencies {
+  storage: RecordStorage;
+  secureStore: SecureStore;
+  /** The queue that also serializes the user's edits. */
+  enqueueWrite: TaskQueue;
+  onRecordsWritten: (records: readonly StoredRecord[]) => void;
+}
+
+/**
+ * Sync's handle on this device's data. A closed handle rejects writes, so a
+ * response for an account that the user has since left cannot reach the ledger.
+ */
+export class Replica {
+  isClosed = false;
+  private readonly dependencies: ReplicaDependencies;
+
+  constructor(dependencies: ReplicaDependencies) {
+    this.dependencies = dependencies;
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  assertOpen(): void {
+    if (this.isClosed) throw new Error('The replica handle is closed');
+  }
+
+  getState(): SyncState {
+    const { sync } = this.dependencies.storage.getDeviceState();
+    return (sync as SyncState | undefined) ?? INITIAL_SYNC_STATE;
+  }
+
+  isEmpty(): boolean {
+    return this.dependencies.storage.listRecords().length === 0;
+  }
+
+  listQueuedRecords(): StoredRecord[] {
+    return this.dependencies.storage.listQueuedRecords();
+  }
+
+  readCredentials(): Promise<Credentials> {
+    return this.enqueue(() => readCredentials(this.dependencies.secureStore));
+  }
+
+  /** `onUpdated` runs before any other write. */
+  updateCredentials(
+    getUpdates: (credentials: Credentials) => Partial<Credentials>,
+    onUpdated?: () => Promise<void>,
+  ): Promise<void> {
+    const { secureStore } = this.dependencies;
+    return this.enqueue(async () => {
+      const credentials = await readCredentials(secureStore);
+      await writeCredentials(secureStore, {
+        ...credentials,
+        ...getUpdates(credentials),
+      });
+      await onUpdated?.();
+    });
+  }
+
+  updateState(updates: Partial<SyncState>): Promise<void> {
+    return this.acknowledge([], updates);
+  }
+
+  /** Dequeues `records` and applies `updates`, in one commit. */
+  acknowledge(
+    records: readonly StoredRecord[],
+    updates: Partial<SyncState>,
+  ): Promise<void> {
+    return this.enqueue(() =>
+      this.dependencies.storage.acknowledge(
+        records,
+        this.toDeviceState(updates),
+      ),
+    );
+  }
+
+  /** Plans and stores a merge with no edit in between. `updates` commit last. */
+  merge(
+    planMerge: (local: LocalRecords) => MergePlan,
+    updates: Partial<SyncState>,
+  ): Promise<void> {
+    const { storage, onRecordsWritten } = this.dependencies;
+    return this.enqueue(async () => {
+      const { recordsToQueue, recordsToStore } = planMerge(storage);
+      if (recordsToQueue.length > 0) await storage.write(recordsToQueue);
+      await storage.write(recordsToStore, {
+        isQueued: false,
+        deviceState: this.toDeviceState(updates),
+      });
+      if (recordsToStore.length > 0) onRecordsWritten(recordsToStore);
+    });
+  }
+
+  private toDeviceState(updates: Partial<SyncState>) {
+    return { sync: { ...this.getState(), ...updates } };
+  }
+
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.dependencies.enqueueWrite(() => {
+      this.assertOpen();
+      return task();
+    });
+  }
+}
