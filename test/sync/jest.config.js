@@ -1,0 +1,6 @@
+module.exports = {
+  transform: { '\\.[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: ['node_modules/(?!@noble|@scure)'],
+  globalSetup: '<rootDir>/../support/prepare-api.ts',
+  testTimeout: 60_000,
+};
