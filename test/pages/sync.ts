@@ -22,7 +22,7 @@ export async function submitRecoveryKey(app: App, recoveryKey: string) {
 /** Starts with `newDevice` on the first onboarding screen, and ends with both on Overview. */
 export async function pairDevices(firstDevice: App, newDevice: App) {
   const recoveryKey = await readRecoveryKey(firstDevice);
-  await newDevice.tap('I already use Ebbwise');
+  await newDevice.tap('Join your other device');
   await submitRecoveryKey(newDevice, recoveryKey);
   await newDevice.tap('OK');
 }

@@ -40,6 +40,7 @@ export class TestDevice {
       createId: () => crypto.randomUUID(),
       cryptography: createNodeCryptography(),
       deviceName: 'Test phone',
+      files: { removeTemporaryFiles: () => undefined },
       keyValueStore: this.keyValueStore,
       secureStore: {
         get: async (key) => this.secrets.get(key) ?? null,

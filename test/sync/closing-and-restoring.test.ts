@@ -1,0 +1,103 @@
+import {
+  closePeriod,
+  createPaySchedule,
+  deleteTransaction,
+  findGoalState,
+  saveBill,
+  saveGoal,
+  updateSettings,
+} from '@ebbwise/core';
+import {
+  createDataExport,
+  restoreDataExport,
+} from '@ebbwise/mobile/src/store/data-export';
+
+import { FakeBackend } from './support/fake-backend';
+import { DAY_MS, RENT_BILL } from './support/samples';
+import { createDevicePair, syncInOrder } from './support/test-device';
+
+let phone, tablet;
+
+beforeEach(async () => {
+  ({ phone, tablet } = await createDevicePair(new FakeBackend().client));
+});
+
+describe('a period with 700 left over and a goal at 50%', () => {
+  beforeEach(async () => {
+    await phone.commit(updateSettings, {
+      reserveRate: 0,
+      payMode: 'schedule',
+      paySchedule: createPaySchedule('weekly', '2026-03-02'),
+    });
+    await phone.commit(saveGoal, {
+      id: 'fund',
+      name: 'Emergency fund',
+      target: 1000_00,
+      share: 50_00,
+      deadline: null,
+      isActive: true,
+      startingAmount: 0,
+      isStartingAmountInBalance: true,
+    });
+    await phone.saveIncome('fee', 700_00);
+    await syncInOrder(phone, tablet);
+  });
+
+  const closeByHand = (device) =>
+    device.commit(closePeriod, { date: '2026-03-02' });
+  const closeAutomatically = (device) => {
+    device.now += 7 * DAY_MS;
+    return device.launch();
+  };
+
+  test.each([
+    ['by hand', closeByHand],
+    ['automatically', closeAutomatically],
+  ])(
+    'closed %s on both devices gives the goal 350',
+    async (_, closeOnDevice) => {
+      const readSaved = () =>
+        [phone, tablet].map(
+          ({ ledger }) => findGoalState(ledger, 'fund').saved,
+        );
+      await closeOnDevice(phone);
+      await closeOnDevice(tablet);
+
+      await syncInOrder(phone, tablet, phone);
+
+      expect(readSaved()).toEqual([350_00, 350_00]);
+    },
+  );
+});
+
+describe('restoring an export', () => {
+  async function restoreAfter(editLedger) {
+    const dataExport = phone.store.dispatch(createDataExport());
+    await editLedger();
+    await syncInOrder(phone, tablet);
+
+    await phone.store.dispatch(restoreDataExport(dataExport));
+    await syncInOrder(phone, tablet);
+  }
+
+  test('replaces a later synced edit on both devices', async () => {
+    await phone.commit(saveBill, { ...RENT_BILL, amount: 1800_00 });
+
+    await restoreAfter(() =>
+      phone.commit(saveBill, { ...RENT_BILL, amount: 1500_00 }),
+    );
+
+    const rents = [phone, tablet].map(
+      ({ ledger }) => ledger.bills[0].terms.at(-1).amount,
+    );
+    expect(rents).toEqual([1800_00, 1800_00]);
+  });
+
+  test('beats a later synced deletion', async () => {
+    await phone.saveIncome('fee', 100_00);
+
+    await restoreAfter(() => phone.commit(deleteTransaction, 'fee'));
+
+    expect(tablet.getAmount('fee')).toBe(100_00);
+  });
+});
