@@ -16,20 +16,6 @@ export interface CloseNotice {
   total: Cents;
 }
 
-function sumAllocationsByGoal(allocations: readonly Allocation[]) {
-  const totals = new Map<string, Allocation>();
-  for (const allocation of allocations) {
-    const total = totals.get(allocation.goalId);
-    totals.set(allocation.goalId, {
-      ...allocation,
-      shareAmount: allocation.shareAmount + (total?.shareAmount ?? 0),
-      amount: allocation.amount + (total?.amount ?? 0),
-      limit: allocation.limit ?? total?.limit ?? null,
-    });
-  }
-  return [...totals.values()];
-}
-
 /** Returns null if no automatic close has moved money since the last dismissal. */
 export function findCloseNotice(ledger: Ledger): CloseNotice | null {
   const dismissedThrough = ledger.settings.closeNoticeDismissedThrough ?? '';
@@ -45,7 +31,7 @@ export function findCloseNotice(ledger: Ledger): CloseNotice | null {
   const closes = unseenCloses.filter(
     ({ postedAt }) => postedAt === latest.postedAt,
   );
-  const allocations = sumAllocationsByGoal(listPaidAllocations(ledger, closes));
+  const allocations = listPaidAllocations(ledger, closes);
   const total = sumAmounts(allocations);
   if (total === 0) return null;
   return {

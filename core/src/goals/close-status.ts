@@ -81,19 +81,34 @@ export function previewCurrentClose(
   return openRange && planClose(ledger, openRange, { today });
 }
 
-/** Returns the allocations of `closes` to existing goals, at the amounts that took effect. */
+function sumAllocationsByGoal(allocations: readonly Allocation[]) {
+  const totals = new Map<string, Allocation>();
+  for (const allocation of allocations) {
+    const total = totals.get(allocation.goalId);
+    totals.set(allocation.goalId, {
+      ...allocation,
+      shareAmount: allocation.shareAmount + (total?.shareAmount ?? 0),
+      amount: allocation.amount + (total?.amount ?? 0),
+      limit: allocation.limit ?? total?.limit ?? null,
+    });
+  }
+  return [...totals.values()];
+}
+
+/** Returns what `closes` gave each existing goal in total, at the amounts that took effect. */
 export function listPaidAllocations(
   ledger: Ledger,
   closes: readonly PeriodClose[],
 ): Allocation[] {
   const closeIds = new Set(closes.map(({ id }) => id));
-  return listGoalMovements(ledger).flatMap(
+  const allocations = listGoalMovements(ledger).flatMap(
     ({ kind, source, recordId, amount }) => {
       if (kind !== 'allocation' || !closeIds.has(recordId)) return [];
       const limit = amount < source.amount ? 'target' : source.limit;
       return { ...source, amount, limit };
     },
   );
+  return sumAllocationsByGoal(allocations);
 }
 
 export interface CloseStatus {

@@ -7,6 +7,7 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { roundToUnit } from '../outlook/estimation';
 import { listPayDays, projectIncome } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
 import {
@@ -110,6 +111,9 @@ export function forecastGoal(
   if (!deadline) return { kind: 'unknown' };
 
   const closeCount = countClosesUntil(ledger, deadline, today);
-  const neededPerPeriod = Math.ceil(state.remaining / closeCount);
+  const neededPerPeriod = Math.min(
+    state.remaining,
+    roundToUnit(state.remaining / closeCount, Math.ceil),
+  );
   return { kind: 'behind', deadline, neededPerPeriod };
 }

@@ -64,7 +64,7 @@ export const listGoalStates = memoizeByReference(
 
 export function findGoalState(
   ledger: Ledger,
-  id: string | null | undefined,
+  id: string | null,
 ): GoalState | undefined {
   return listGoalStates(ledger).find(({ goal }) => goal.id === id);
 }
@@ -83,6 +83,16 @@ export function getAvailableShare(ledger: Ledger, id: string): BasisPoints {
 
 export function isCelebrationDue({ goal, reachedOn }: GoalState): boolean {
   return reachedOn !== null && reachedOn > (goal.celebratedOn ?? '');
+}
+
+/** Returns the movements that moved money or explain why none moved, newest first. */
+export function listGoalHistory({ movements }: GoalState): GoalMovement[] {
+  return movements
+    .filter(
+      ({ kind, source, amount }) =>
+        amount !== 0 || (kind === 'allocation' && source.limit !== null),
+    )
+    .reverse();
 }
 
 export interface GoalsSummary {

@@ -3,6 +3,9 @@ import { sortBy } from 'es-toolkit/array';
 import { overrideOccurrence } from '../bills/occurrence-rules';
 import type { Occurrence } from '../bills/occurrences';
 import { addDays, type CalendarDate, countDaysBetween } from '../dates';
+import type { Goal } from '../goals/goal-records';
+import { listGoalStates } from '../goals/goal-states';
+import { transferGoalMoney } from '../goals/transfer-rules';
 import type { Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, FULL_RATE, MAX_AMOUNT } from '../money';
@@ -20,12 +23,14 @@ import {
 } from './tight-alert';
 
 const MAX_BILL_REMEDY_COUNT = 2;
+const MAX_GOAL_REMEDY_COUNT = 2;
 
 /** No remedy puts a bill off for longer than this after its due date. */
 const MAX_BILL_DELAY_DAYS = 30;
 
 type RemedyAction =
   | { kind: 'moveBill'; occurrence: Occurrence; date: CalendarDate }
+  | { kind: 'takeFromGoal'; goal: Goal; amount: Cents; remainingSavings: Cents }
   | { kind: 'addIncome'; amount: Cents; net: Cents; date: CalendarDate };
 
 interface RemedyEffect {
@@ -88,6 +93,27 @@ function listBillRemedies({ outlook }: RemedyContext): Remedy[] {
   ]).slice(0, MAX_BILL_REMEDY_COUNT);
 }
 
+/** The goals that hold the most come first: they can best cover the shortfall. */
+function listGoalRemedies({ ledger, outlook }: RemedyContext): Remedy[] {
+  return sortBy(listGoalStates(ledger), [({ saved }) => -saved])
+    .filter(({ saved }) => saved > 0)
+    .slice(0, MAX_GOAL_REMEDY_COUNT)
+    .map(({ goal, saved }) => {
+      const amount = Math.min(saved, getDipShortfall(outlook));
+      const days = offsetBalances(outlook.days, amount, {
+        start: outlook.today,
+      });
+      return {
+        id: goal.id,
+        kind: 'takeFromGoal',
+        goal,
+        amount,
+        remainingSavings: saved - amount,
+        ...getEffect(outlook, days),
+      };
+    });
+}
+
 /** The amount includes the tax reserve that new business income sets aside. */
 function listIncomeRemedies({
   ledger,
@@ -107,7 +133,7 @@ function listIncomeRemedies({
 }
 
 /** In the order shown. None may draw on the tax reserve. */
-const REMEDY_LISTERS = [listBillRemedies, listIncomeRemedies];
+const REMEDY_LISTERS = [listBillRemedies, listGoalRemedies, listIncomeRemedies];
 
 /** Returns the ways to clear or ease the alert, or none if there is no alert. */
 export function listRemedies(ledger: Ledger, outlook: Outlook): Remedy[] {
@@ -125,6 +151,17 @@ export const applyRemedy: Rule<Remedy> = (ledger, remedy, context) => {
         ...remedy.occurrence,
         changes: { dueDate: remedy.date },
       });
+    case 'takeFromGoal':
+      return transferGoalMoney(
+        ledger,
+        {
+          id: context.createId(),
+          kind: 'withdrawal',
+          goalId: remedy.goal.id,
+          amount: remedy.amount,
+        },
+        context,
+      );
     case 'addIncome':
       return planExtraIncome(ledger, remedy, context);
   }

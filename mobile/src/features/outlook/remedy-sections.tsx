@@ -10,6 +10,7 @@ import {
 import { partition } from 'es-toolkit/array';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Target from 'lucide-react-native/icons/target';
 
 import {
   type IconSource,
@@ -46,6 +47,17 @@ function describeRemedy(
         subtitle: effect,
         undoMessage: `${remedy.occurrence.name} moved to ${formatDate(remedy.date, today)}`,
       };
+    case 'takeFromGoal': {
+      const amount = money.formatShort(remedy.amount);
+      return {
+        icon: Target,
+        title: `Take ${amount} from ${remedy.goal.name}`,
+        subtitle: remedy.clearsAlert
+          ? `Leaves ${money.formatShort(remedy.remainingSavings)} saved`
+          : effect,
+        undoMessage: `${amount} taken from ${remedy.goal.name}`,
+      };
+    }
     case 'addIncome': {
       const amount = money.formatShort(remedy.amount);
       const deadline =
