@@ -22,6 +22,7 @@ import { range, sumBy } from 'es-toolkit/math';
 
 import { LedgerBuilder } from './ledger-builder';
 import type { Persona } from './personas';
+import { addGoals } from './sample-goals';
 
 export type SampleTransaction = Omit<TransactionFields, 'id' | 'postedAt'>;
 
@@ -103,6 +104,7 @@ export function buildSample(
   );
   addBills(builder, persona.bills, yearCount);
   addTaxPayments(builder, getYear(firstUseDate));
+  addGoals(builder, persona.goals);
   builder.commit(recordBalanceCheck, {
     statedCash: persona.balance,
     areSavingsElsewhere: true,

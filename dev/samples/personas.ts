@@ -9,6 +9,8 @@ import {
   type Tag,
 } from '@ebbwise/core';
 
+import type { SampleGoal } from './sample-goals';
+
 /** A kind of transaction that recurs at random intervals. */
 export interface TransactionPattern {
   notes: string[];
@@ -26,6 +28,7 @@ export interface Persona {
   getSettings?: (today: CalendarDate) => Partial<Settings>;
   /** The money that is free to use today. */
   balance: Cents;
+  goals: SampleGoal[];
   incomes: TransactionPattern[];
   expenses: TransactionPattern[];
   bills: (Partial<BillInput> & { amount: Cents; dueInDays: number })[];
@@ -47,6 +50,30 @@ const LIVING_EXPENSES: TransactionPattern[] = [
 
 export const designer: Persona = {
   balance: 1150_00,
+  goals: [
+    {
+      name: 'Emergency fund',
+      target: 8000_00,
+      share: 50_00,
+      startingAmount: 1000_00,
+      startedDaysAgo: 150,
+    },
+    {
+      name: 'New laptop',
+      target: 2400_00,
+      share: 20_00,
+      startingAmount: 700_00,
+      startedDaysAgo: 150,
+      deadlineInDays: 83,
+    },
+    {
+      name: 'Conference trip',
+      target: 900_00,
+      share: 30_00,
+      startingAmount: 600_00,
+      startedDaysAgo: 240,
+    },
+  ],
   incomes: [
     {
       notes: [
@@ -116,6 +143,22 @@ export const designer: Persona = {
 
 export const driver: Persona = {
   balance: 1480_00,
+  goals: [
+    {
+      name: 'Car repairs',
+      target: 3000_00,
+      share: 15_00,
+      startingAmount: 400_00,
+      startedDaysAgo: 60,
+    },
+    {
+      name: 'Week off',
+      target: 1500_00,
+      share: 5_00,
+      startedDaysAgo: 60,
+      deadlineInDays: 300,
+    },
+  ],
   incomes: [
     {
       notes: ['Ride payouts', 'Delivery payouts'],
@@ -166,6 +209,29 @@ export const employee: Persona = {
     reserveRate: 30_00,
   }),
   balance: 3240_00,
+  goals: [
+    {
+      name: 'Family vacation',
+      target: 6000_00,
+      share: 30_00,
+      startedDaysAgo: 120,
+      deadlineInDays: 240,
+    },
+    {
+      name: 'Camera upgrade',
+      target: 3200_00,
+      share: 15_00,
+      startedDaysAgo: 90,
+    },
+    {
+      name: 'Studio deposit',
+      target: 5000_00,
+      share: 20_00,
+      startingAmount: 750_00,
+      startedDaysAgo: 90,
+      isActive: false,
+    },
+  ],
   incomes: [
     {
       notes: ['Paycheck'],

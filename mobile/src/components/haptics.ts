@@ -1,7 +1,15 @@
 import { noop } from 'es-toolkit/function';
-import { selectionAsync } from 'expo-haptics';
+import {
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
 
 /** Feedback for a toggle or a drop. Phones without a vibrator reject the call. */
 export function playHaptic(): void {
   selectionAsync().catch(noop);
+}
+
+export function playSuccessHaptic(): void {
+  notificationAsync(NotificationFeedbackType.Success).catch(noop);
 }

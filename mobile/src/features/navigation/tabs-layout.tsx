@@ -2,6 +2,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Target from 'lucide-react-native/icons/target';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
   { name: 'calendar', label: 'Calendar', icon: CalendarDays },
   { name: 'transactions', label: 'Transactions', icon: ArrowLeftRight },
+  { name: 'goals', label: 'Goals', icon: Target },
   { name: 'taxes', label: 'Taxes', icon: Landmark },
 ];
 

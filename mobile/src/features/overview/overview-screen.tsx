@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 
 import { IconButton, Screen, TileRow } from '../../components';
 import { OverdueBillsCard } from '../bills';
+import { CloseNoticeCard } from '../goals';
 import { TightBanner } from '../outlook';
 import { InvoiceBanner } from '../invoices';
 import { LeftoverCard, TrendCard } from '../periods';
@@ -40,6 +41,7 @@ export function OverviewScreen() {
       <InvoiceBanner />
       <SyncBanner />
       <SkippedItemsBanner />
+      <CloseNoticeCard />
       <OverdueBillsCard />
       <TrendCard />
     </Screen>

@@ -3,6 +3,7 @@ import {
   countDaysBetween,
   formatDateRange,
   type PayPeriod,
+  previewCurrentClose,
 } from '@ebbwise/core';
 import { compact } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
@@ -21,6 +22,7 @@ import {
   ValueLine,
 } from '../../components';
 import {
+  createLedgerSelector,
   selectCurrentPeriodSummary,
   useAppSelector,
   useToday,
@@ -28,6 +30,8 @@ import {
 import { type ColorName, useColors } from '../../theme';
 import { listDeductions } from './deductions';
 import { openPeriod } from './open-period';
+
+const selectClosePreview = createLedgerSelector(previewCurrentClose);
 
 function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
   return end === today
@@ -46,6 +50,21 @@ function Swatch({ color }: { color?: ColorName }) {
           : { borderWidth: 1, borderColor: colors.onDeep },
       ]}
     />
+  );
+}
+
+function GoalsLabel({ label }: { label: string }) {
+  const money = useMoney();
+  const total = useAppSelector(selectClosePreview)?.total ?? 0;
+  return (
+    <>
+      {label}
+      {total > 0 && (
+        <Text variant="caption" color="onDeepMuted">
+          {` · about ${money.formatRounded(total)} at close`}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -100,7 +119,7 @@ export function LeftoverCard() {
             <ValueLine
               key={key}
               leading={<Swatch color={color} />}
-              label={label}
+              label={key === 'goals' ? <GoalsLabel label={label} /> : label}
               value={money.format(-amount)}
               testID={`period-${key}`}
               {...lineColors}

@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 
 import { Screen } from '../../components';
 import { useLedger, useToday } from '../../store';
+import { PeriodGoalsSection } from '../goals';
 import { FormulaCard } from './formula-card';
 import { PeriodPager } from './period-pager';
 import {
@@ -33,6 +34,7 @@ export function PeriodScreen() {
       <FormulaCard summary={summary} />
       <PaychecksSection incomes={summary.incomes} />
       <BillsSection occurrences={summary.occurrences} />
+      <PeriodGoalsSection period={summary.period} />
       <OtherSpendingSection
         key={summary.period.start}
         expenses={summary.otherExpenses}

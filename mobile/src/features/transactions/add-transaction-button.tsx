@@ -5,7 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { IconButton } from '../../components';
 
 export function openNewTransaction(
-  prefill: Partial<Pick<Transaction, 'kind' | 'amount' | 'date' | 'tag'>> = {},
+  prefill: Partial<
+    Pick<Transaction, 'kind' | 'amount' | 'date' | 'tag' | 'goalId'>
+  > = {},
 ): void {
   router.push({ pathname: '/transaction/new', params: prefill });
 }

@@ -40,5 +40,6 @@ export function getTransactionDetail(
   if (reserveAmount > 0) return `${money.formatShort(reserveAmount)} reserved`;
   if (isRefund) return 'Money back';
   if (billLink) return 'Bill';
+  if (transaction.goalId) return 'From a goal';
   return categoryId && note ? CATEGORY_LABELS[categoryId] : null;
 }

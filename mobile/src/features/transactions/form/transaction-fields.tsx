@@ -15,6 +15,7 @@ import { useLedger, useToday } from '../../../store';
 import { CATEGORY_OPTIONS, TAG_OPTIONS } from '../../categories';
 import { BackdatedNotice } from './backdated-notice';
 import { BillLinkField } from './bill-link-field';
+import { GoalLinkField } from './goal-link-field';
 import { NoteSuggestions } from './note-suggestions';
 import { ReceivedField } from './received-field';
 import { ReservePreview } from './reserve-preview';
@@ -87,6 +88,7 @@ export function TransactionFields({ existing }: { existing?: Transaction }) {
         />
       </RowGroup>
       {!existing && <NoteSuggestions />}
+      {!isIncome && !isRefund && <GoalLinkField />}
       {!isIncome && (hasBills || !isKindFixed) && (
         <RowGroup>
           {hasBills && !isRefund && <BillLinkField existing={existing} />}

@@ -1,6 +1,7 @@
 import {
   calendarDateSchema,
   deleteTransaction,
+  findGoalState,
   findTransaction,
   formatAmountInput,
   getDefaultReserveRate,
@@ -29,15 +30,18 @@ const prefillSchema = z.object({
     .transform(formatAmountInput)
     .catch(''),
   date: calendarDateSchema.nullable().catch(null),
+  goalId: transactionSchema.shape.goalId.catch(null),
   tag: transactionSchema.shape.tag.catch('business'),
 });
 
 export function NewTransactionScreen() {
   const commit = useCommit();
   const today = useToday();
-  const { kind, amount, date, tag } = prefillSchema.parse(
+  const ledger = useLedger();
+  const { kind, amount, date, tag, goalId } = prefillSchema.parse(
     useLocalSearchParams(),
   );
+  const goal = findGoalState(ledger, goalId)?.goal;
   const form = useSchemaForm(transactionInputSchema, {
     id: useNewId(),
     kind,
@@ -45,11 +49,12 @@ export function NewTransactionScreen() {
     date: date ?? today,
     tag,
     categoryId: null,
-    note: '',
+    note: goal?.name ?? '',
     isExpected: false,
     isRefund: false,
     billId: null,
-    reserveRate: getDefaultReserveRate(useLedger()),
+    goalId: goal?.id ?? null,
+    reserveRate: getDefaultReserveRate(ledger),
   });
   return (
     <FormScreen
@@ -76,12 +81,14 @@ export function EditTransactionScreen() {
 
 function EditTransactionForm({ transaction }: { transaction: Transaction }) {
   const commit = useCommit();
+  const ledger = useLedger();
   const { id, amount, billLink } = transaction;
   const form = useSchemaForm(transactionInputSchema, {
     ...transaction,
     amount: formatAmountInput(amount),
     billId: billLink?.billId ?? null,
-    reserveRate: getDefaultReserveRate(useLedger(), transaction),
+    goalId: findGoalState(ledger, transaction.goalId)?.goal.id ?? null,
+    reserveRate: getDefaultReserveRate(ledger, transaction),
   });
   return (
     <FormScreen
