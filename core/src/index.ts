@@ -9,6 +9,7 @@ export * from './ledger';
 export * from './money';
 export * from './outlook';
 export * from './periods';
+export * from './reminders';
 export * from './settings';
 export * from './statements';
 export * from './tax';

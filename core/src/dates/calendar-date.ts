@@ -24,6 +24,11 @@ export function toCalendarDate(instant: Date | number): CalendarDate {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Returns the instant at which `hour` starts on `date` in the device's time zone. */
+export function toLocalTimestamp(date: CalendarDate, hour: number): number {
+  return parseISO(date).setHours(hour);
+}
+
 /** Returns days since 1970-01-01. Date-only strings parse as UTC, which has no DST. */
 export function toDayNumber(date: CalendarDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;

@@ -76,6 +76,16 @@ export function formatShortMonth(month: CalendarMonth): string {
   return format(parseISO(month), 'MMM');
 }
 
+/** `9:00 AM` */
+export function formatHour(hour: number): string {
+  return format(new Date(2000, 0, 1, hour), 'h:mm a');
+}
+
+/** `Apr 8 at 9:00 AM`, in the device's time zone. */
+export function formatDateTime(instant: number, today: CalendarDate): string {
+  return `${formatDate(toCalendarDate(instant), today)} at ${format(instant, 'h:mm a')}`;
+}
+
 /** `15th`, or `last day` */
 export function formatDayOfMonth(dayOfMonth: number): string {
   return dayOfMonth === LAST_DAY_OF_MONTH

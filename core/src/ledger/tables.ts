@@ -17,6 +17,7 @@ import {
   statementLayoutSchema,
 } from '../statements/import-records';
 import {
+  quarterWaiverSchema,
   reserveAdjustmentSchema,
   taxPaymentSchema,
   taxSettlementSchema,
@@ -36,6 +37,7 @@ export const TABLE_SCHEMAS = {
   payeeChoices: payeeChoiceSchema,
   processorTransfers: processorTransferSchema,
   periodCloses: periodCloseSchema,
+  quarterWaivers: quarterWaiverSchema,
   reserveAdjustments: reserveAdjustmentSchema,
   settingEntries: settingEntrySchema,
   statementImports: statementImportSchema,

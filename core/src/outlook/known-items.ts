@@ -4,13 +4,22 @@ import { type CalendarDate, type DateRange, getLaterDate } from '../dates';
 import { getGoalAmount } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
+import { getNextUnpaidQuarter } from '../tax/next-tax-payment';
+import { getQuarterAmounts } from '../tax/quarter-amounts';
+import {
+  formatQuarter,
+  getQuarterDueDate,
+  getQuarterId,
+  type QuarterKey,
+} from '../tax/quarter-dates';
 import { getSignedAmount, type Transaction } from '../transactions/transaction';
 import { listOutstandingPay } from './scheduled-pay';
 
 type KnownItemSource =
   | { kind: 'bill'; occurrence: Occurrence }
   | { kind: 'expense' | 'income'; transaction: Transaction }
-  | { kind: 'scheduledPay' };
+  | { kind: 'scheduledPay' }
+  | { kind: 'taxPayment'; key: QuarterKey };
 
 /** A future change of the balance that the ledger states, as opposed to an estimate. */
 export type KnownItem = KnownItemSource & {
@@ -65,10 +74,30 @@ const listScheduledPayItems: KnownItemLister = (ledger, range) =>
     amount,
   }));
 
+/** The balance already excludes the reserve, so only the uncovered part lowers it. */
+const listTaxPaymentItems: KnownItemLister = (ledger, { start, end }) => {
+  const key = getNextUnpaidQuarter(ledger, start);
+  const dueDate = getQuarterDueDate(key);
+  if (dueDate > end) return [];
+  const { uncoveredAmount } = getQuarterAmounts(ledger, key, start);
+  if (uncoveredAmount === 0) return [];
+  return [
+    {
+      kind: 'taxPayment',
+      key,
+      id: `tax-payment:${getQuarterId(key)}`,
+      name: `${formatQuarter(key)} estimated tax`,
+      date: getLaterDate(dueDate, start),
+      amount: -uncoveredAmount,
+    },
+  ];
+};
+
 const KNOWN_ITEM_LISTERS = [
   listScheduledPayItems,
   listTransactionItems,
   listBillItems,
+  listTaxPaymentItems,
 ];
 
 /** Returns the known items from `today` through `end`, in date order. */

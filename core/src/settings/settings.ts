@@ -5,6 +5,7 @@ import { calendarDateSchema } from '../dates';
 import { createRecordSchema } from '../ledger/record';
 import { nonNegativeCentsSchema, positiveCentsSchema } from '../money';
 import { payScheduleSchema } from '../periods/pay-schedule';
+import { reminderSettingsShape } from '../reminders/reminder-settings';
 import { reserveRateSchema } from '../tax/reserve-rate';
 import { tagSchema } from '../transactions/classification';
 
@@ -25,6 +26,7 @@ export const settingsSchema = z.object({
   importInvoices: z.boolean().default(true),
   payMode: payModeSchema.default('manual'),
   paySchedule: payScheduleSchema.nullable().default(null),
+  ...reminderSettingsShape,
   reserveRate: reserveRateSchema.default(25_00),
   tightThreshold: nonNegativeCentsSchema.default(100_00),
   usualPay: z

@@ -46,6 +46,19 @@ export function isSameQuarter(a: QuarterKey, b: QuarterKey): boolean {
   return a.taxYear === b.taxYear && a.quarter === b.quarter;
 }
 
+/** `2026-4`, for routes and derived ids. */
+export function getQuarterId({ taxYear, quarter }: QuarterKey): string {
+  return `${taxYear}-${quarter}`;
+}
+
+/** The inverse of `getQuarterId`. Returns null for any other text. */
+export function parseQuarterId(id: string): QuarterKey | null {
+  const match = /^([12]\d{3})-([1-4])$/.exec(id);
+  return (
+    match && { taxYear: Number(match[1]), quarter: Number(match[2]) as Quarter }
+  );
+}
+
 /** `Q4 2026` */
 export function formatQuarter({ taxYear, quarter }: QuarterKey): string {
   return `Q${quarter} ${taxYear}`;

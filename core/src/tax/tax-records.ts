@@ -31,6 +31,12 @@ export function getPaymentTotal({
   return federalAmount + stateAmount;
 }
 
+/** The user's statement that nothing is due for a quarter. */
+export const quarterWaiverSchema = createRecordSchema('quarterWaiver', {
+  taxYear: z.int(),
+  quarter: quarterSchema,
+});
+
 /** A manual addition to the reserve (positive) or release from it (negative). */
 export const reserveAdjustmentSchema = createRecordSchema('reserveAdjustment', {
   ...taxEventShape,

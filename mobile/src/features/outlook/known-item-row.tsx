@@ -2,12 +2,14 @@ import {
   type CalendarDate,
   type CashFlowItem,
   formatDate,
+  getQuarterId,
   isOverdue,
   type KnownItem,
   TAG_LABELS,
 } from '@ebbwise/core';
 import { type Href, router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Receipt from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
@@ -60,6 +62,13 @@ function getAppearance(item: KnownItem, today: CalendarDate): ItemAppearance {
         tone: 'good',
         detail: 'Scheduled, after any tax reserve',
         href: '/settings/pay',
+      };
+    case 'taxPayment':
+      return {
+        icon: Landmark,
+        tone: 'tax',
+        detail: 'The part your reserve doesn’t cover',
+        href: `/quarter/${getQuarterId(item.key)}`,
       };
   }
 }

@@ -1,0 +1,5 @@
+export * from './calendar-file';
+export * from './notification-id';
+export * from './notification-plan';
+export * from './reminder-settings';
+export * from './snooze';

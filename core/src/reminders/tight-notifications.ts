@@ -1,0 +1,46 @@
+import { memoize } from 'es-toolkit/function';
+
+import { memoizeByReference } from '../collections';
+import { addDays, type CalendarDate, formatDate } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { listAlertMornings } from '../outlook/tight-alert';
+import type { Candidate } from './candidate';
+import { getTightAlertId } from './notification-id';
+
+/** Each morning costs one projection. */
+const LOOKAHEAD_DAYS = 21;
+
+/** With at most 26 quarter reminders, this keeps the total at 40 of the 64 that iOS retains. */
+const MAX_NOTIFICATION_COUNT = 14;
+
+function projectTightNotifications(
+  ledger: Ledger,
+  today: CalendarDate,
+): Candidate[] {
+  const end = addDays(today, LOOKAHEAD_DAYS);
+  return listAlertMornings(ledger, { start: today, end })
+    .slice(0, MAX_NOTIFICATION_COUNT)
+    .map(({ date, alert }) => ({
+      id: getTightAlertId(date),
+      date,
+      title:
+        alert.date === date
+          ? 'Money is tight today'
+          : `Money gets tight on ${formatDate(alert.date, date)}`,
+      body: 'Tap to see why, and what you can do about it.',
+      // Planning runs only while the app is open, where the banner already shows.
+      canCatchUp: false,
+    }));
+}
+
+const getMemoizedProjection = memoizeByReference((ledger: Ledger) =>
+  memoize((today: CalendarDate) => projectTightNotifications(ledger, today)),
+);
+
+/** Memoized, since planning also runs on each change of app state with the ledger unchanged. */
+export function listTightNotifications(
+  ledger: Ledger,
+  today: CalendarDate,
+): Candidate[] {
+  return getMemoizedProjection(ledger)(today);
+}

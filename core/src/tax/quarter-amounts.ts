@@ -1,0 +1,120 @@
+import { clamp, sumBy } from 'es-toolkit/math';
+
+import { sliceByDate } from '../collections';
+import { type CalendarDate, getYearRange } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import { type Cents, sumAmounts } from '../money';
+import {
+  estimateYearTax,
+  type YearEstimate,
+} from '../tax-estimate/year-estimate';
+import {
+  isReceivedIncome,
+  type Transaction,
+} from '../transactions/transaction';
+import { getQuarterRange, type QuarterKey } from './quarter-dates';
+import { summarizeReserveYear } from './reserve-year';
+import { getSafeHarbor, type SafeHarbor } from './safe-harbor';
+import { getPaymentTotal, type TaxPayment } from './tax-records';
+
+/** "To date" is from the start of the tax year through this quarter. */
+interface QuarterIncome {
+  /** The business income of the quarter's own months. */
+  income: Cents;
+  incomeToDate: Cents;
+  reserved: Cents;
+  reservedToDate: Cents;
+}
+
+/** `reservedToDate` − `paidToDate` − `released` + `paidAhead` + `safeHarborTopUp` = `amountDue`. */
+export interface QuarterAmounts extends QuarterIncome {
+  /** Federal and state payments. */
+  paidToDate: Cents;
+  /** Net releases from the reserve. They count only with a safe harbor as the floor. */
+  released: Cents;
+  /** How far payments and releases exceed `reservedToDate`. */
+  paidAhead: Cents;
+  /** Null without a tax profile. */
+  safeHarbor: SafeHarbor | null;
+  /** What the safe harbor requires beyond the unpaid reserve. */
+  safeHarborTopUp: Cents;
+  amountDue: Cents;
+  /** The split of `amountDue`. It is all federal unless the tax profile has a state rate. */
+  federalDue: Cents;
+  stateDue: Cents;
+  /** The part of `amountDue` that the tax year's reserve does not hold. */
+  uncoveredAmount: Cents;
+}
+
+function sumReserve(incomes: readonly Transaction[]): Cents {
+  return sumBy(incomes, ({ reserveAmount }) => reserveAmount);
+}
+
+function getQuarterIncome(ledger: Ledger, key: QuarterKey): QuarterIncome {
+  const range = getQuarterRange(key);
+  const incomesToDate = sliceByDate(ledger.transactions, {
+    start: getYearRange(key.taxYear).start,
+    end: range.end,
+  }).filter((income) => income.tag === 'business' && isReceivedIncome(income));
+  const incomes = sliceByDate(incomesToDate, range);
+  return {
+    income: sumAmounts(incomes),
+    incomeToDate: sumAmounts(incomesToDate),
+    reserved: sumReserve(incomes),
+    reservedToDate: sumReserve(incomesToDate),
+  };
+}
+
+/** Returns the state's share of `reserve`, in proportion to the year's tax, less what the state was paid. */
+function getUnpaidStateShare(
+  { stateTax, requiredReserve }: YearEstimate,
+  reserve: Cents,
+  payments: readonly TaxPayment[],
+): Cents {
+  if (stateTax === 0) return 0;
+  const stateRatio = stateTax / Math.max(stateTax, requiredReserve);
+  const statePaid = sumBy(payments, ({ stateAmount }) => stateAmount);
+  return Math.round(reserve * stateRatio) - statePaid;
+}
+
+export function getQuarterAmounts(
+  ledger: Ledger,
+  key: QuarterKey,
+  today: CalendarDate,
+): QuarterAmounts {
+  const { taxYear, quarter } = key;
+  const income = getQuarterIncome(ledger, key);
+  const payments = ledger.taxPayments.filter(
+    (payment) => payment.taxYear === taxYear && payment.quarter <= quarter,
+  );
+  const adjustments = ledger.reserveAdjustments.filter(
+    (adjustment) => adjustment.taxYear === taxYear,
+  );
+  const estimate = estimateYearTax(ledger, taxYear, today);
+  const safeHarbor = estimate && getSafeHarbor(estimate, quarter, payments);
+
+  const released = safeHarbor ? Math.max(0, -sumAmounts(adjustments)) : 0;
+  const reserve = income.reservedToDate - released;
+  const paidToDate = sumBy(payments, getPaymentTotal);
+  const unpaidReserve = Math.max(0, reserve - paidToDate);
+  const minimumPayment = safeHarbor?.minimumPayment ?? 0;
+  const amountDue = Math.max(unpaidReserve, minimumPayment);
+  const stateShare = estimate
+    ? getUnpaidStateShare(estimate, reserve, payments)
+    : 0;
+  const stateDue = clamp(stateShare, 0, amountDue - minimumPayment);
+  const { held } = summarizeReserveYear(ledger, taxYear, today);
+
+  return {
+    ...income,
+    paidToDate,
+    released,
+    paidAhead: Math.max(0, paidToDate - reserve),
+    safeHarbor,
+    safeHarborTopUp: amountDue - unpaidReserve,
+    amountDue,
+    federalDue: amountDue - stateDue,
+    stateDue,
+    uncoveredAmount: Math.max(0, amountDue - held),
+  };
+}

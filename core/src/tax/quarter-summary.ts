@@ -1,0 +1,115 @@
+import { sumBy } from 'es-toolkit/math';
+
+import { addDays, type CalendarDate } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../money';
+import type { Settings } from '../settings/settings';
+import { getQuarterAmounts, type QuarterAmounts } from './quarter-amounts';
+import {
+  addQuarters,
+  getQuarterDueDate,
+  isSameQuarter,
+  legalDeadline,
+  type QuarterKey,
+} from './quarter-dates';
+import { isYearSettled } from './reserve-year';
+import { getPaymentTotal, type TaxPayment } from './tax-records';
+
+export type QuarterStatus =
+  | 'upcoming'
+  /** From the lead date through the legal deadline. */
+  | 'dueSoon'
+  | 'overdue'
+  | 'paid'
+  /** The user stated that nothing is due. */
+  | 'waived'
+  /** It was overdue, and has joined the next quarter or, for Q4, the tax return. */
+  | 'carriedOver'
+  /** Its deadline passed before the first use. */
+  | 'untracked'
+  /** Its deadline passed with nothing owed, or its tax year is settled. */
+  | 'notNeeded';
+
+export interface QuarterSummary extends QuarterKey, QuarterAmounts {
+  status: QuarterStatus;
+  dueDate: CalendarDate;
+  deadline: CalendarDate;
+  payments: TaxPayment[];
+  /** The total of `payments`. */
+  paid: Cents;
+}
+
+export function getLeadDate(
+  { reminderLeadDays }: Settings,
+  key: QuarterKey,
+): CalendarDate {
+  return addDays(getQuarterDueDate(key), -reminderLeadDays);
+}
+
+export function isAwaitingPayment(status: QuarterStatus): boolean {
+  return status === 'upcoming' || isPaymentUrgent(status);
+}
+
+export function isPaymentUrgent(status: QuarterStatus): boolean {
+  return status === 'dueSoon' || status === 'overdue';
+}
+
+function getPastQuarterStatus(
+  ledger: Ledger,
+  key: QuarterKey,
+  today: CalendarDate,
+): QuarterStatus {
+  const { incomeToDate, safeHarbor, amountDue } = getQuarterAmounts(
+    ledger,
+    key,
+    today,
+  );
+  const owed = safeHarbor ? safeHarbor.minimumPayment : amountDue;
+  // No installment is required for a period that ended before the year's first income.
+  if (owed === 0 || incomeToDate === 0) return 'notNeeded';
+
+  const isLaterQuarterPaid = ledger.taxPayments.some(
+    ({ taxYear, quarter }) => taxYear === key.taxYear && quarter > key.quarter,
+  );
+  const nextLeadDate = getLeadDate(ledger.settings, addQuarters(key, 1));
+  return isLaterQuarterPaid || today >= nextLeadDate
+    ? 'carriedOver'
+    : 'overdue';
+}
+
+export function getQuarterStatus(
+  ledger: Ledger,
+  key: QuarterKey,
+  today: CalendarDate,
+): QuarterStatus {
+  const { settings, taxPayments, quarterWaivers } = ledger;
+  const isForQuarter = (record: QuarterKey) => isSameQuarter(record, key);
+  if (taxPayments.some(isForQuarter)) return 'paid';
+  if (quarterWaivers.some(isForQuarter)) return 'waived';
+  if (isYearSettled(ledger, key.taxYear)) return 'notNeeded';
+  if (today < getLeadDate(settings, key)) return 'upcoming';
+
+  const deadline = legalDeadline(key.taxYear, key.quarter);
+  if (today <= deadline) return 'dueSoon';
+  if (deadline < (settings.firstUseDate ?? today)) return 'untracked';
+  return getPastQuarterStatus(ledger, key, today);
+}
+
+export function summarizeQuarter(
+  ledger: Ledger,
+  key: QuarterKey,
+  today: CalendarDate,
+): QuarterSummary {
+  const payments = ledger.taxPayments.filter((payment) =>
+    isSameQuarter(payment, key),
+  );
+  return {
+    ...key,
+    ...getQuarterAmounts(ledger, key, today),
+    status: getQuarterStatus(ledger, key, today),
+    dueDate: getQuarterDueDate(key),
+    deadline: legalDeadline(key.taxYear, key.quarter),
+    payments,
+    paid: sumBy(payments, getPaymentTotal),
+  };
+}
