@@ -16,6 +16,10 @@ const optionsSchema = z.object({
   /** The transaction count and seed of the `large` sample. */
   size: z.coerce.number().int().positive().catch(5000),
   seed: z.coerce.number().int().catch(1),
+  notifications: z
+    .enum(['granted', 'denied', 'undetermined'])
+    .nullable()
+    .catch(null),
   today: calendarDateSchema.nullable().catch(null),
 });
 
@@ -46,6 +50,10 @@ sessionStorage.setItem(STORAGE_KEY, JSON.stringify(devOptions));
 
 /** A plain reload keeps the edits made to a sample. Naming it again regenerates it. */
 export const shouldRegenerateSample = 'sample' in urlOptions;
+
+/** Applies once, so that a reload keeps a permission that was changed since. */
+export const requestedPermission =
+  'notifications' in urlOptions ? devOptions.notifications : null;
 
 export function relaunchWith(
   options: Partial<Record<OptionName, string>>,

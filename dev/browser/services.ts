@@ -4,6 +4,7 @@ import { createShiftedClock } from './clock';
 import { browserFiles } from './files';
 import { createIndexedDbStore } from './indexed-db-store';
 import { loadSkia } from './load-skia';
+import { createBrowserNotifier } from './notifier';
 import { devOptions } from './options';
 import { pastingQrScanner } from './qr-scanner';
 import { createSyncServices } from './sync-services';
@@ -12,13 +13,17 @@ import { createSyncServices } from './sync-services';
 export const databaseName = `ebbwise-${devOptions.sample ?? 'own'}`;
 
 const keyValueStore = createIndexedDbStore(databaseName);
+const clock = createShiftedClock(devOptions.today);
+
+export const localNotifier = createBrowserNotifier(databaseName, clock);
 
 export const browserServices: Services = {
   ...createSyncServices(keyValueStore),
-  clock: createShiftedClock(devOptions.today),
+  clock,
   createId: () => crypto.randomUUID(),
   files: browserFiles,
   keyValueStore,
   loadSkia,
   qrScanner: pastingQrScanner,
+  notifier: localNotifier,
 };

@@ -1,6 +1,7 @@
 import { Text } from '@ebbwise/mobile/src/components';
 
 import { DateSection } from './date-section';
+import { NotificationsSection } from './notifications-section';
 import { SampleSection } from './sample-section';
 import { SyncSection } from './sync-section';
 
@@ -11,6 +12,7 @@ export function DevPanel() {
       <SampleSection />
       <DateSection />
       <SyncSection />
+      <NotificationsSection />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../src/ports';
 import { asyncStorageStore } from './async-storage-store';
 import { createDeviceFiles } from './device-files';
+import { createDeviceNotifier } from './device-notifier';
 import { qrScanner } from './qr-scanner';
 import { syncServices } from './sync-services';
 
@@ -14,5 +15,6 @@ export const deviceServices: Services = {
   keyValueStore: asyncStorageStore,
   // Skia is linked into the native binary.
   loadSkia: () => Promise.resolve(),
+  notifier: createDeviceNotifier(),
   qrScanner,
 };

@@ -18,7 +18,8 @@ export interface KeyValueStore {
 
 export interface SharedFile {
   name: string;
-  mimeType: 'application/json' | 'application/pdf' | 'text/csv';
+  mimeType:
+    'application/json' | 'application/pdf' | 'text/calendar' | 'text/csv';
   /** A string is written as UTF-8. */
   content: string | Uint8Array;
 }
@@ -46,6 +47,37 @@ export interface QrScanner {
   Viewfinder: ComponentType<{ onScan: (text: string) => void }>;
 }
 
+/** `undetermined` means that the system's prompt can still be shown. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface NotificationResponse {
+  id: string;
+  action: 'open' | 'snooze';
+}
+
+/** Local notifications. They are delivered whether or not the app is running. */
+export interface Notifier {
+  /** Replaces a pending notification with the same `id`. A past `date` delivers at once. */
+  schedule: (
+    id: string,
+    date: Date,
+    title: string,
+    body: string,
+  ) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  listPendingIds: () => Promise<string[]>;
+  /** Reads the permission without prompting. */
+  permission: () => Promise<NotificationPermission>;
+  /** Shows the system's prompt, and resolves once it is answered. */
+  requestPermission: () => Promise<void>;
+  /** Opens the system's page on which a denied permission can be granted. */
+  openSettings: () => Promise<void>;
+  /** Also reports, once, the response that launched the app. Returns the unsubscribe function. */
+  subscribeToResponses: (
+    listener: (response: NotificationResponse) => void,
+  ) => () => void;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services extends SyncServices {
   clock: Clock;
@@ -55,4 +87,5 @@ export interface Services extends SyncServices {
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
   qrScanner: QrScanner;
+  notifier: Notifier;
 }

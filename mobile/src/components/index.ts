@@ -47,5 +47,6 @@ export * from './text';
 export * from './text-input';
 export * from './tile';
 export * from './touchable';
+export * from './use-error-toast';
 export * from './use-money';
 export * from './value-line';

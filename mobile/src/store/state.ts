@@ -11,11 +11,13 @@ import type { TaskQueue } from '../lib/task-queue';
 import type { Services } from '../ports';
 import { ledgerReducer } from './ledger-slice';
 import { syncSlice } from './sync-slice';
+import { notificationsSlice } from './notifications-slice';
 import { todaySlice } from './today-slice';
 
 export const rootReducer = combineReducers({
   ledger: ledgerReducer,
   sync: syncSlice.reducer,
+  notifications: notificationsSlice.reducer,
   today: todaySlice.reducer,
 });
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { CurrencyContext, SkiaProvider, ToastProvider } from '../../components';
 import { useServices, useSettings } from '../../store';
+import { NotificationPlanner, NotificationRouter } from '../notifications';
 import { AutomaticSync } from '../sync';
 import { StackLayout } from './stack-layout';
 import { useDateRefresh } from './use-date-refresh';
@@ -25,6 +26,8 @@ export function RootLayout() {
               <Stack.Screen name="onboarding" />
             </Stack.Protected>
           </StackLayout>
+          <NotificationPlanner />
+          {isOnboarded && <NotificationRouter />}
         </ToastProvider>
       </SkiaProvider>
     </CurrencyContext>

@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 
 import { Button, Card, Footnote, Screen, Section } from '../../components';
 import { useAppSelector, useLedger } from '../../store';
+import { PermissionOffer } from '../notifications';
 import { CashFlowRows } from './cash-flow-rows';
 import { NoBalanceState } from './no-balance-state';
 import { OutlookChartCard } from './outlook-chart-card';
@@ -56,6 +57,7 @@ export function OutlookScreen() {
       <UncountedIncomeSection />
       <RemedySections outlook={outlook} />
       <SpendingLimitTiles outlook={outlook} />
+      <PermissionOffer />
       <Section title={alert ? 'What causes the dip' : 'What’s ahead'}>
         <Card>
           <CashFlowRows outlook={outlook} range={{ start: today, end }} />

@@ -4,9 +4,11 @@ import Settings from 'lucide-react-native/icons/settings';
 import { IconButton, Screen, TileRow } from '../../components';
 import { OverdueBillsCard } from '../bills';
 import { CloseNoticeCard } from '../goals';
+import { PermissionOffer } from '../notifications';
 import { TightBanner } from '../outlook';
 import { InvoiceBanner } from '../invoices';
 import { LeftoverCard, TrendCard } from '../periods';
+import { QuarterBanner, UpcomingQuarterRow } from '../quarters';
 import { SkippedItemsBanner, SyncBanner } from '../sync';
 import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
@@ -38,11 +40,14 @@ export function OverviewScreen() {
         <BalanceTile />
         <NextIncomeTile />
       </TileRow>
+      <QuarterBanner />
+      <UpcomingQuarterRow />
       <InvoiceBanner />
       <SyncBanner />
       <SkippedItemsBanner />
       <CloseNoticeCard />
       <OverdueBillsCard />
+      <PermissionOffer />
       <TrendCard />
     </Screen>
   );

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { ListRow, RowGroup, Section, useMoney } from '../../components';
 import { useSettings } from '../../store';
+import { RemindersRow } from '../notifications';
 import { FREQUENCY_LABELS } from './pay-form';
 
 export function PlanningSection() {
@@ -40,6 +41,7 @@ export function PlanningSection() {
           subtitle={`Warn me under ${money.formatShort(settings.tightThreshold)}`}
           onPress={() => router.push('/settings/threshold')}
         />
+        <RemindersRow />
       </RowGroup>
     </Section>
   );

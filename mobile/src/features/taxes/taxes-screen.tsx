@@ -3,6 +3,9 @@ import { useState } from 'react';
 
 import { Footnote, RowGroup, Screen } from '../../components';
 import { useToday } from '../../store';
+import { PermissionOffer, useAreNotificationsOff } from '../notifications';
+import { TightBanner } from '../outlook';
+import { NextPaymentCard, QuarterBanner, QuarterTimeline } from '../quarters';
 import { YearPicker } from '../tax-year';
 import { BusinessCard } from './business-card';
 import { ProfitChartCard } from './profit-chart-card';
@@ -12,12 +15,18 @@ export function TaxesScreen() {
   const currentYear = getYear(useToday());
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const year = selectedYear ?? currentYear;
+  const areNotificationsOff = useAreNotificationsOff();
   return (
     <Screen
       kind="tab"
       title="Taxes"
       actions={<YearPicker year={year} onChange={setSelectedYear} />}
     >
+      {areNotificationsOff && <TightBanner />}
+      <QuarterBanner />
+      <NextPaymentCard />
+      <QuarterTimeline selectedYear={selectedYear} />
+      <PermissionOffer />
       <RowGroup>
         <ReserveRow year={year} />
       </RowGroup>

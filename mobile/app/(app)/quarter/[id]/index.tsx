@@ -1,0 +1,1 @@
+export { QuarterScreen as default } from '../../../../src/features/quarters';

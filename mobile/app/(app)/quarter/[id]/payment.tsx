@@ -1,0 +1,1 @@
+export { PaymentFormScreen as default } from '../../../../src/features/quarters';

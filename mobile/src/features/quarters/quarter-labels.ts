@@ -1,0 +1,76 @@
+import {
+  type CalendarDate,
+  countDaysBetween,
+  formatDate,
+  formatDateRange,
+  getQuarterRange,
+  type QuarterKey,
+  type QuarterStatus,
+  type QuarterSummary,
+} from '@ebbwise/core';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { formatCount, type IconSource } from '../../components';
+import type { Tone } from '../../theme';
+
+export const STATUS_APPEARANCES: Record<
+  QuarterStatus,
+  { label: string; icon: IconSource; tone: Tone }
+> = {
+  upcoming: { label: 'Upcoming', icon: Clock, tone: 'neutral' },
+  dueSoon: { label: 'Due soon', icon: Bell, tone: 'tax' },
+  overdue: { label: 'Overdue', icon: TriangleAlert, tone: 'danger' },
+  paid: { label: 'Paid', icon: Check, tone: 'good' },
+  waived: { label: 'Not needed', icon: Minus, tone: 'neutral' },
+  carriedOver: { label: 'Carried over', icon: ArrowRight, tone: 'caution' },
+  untracked: { label: 'No record', icon: Minus, tone: 'neutral' },
+  notNeeded: { label: 'Not needed', icon: Minus, tone: 'neutral' },
+};
+
+const COUNTDOWN_DAYS = 30;
+
+/** True in the month before the due date, until the lead days begin. */
+export function isApproaching(
+  { status, dueDate }: QuarterSummary,
+  today: CalendarDate,
+): boolean {
+  return (
+    status === 'upcoming' && countDaysBetween(today, dueDate) <= COUNTDOWN_DAYS
+  );
+}
+
+/** `Sep 1 – Dec 31`, without the year. */
+export function formatIncomePeriod(key: QuarterKey): string {
+  const range = getQuarterRange(key);
+  return formatDateRange(range, range.end);
+}
+
+/** `today`, `tomorrow`, `in 7 days`, or `by Apr 18` between the due date and a later deadline. */
+export function describeTimeLeft(
+  { dueDate, deadline }: QuarterSummary,
+  today: CalendarDate,
+): string {
+  if (today === dueDate || today === deadline) return 'today';
+  if (today > dueDate) return `by ${formatDate(deadline, today)}`;
+  const dayCount = countDaysBetween(today, dueDate);
+  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
+}
+
+/** Says in a few words where `amountDue` comes from. */
+export function describeAmountDue(summary: QuarterSummary): string {
+  const { amountDue, reserved, reservedToDate, safeHarbor } = summary;
+  const period = formatIncomePeriod(summary);
+  if (safeHarbor?.minimumPayment === 0)
+    return 'No payment is needed to avoid a penalty';
+  if (summary.safeHarborTopUp > 0) return 'The least that avoids a penalty';
+  if (reservedToDate === 0) return `Nothing reserved from ${period} income`;
+  if (amountDue === reserved) return `Reserved from ${period} income`;
+  return amountDue > reserved
+    ? 'Includes what’s left from earlier quarters'
+    : 'What’s left of your reserve to send';
+}

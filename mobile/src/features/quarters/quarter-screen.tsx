@@ -1,0 +1,53 @@
+import {
+  formatQuarter,
+  isAwaitingPayment,
+  type QuarterStatus,
+} from '@ebbwise/core';
+import { StyleSheet } from 'react-native';
+
+import { Button, DeepCard, NotFoundScreen, Screen } from '../../components';
+import { PermissionNotice } from '../notifications';
+import { AmountSection } from './amount-section';
+import { HowToPaySection } from './how-to-pay-section';
+import { PaymentsSection } from './payments-section';
+import { PeriodSection } from './period-section';
+import { QuarterActions } from './quarter-actions';
+import { QuarterHeadline } from './quarter-headline';
+import { openPaymentForm, useRouteQuarter } from './quarter-routes';
+
+function getPaymentButtonLabel(status: QuarterStatus): string {
+  if (status === 'paid') return 'Add another payment';
+  return isAwaitingPayment(status) ? 'Mark quarter paid' : 'Record a payment';
+}
+
+export function QuarterScreen() {
+  const summary = useRouteQuarter();
+  if (!summary) return <NotFoundScreen />;
+
+  const isAwaiting = isAwaitingPayment(summary.status);
+  const hasAmount =
+    summary.status !== 'notNeeded' && summary.status !== 'untracked';
+  return (
+    <Screen title={`${formatQuarter(summary)} estimated tax`}>
+      <DeepCard>
+        <QuarterHeadline summary={summary} />
+        <Button
+          label={getPaymentButtonLabel(summary.status)}
+          variant="onDeep"
+          style={styles.button}
+          onPress={() => openPaymentForm(summary)}
+        />
+      </DeepCard>
+      <QuarterActions summary={summary} />
+      <PaymentsSection summary={summary} />
+      {hasAmount && <AmountSection summary={summary} />}
+      <PeriodSection summary={summary} />
+      {isAwaiting && <HowToPaySection taxYear={summary.taxYear} />}
+      {isAwaiting && <PermissionNotice />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: 14 },
+});
