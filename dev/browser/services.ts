@@ -1,5 +1,6 @@
 import type { Services } from '@ebbwise/mobile/src/ports';
 
+import { browserAppLock } from './app-lock';
 import { createShiftedClock } from './clock';
 import { browserFiles } from './files';
 import { createIndexedDbStore } from './indexed-db-store';
@@ -18,6 +19,7 @@ const clock = createShiftedClock(devOptions.today);
 export const localNotifier = createBrowserNotifier(databaseName, clock);
 
 export const browserServices: Services = {
+  appLock: browserAppLock,
   ...createSyncServices(keyValueStore),
   clock,
   createId: () => crypto.randomUUID(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../src/ports';
+import { deviceAppLock } from './app-lock';
 import { asyncStorageStore } from './async-storage-store';
 import { createDeviceFiles } from './device-files';
 import { createDeviceNotifier } from './device-notifier';
@@ -9,6 +10,7 @@ import { syncServices } from './sync-services';
 
 export const deviceServices: Services = {
   ...syncServices,
+  appLock: deviceAppLock,
   clock: { now: Date.now },
   createId: randomUUID,
   files: createDeviceFiles(),

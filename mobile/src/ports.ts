@@ -78,8 +78,18 @@ export interface Notifier {
   ) => () => void;
 }
 
+export interface AppLock {
+  /** Resolves to `unavailable` if the device has no passcode. */
+  authenticate: (
+    promptMessage: string,
+  ) => Promise<'accepted' | 'rejected' | 'unavailable'>;
+  hideFromAppSwitcher: () => Promise<void>;
+  showInAppSwitcher: () => Promise<void>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services extends SyncServices {
+  appLock: AppLock;
   clock: Clock;
   createId: () => string;
   files: Files;

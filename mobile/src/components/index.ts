@@ -50,3 +50,4 @@ export * from './touchable';
 export * from './use-error-toast';
 export * from './use-money';
 export * from './value-line';
+export * from './wordmark';

@@ -1,3 +1,4 @@
+export * from './app-lock';
 export * from './apply-rule';
 export * from './data-export';
 export * from './delete-all-data';

@@ -4,6 +4,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { RecordStorage } from '../lib/storage';
 import { createTaskQueue } from '../lib/task-queue';
 import type { Services } from '../ports';
+import { readAppLockSetting } from './app-lock';
 import { applyAutomaticRules } from './automatic-rules';
 import { createSyncEngine } from './create-sync-engine';
 import {
@@ -32,6 +33,7 @@ export async function openStore(services: Services) {
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: {
+      isAppLockEnabled: readAppLockSetting(storage),
       ledger: createLedger(storage.listRecords()),
       today: toCalendarDate(services.clock.now()),
     },

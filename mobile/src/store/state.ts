@@ -9,12 +9,14 @@ import type { RecordStorage } from '../lib/storage';
 import type { SyncEngine } from '../lib/sync';
 import type { TaskQueue } from '../lib/task-queue';
 import type { Services } from '../ports';
+import { appLockSlice } from './app-lock-slice';
 import { ledgerReducer } from './ledger-slice';
 import { syncSlice } from './sync-slice';
 import { notificationsSlice } from './notifications-slice';
 import { todaySlice } from './today-slice';
 
 export const rootReducer = combineReducers({
+  isAppLockEnabled: appLockSlice.reducer,
   ledger: ledgerReducer,
   sync: syncSlice.reducer,
   notifications: notificationsSlice.reducer,

@@ -1,5 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,6 +19,9 @@ import { MAX_OVERLAY_WIDTH, radius, spacing, useColors } from '../../theme';
 import { IconButton } from '../button';
 import { Text } from '../text';
 import { ErrorToastOutlet } from './toast';
+
+/** Sheets are native modals that no view can cover, so the app lock hides them through this. */
+export const SheetVisibilityContext = createContext(true);
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -31,6 +39,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={use(SheetVisibilityContext)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

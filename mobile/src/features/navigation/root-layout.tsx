@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { CurrencyContext, SkiaProvider, ToastProvider } from '../../components';
 import { useServices, useSettings } from '../../store';
+import { AppLockGate } from '../app-lock';
 import { NotificationPlanner, NotificationRouter } from '../notifications';
 import { AutomaticSync } from '../sync';
 import { StackLayout } from './stack-layout';
@@ -16,19 +17,21 @@ export function RootLayout() {
   return (
     <CurrencyContext value={currency}>
       <SkiaProvider loadSkia={loadSkia}>
-        <ToastProvider>
-          {backend && <AutomaticSync />}
-          <StackLayout>
-            <Stack.Protected guard={isOnboarded}>
-              <Stack.Screen name="(app)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboarded}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </StackLayout>
-          <NotificationPlanner />
-          {isOnboarded && <NotificationRouter />}
-        </ToastProvider>
+        <AppLockGate>
+          <ToastProvider>
+            {backend && <AutomaticSync />}
+            <StackLayout>
+              <Stack.Protected guard={isOnboarded}>
+                <Stack.Screen name="(app)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isOnboarded}>
+                <Stack.Screen name="onboarding" />
+              </Stack.Protected>
+            </StackLayout>
+            <NotificationPlanner />
+            {isOnboarded && <NotificationRouter />}
+          </ToastProvider>
+        </AppLockGate>
       </SkiaProvider>
     </CurrencyContext>
   );

@@ -2,18 +2,17 @@ import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
-import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   DeepCard,
-  Icon,
   LinkButton,
   ListRow,
   RowGroup,
   Screen,
   Text,
+  Wordmark,
 } from '../../components';
 import { useServices } from '../../store';
 import { spacing } from '../../theme';
@@ -48,12 +47,7 @@ export function WelcomeScreen() {
       }
     >
       <DeepCard style={styles.hero}>
-        <View style={styles.brand}>
-          <Icon source={Waves} color="deepLeftover" size={28} />
-          <Text variant="figure" color="onDeep">
-            Ebbwise
-          </Text>
-        </View>
+        <Wordmark style={styles.wordmark} />
         <View style={styles.pitch}>
           <Text
             variant="lead"
@@ -105,7 +99,7 @@ const styles = StyleSheet.create({
     padding: 0,
     justifyContent: 'space-between',
   },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 22 },
+  wordmark: { padding: 22 },
   pitch: { gap: 8, paddingHorizontal: 22, paddingBottom: 16 },
   headline: { fontSize: 32, lineHeight: 38 },
 });

@@ -1,2 +1,2 @@
-export { useCommit } from './use-commit';
+export { SAVE_FAILED_TOAST, useCommit } from './use-commit';
 export { useNewId } from './use-new-id';

@@ -1,13 +1,19 @@
 import type { Change, Rule } from '@ebbwise/core';
 import { useMemo } from 'react';
 
-import { useToast } from '../../components';
+import { type Toast, useToast } from '../../components';
 import { applyRule, useAppDispatch } from '../../store';
 
 interface CommitOptions {
   /** Confirms the change in a toast that offers Undo. */
   undoMessage?: string;
 }
+
+export const SAVE_FAILED_TOAST: Toast = {
+  isError: true,
+  message:
+    'That wasn’t saved. Check that your phone has free space, then try again.',
+};
 
 const replayChange: Rule<Change> = (_, change) => change;
 
@@ -36,11 +42,7 @@ export function useCommit() {
         return true;
       } catch (error) {
         console.warn(`Failed to commit rule ${rule.name}`, error);
-        showToast({
-          isError: true,
-          message:
-            'That wasn’t saved. Check that your phone has free space, then try again.',
-        });
+        showToast(SAVE_FAILED_TOAST);
         return false;
       }
     }

@@ -1,6 +1,7 @@
 import { Screen } from '../../components';
 import { DataSection } from '../data';
 import { SyncSection } from '../sync';
+import { AppSection } from './app-section';
 import { PlanningSection } from './planning-section';
 
 export function SettingsScreen() {
@@ -8,6 +9,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <PlanningSection />
       <SyncSection />
+      <AppSection />
       <DataSection />
     </Screen>
   );

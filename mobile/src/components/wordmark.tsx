@@ -1,0 +1,21 @@
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+/** The app's mark and name, for a deep card. */
+export function Wordmark({ style }: Pick<ViewProps, 'style'>) {
+  return (
+    <View style={[styles.wordmark, style]}>
+      <Icon source={Waves} color="deepLeftover" size={28} />
+      <Text variant="figure" color="onDeep">
+        Ebbwise
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

@@ -1,0 +1,2 @@
+export { AppLockGate } from './app-lock-gate';
+export { AppLockRow } from './app-lock-row';
