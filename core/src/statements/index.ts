@@ -1,4 +1,4 @@
-export type { GroupChoice, StatementImport, Treatment } from './import-records';
+export type { GroupChoice, Treatment } from './import-records';
 export {
   type IncrementalTask,
   runToCompletion,
@@ -6,20 +6,17 @@ export {
 } from './incremental-task';
 export {
   type AssignableField,
-  type ColumnAssignment,
   isAssignmentComplete,
   type ReadOptions,
 } from './reading/read-options';
 export * from './reading/read-statement';
 export {
   MAX_STATEMENT_BYTES,
-  MAX_STATEMENT_ROWS,
   type Statement,
   STATEMENT_REFUSALS,
   type StatementProblem,
   type StatementRow,
 } from './reading/statement';
-export type { BillOffer } from './review/bill-offers';
 export * from './review/decisions';
 export type { ImportEntry } from './review/entries';
 export { listTreatments, type PayeeGroup } from './review/groups';

@@ -16,13 +16,22 @@ export interface CsvRecord {
   cells: string[];
 }
 
+/** Papa Parse reads an opening quote that follows a space as literal text. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  // Inside a quoted field, a quote is followed by another, or by the field's end.
+  const openingQuote = new RegExp(
+    `[${delimiter}] +"(?=[^"${delimiter}\\n])`,
+    'g',
+  );
+  return text.replace(openingQuote, `${delimiter}"`);
+}
+
 /** Returns the non-blank records of `text`, or null if there are too many. Lines end in LF. */
 export function* splitRecords(
   text: string,
   delimiter: string,
 ): IncrementalTask<CsvRecord[] | null> {
-  // Papa Parse treats a quote that follows a space as literal text.
-  const source = text.replaceAll(`${delimiter} "`, `${delimiter}"`);
+  const source = removeSpacesBeforeQuotes(text, delimiter);
   // Fast mode would split all the remaining text again for every batch.
   const config = { delimiter, newline: '\n', fastMode: false } as const;
   const records: CsvRecord[] = [];
@@ -31,7 +40,7 @@ export function* splitRecords(
   let line = 1;
 
   const addRecord = (rawCells: string[], lineCount: number) => {
-    const cells = rawCells.map((cell) => cell.trim());
+    const cells = rawCells.map((cell) => (cell === ' ""' ? '' : cell.trim()));
     if (cells.some(Boolean)) records.push({ line, cells });
     else blankCount += 1;
     line += lineCount;

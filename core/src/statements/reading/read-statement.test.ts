@@ -112,6 +112,14 @@ describe('columns', () => {
     });
   });
 
+  test('reads quoted cells that follow a space', () => {
+    const text =
+      'Date, Payee, Debit, Credit\n2026-11-02, "Lee, Ruiz", "", "1,200.00"';
+    expect(readStatement(text).rows).toMatchObject([
+      { description: 'Lee, Ruiz', amount: 1200_00 },
+    ]);
+  });
+
   test('tells the amount from a running balance with no header', () => {
     const text = '2026-11-02,Cafe,-4.50,95.50\n2026-11-03,Books,-18.00,77.50';
     expect(readStatement(text)).toMatchObject({

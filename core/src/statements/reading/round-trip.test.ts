@@ -16,7 +16,7 @@ const rowsArbitrary = fc.array(
     description: fc.constantFrom(
       'Café Zoë',
       'Lee, Ruiz; Partners',
-      'The "Best" Deli',
+      'Deli, "The Best"',
       '東京ストア',
       'Shop #12',
     ),

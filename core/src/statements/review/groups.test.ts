@@ -69,6 +69,30 @@ test('earnings from a company that the user also buys from stay income', () => {
   expect(builder.ledger.transactions[1].kind).toBe('income');
 });
 
+describe('beside a card payment received', () => {
+  const importCredit = (line) => {
+    importText(
+      builder,
+      createBankCsv(
+        line,
+        '2026-11-03,Deli,-200.00',
+        '2026-11-04,PAYMENT - THANK YOU,200.00',
+      ),
+    );
+    return builder.ledger.transactions[0];
+  };
+
+  test('a small credit is money back', () => {
+    expect(importCredit('2026-11-02,Books,12.00').isRefund).toBe(true);
+  });
+
+  test('a credit that outweighs the spending is income', () => {
+    expect(importCredit('2026-11-02,Harbor Studio,2000.00').kind).toBe(
+      'income',
+    );
+  });
+});
+
 test('transfers are left out by default', () => {
   const { summary } = importText(builder, readFixture('chase-checking.csv'));
   expect(summary).toMatchObject({ addedCount: 2, excludedCount: 1 });

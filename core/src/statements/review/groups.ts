@@ -3,14 +3,10 @@ import { type Cents, sumAmounts } from '../../money';
 import type { GroupChoice, Treatment } from '../import-records';
 import { type IncrementalTask, visitInBatches } from '../incremental-task';
 import type { ProcessorId } from '../processors';
-import {
-  CARD_PAYMENT_RECEIVED,
-  INCOME_DESCRIPTION,
-  THIRD_PARTY_PAYMENT,
-} from '../reading/vocabulary';
 import { createWordPattern, normalizeWords } from '../text';
 import type { EntryKind, ImportEntry } from './entries';
 import { findMerchantKind } from './merchants';
+import { createRefundDetector } from './refund-detection';
 
 /** The entries of one payee and kind. One choice covers them all. */
 export interface PayeeGroup {
@@ -45,29 +41,6 @@ function getGroupId(kind: EntryKind, { payee, row, amount }: ImportEntry) {
   return ['payee', kind, direction, payee.key, classification]
     .filter(Boolean)
     .join(':');
-}
-
-/** Returns a test for refunds that the file does not label. */
-function createRefundDetector(entries: readonly ImportEntry[]) {
-  const cardAccounts = new Set<string>();
-  const netByPayee = new Map<string, Cents>();
-  for (const { kind, amount, payee, note, row } of entries) {
-    netByPayee.set(payee.key, (netByPayee.get(payee.key) ?? 0) + amount);
-    const isCardPayment =
-      kind === 'transfer' &&
-      amount > 0 &&
-      CARD_PAYMENT_RECEIVED.test(normalizeWords(note));
-    if (isCardPayment) cardAccounts.add(row.account);
-  }
-
-  return ({ kind, row, payee, note, processor }: ImportEntry): boolean => {
-    if (kind !== 'income' || row.isRefund === false) return false;
-    if (cardAccounts.has(row.account)) return true;
-    if (processor || !note || (netByPayee.get(payee.key) ?? 0) > 0)
-      return false;
-    const words = normalizeWords(note);
-    return !THIRD_PARTY_PAYMENT.test(words) && !INCOME_DESCRIPTION.test(words);
-  };
 }
 
 function suggestChoice(

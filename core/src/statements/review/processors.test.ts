@@ -1,3 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
+import fc from 'fast-check';
+
 import { LedgerBuilder } from '../../../../dev/samples/ledger-builder';
 import {
   createBankCsv,
@@ -5,7 +8,7 @@ import {
   importText,
   listAmounts,
 } from '../../../../test/support/statements';
-import { createTransactionDraft } from '../../transactions';
+import { createTransactionDraft, sumCashFlow } from '../../transactions';
 import { undoImport } from '../saving/undo-import';
 import { reconcileInvoicePayouts } from './invoice-payouts';
 
@@ -72,6 +75,40 @@ test.each([
     builder.commit(reconcileInvoicePayouts, undefined);
   }
   expect(listAmounts(builder)).toEqual(GROSS_AND_FEE);
+});
+
+test('either order counts each sale once, whichever payouts each file has', () => {
+  const saleArbitrary = fc.record({
+    day: fc.integer({ min: 10, max: 16 }),
+    net: fc.integer({ min: 20, max: 900 }),
+    files: fc.subarray(['bank', 'stripe'], { minLength: 1 }),
+  });
+  const salesArbitrary = fc.uniqueArray(saleArbitrary, {
+    selector: ({ net }) => net,
+  });
+  fc.assert(
+    fc.property(salesArbitrary, fc.boolean(), (sales, isBankFirst) => {
+      builder = new LedgerBuilder('2026-11-20');
+      const listSales = (file) =>
+        sales.filter(({ files }) => files.includes(file));
+      const bankLines = listSales('bank').map(
+        ({ day, net }) => `2026-11-${day + 2},STRIPE,${net}`,
+      );
+      const stripeLines = listSales('stripe').flatMap(({ day, net }) => [
+        `ch_${net},2026-11-${day},${net + 1},1,charge`,
+        `po_${net},2026-11-${day},${-net},0,payout`,
+      ]);
+      const texts = [
+        createBankCsv(...bankLines),
+        createStripeCsv(...stripeLines),
+      ];
+      for (const text of isBankFirst ? texts : texts.reverse())
+        importText(builder, text);
+      expect(sumCashFlow(builder.ledger.transactions)).toBe(
+        sumBy(sales, ({ net }) => net * 100),
+      );
+    }),
+  );
 });
 
 test('one payout can cover several invoices', () => {
