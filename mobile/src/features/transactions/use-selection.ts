@@ -1,4 +1,6 @@
-import { createContext, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { createContext, useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 export interface Selection {
   /** Null outside selection mode. */
@@ -14,6 +16,23 @@ export const SelectionContext = createContext<Selection | null>(null);
 export function useSelection(): Selection {
   const [selectedIds, setSelectedIds] =
     useState<Selection['selectedIds']>(null);
+  const isSelecting = selectedIds !== null;
+
+  // Android's back key ends the selection before it leaves the screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setSelectedIds(null);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
   return useMemo(() => {
     const toggleId = (id: string) => {
       const updatedIds = new Set(selectedIds);
