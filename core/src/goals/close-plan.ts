@@ -1,11 +1,17 @@
 import { partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { listOccurrences } from '../bills/occurrences';
 import { findPartitionIndex } from '../collections';
-import { type CalendarDate, type DateRange, getEarlierDate } from '../dates';
+import {
+  type CalendarDate,
+  type DateRange,
+  getEarlierDate,
+  isInRange,
+} from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { summarizePeriod } from '../periods/leftover';
+import { type PeriodSummary, summarizePeriod } from '../periods/leftover';
 import { isReceivedIncome } from '../transactions/transaction';
 import { allocateLeftover, type GoalClaim } from './allocation';
 import { listAvailableBalances } from './available-balance';
@@ -36,8 +42,7 @@ export interface CloseOptions {
 }
 
 /** The leftover is before any allocation, and omits incomes that another close has used. */
-function getCloseFigures(ledger: Ledger, range: DateRange): CloseFigures {
-  const summary = summarizePeriod(ledger, range);
+function getCloseFigures(ledger: Ledger, summary: PeriodSummary): CloseFigures {
   const closedIncomeIds = getClosedIncomeIds(ledger.periodCloses);
   const [closedIncomes, incomes] = partition(
     summary.incomes.filter(isReceivedIncome),
@@ -75,6 +80,13 @@ export function planCloses(
   ranges: readonly DateRange[],
   { today, ignoresBalanceLimit, includedGoalIds = [] }: CloseOptions,
 ): ClosePlan[] {
+  const [first] = ranges;
+  const last = ranges.at(-1);
+  if (!first || !last) return [];
+  const occurrences = listOccurrences(ledger, {
+    start: first.start,
+    end: last.end,
+  });
   const states = listGoalStates(ledger).filter(
     ({ goal: { id, share, isPaused } }) =>
       share > 0 && (!isPaused || includedGoalIds.includes(id)),
@@ -87,7 +99,12 @@ export function planCloses(
 
   return ranges.map((range, index) => {
     const allocatedOn = getEarlierDate(range.end, today);
-    const figures = getCloseFigures(ledger, range);
+    const summary = summarizePeriod(
+      ledger,
+      range,
+      occurrences.filter(({ dueDate }) => isInRange(dueDate, range)),
+    );
+    const figures = getCloseFigures(ledger, summary);
     const available = (availableBalances[index] ?? 0) - plannedTotal;
     const claims = states
       .filter(({ goal }) => goal.startDate <= range.end)

@@ -30,9 +30,11 @@ export interface PeriodSummary {
   leftoverAfterSpending: Cents;
 }
 
+/** A caller that summarizes many periods can list their `occurrences` in one pass. */
 export function summarizePeriod(
   ledger: Ledger,
   period: PayPeriod,
+  occurrences = listOccurrences(ledger, period),
 ): PeriodSummary {
   const transactions = sliceByDate(ledger.transactions, period);
   const incomes = transactions.filter(({ kind }) => kind === 'income');
@@ -40,7 +42,6 @@ export function summarizePeriod(
   const otherExpenses = transactions.filter(
     ({ kind, billLink }) => kind === 'expense' && !billLink,
   );
-  const occurrences = listOccurrences(ledger, period);
 
   const income = sumAmounts(receivedIncomes);
   const bills = sumAmounts(
