@@ -50,16 +50,39 @@ test('closes each missed period once', () => {
   expect(closeEndedPeriods(builder.ledger, undefined, builder)).toEqual({});
 });
 
-test('closes a Manual mode period when the next income arrives', () => {
-  builder = createManualBuilder();
-  goalId = builder.addGoal(10_000_00);
-  builder.addIncome(1000_00);
-  openAppOn(builder, '2027-05-01');
-  expect(getSaved(builder, goalId)).toBe(0);
+describe('in Manual mode', () => {
+  beforeEach(() => {
+    builder = createManualBuilder();
+    goalId = builder.addGoal(10_000_00);
+    builder.addIncome(1000_00);
+  });
 
-  builder.addIncome(300_00);
-  openAppOn(builder, '2027-05-01');
-  expect(getSaved(builder, goalId)).toBe(500_00);
+  test('a close leaves enough for the bills of the period that it opens', () => {
+    builder.addBill(900_00, '2027-03-10');
+    builder.today = '2027-03-03';
+    builder.addIncome(50_00);
+    openAppOn(builder, '2027-03-03');
+
+    expect(getSaved(builder, goalId)).toBe(150_00);
+  });
+
+  test('a goal shares in the period that an income ends on the day of its creation', () => {
+    builder.today = '2027-03-10';
+    const laterGoalId = builder.addGoal(10_000_00);
+    builder.addIncome(300_00);
+    openAppOn(builder, '2027-03-10');
+
+    expect(getSaved(builder, laterGoalId)).toBe(500_00);
+  });
+
+  test('closes a period when the next income arrives', () => {
+    openAppOn(builder, '2027-05-01');
+    expect(getSaved(builder, goalId)).toBe(0);
+
+    builder.addIncome(300_00);
+    openAppOn(builder, '2027-05-01');
+    expect(getSaved(builder, goalId)).toBe(500_00);
+  });
 });
 
 test('a goal shares in the period of its creation and not in earlier ones', () => {

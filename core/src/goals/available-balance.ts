@@ -10,6 +10,7 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { getActiveSchedule, getCurrentPeriod } from '../periods/periods';
 
 interface BillDebt {
   amount: Cents;
@@ -33,9 +34,20 @@ function listBillDebts(ledger: Ledger, range: DateRange): BillDebt[] {
 }
 
 /**
+ * Returns the last due date that today's balance has to cover. In Manual mode
+ * any income ends a period, however small, and no more is expected before the
+ * open period ends. In Schedule mode the open period's pay may not be logged yet.
+ */
+function getBillHorizon(ledger: Ledger, today: CalendarDate): CalendarDate {
+  return getActiveSchedule(ledger.settings)
+    ? addDays(today, -1)
+    : getCurrentPeriod(ledger, today).end;
+}
+
+/**
  * Returns, for each of the ascending period `ends`, the balance on that day
  * less the bills then unpaid. For a past day it is at most today's balance less
- * overdue bills: a late close cannot use money that has been spent since.
+ * the bills that it has to cover, which excludes money spent since that day.
  */
 export function listAvailableBalances(
   ledger: Ledger,
@@ -44,9 +56,10 @@ export function listAvailableBalances(
 ): Cents[] {
   const [firstEnd] = ends;
   if (!firstEnd) return [];
+  const billHorizon = getBillHorizon(ledger, today);
   const debts = listBillDebts(ledger, {
     start: firstEnd,
-    end: ends.reduce(getLaterDate, today),
+    end: ends.reduce(getLaterDate, billHorizon),
   });
   const sumDebts = (dueBy: CalendarDate, unpaidOn: CalendarDate) =>
     sumAmounts(
@@ -55,7 +68,7 @@ export function listAvailableBalances(
       ),
     );
   const availableToday =
-    getBalance(ledger, today).balance - sumDebts(addDays(today, -1), today);
+    getBalance(ledger, today).balance - sumDebts(billHorizon, today);
 
   // Rolling forward reads each transaction once, however many periods there are.
   let balance = getBalance(ledger, firstEnd).balance;

@@ -25,7 +25,7 @@ export const goalSchema = createRecordSchema('goal', {
   priority: z.int(),
   deadline: calendarDateSchema.nullable(),
   isPaused: z.boolean(),
-  /** The goal shares in the period that contains this date, and in later ones. */
+  /** The start of the period that was open at creation. The goal shares in no earlier one. */
   startDate: calendarDateSchema,
   /** When the user last dismissed the celebration of reaching the target. */
   celebratedOn: calendarDateSchema.nullable(),

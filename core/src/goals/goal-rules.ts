@@ -1,5 +1,6 @@
 import { type Change, mergeChanges, type Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
+import { getCurrentPeriod } from '../periods/periods';
 import {
   findStartingTransfer,
   getStartingTransferId,
@@ -58,7 +59,8 @@ export const saveGoal: Rule<GoalInput> = (ledger, input, context) => {
     deadline,
     isPaused: !isActive,
     priority: existing?.priority ?? Math.max(-1, ...priorities) + 1,
-    startDate: existing?.startDate ?? context.today,
+    startDate:
+      existing?.startDate ?? getCurrentPeriod(ledger, context.today).start,
     celebratedOn: existing?.target === target ? existing.celebratedOn : null,
   } as const;
   return mergeChanges([

@@ -1,5 +1,4 @@
 export * from './close-notice';
-export type { ClosePlan } from './close-plan';
 export * from './close-rules';
 export * from './close-status';
 export * from './goal-forecast';

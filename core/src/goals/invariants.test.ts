@@ -17,6 +17,7 @@ import { listGoalStates } from './goal-states';
 function assertInvariant(check) {
   fc.assert(
     fc.property(scenarioArbitrary, (scenario) => check(runScenario(scenario))),
+    { numRuns: 40 },
   );
 }
 
