@@ -53,9 +53,9 @@ export const designer: Persona = {
   goals: [
     {
       name: 'Emergency fund',
-      target: 8000_00,
-      share: 50_00,
-      startingAmount: 1000_00,
+      target: 6000_00,
+      share: 30_00,
+      startingAmount: 2400_00,
       startedDaysAgo: 150,
     },
     {

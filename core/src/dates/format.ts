@@ -56,14 +56,14 @@ export function formatInstant(instant: number, today: CalendarDate): string {
   return `${day} at ${format(instant, 'h:mm a')}`;
 }
 
-/** `Jan 4 – Jan 21` */
+/** `Jan 4 – Jan 21`, or `Jan 4 – Jan 21, 2025` for a distant range. */
 export function formatDateRange(
   { start, end }: DateRange,
   today: CalendarDate,
 ): string {
-  return start === end
-    ? formatDate(start, today)
-    : `${formatDate(start, today)} – ${formatDate(end, today)}`;
+  if (start === end) return formatDate(start, today);
+  const isSameYear = getYear(start) === getYear(end);
+  return `${formatDate(start, isSameYear ? end : today)} – ${formatDate(end, today)}`;
 }
 
 /** `January 2027` */

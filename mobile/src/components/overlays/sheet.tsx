@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin,
     paddingVertical: 14,
   },
-  title: { flex: 1, fontSize: 20 },
+  title: { flex: 1, minWidth: 0, fontSize: 20 },
   content: {
     paddingHorizontal: spacing.margin,
     paddingBottom: spacing.margin,

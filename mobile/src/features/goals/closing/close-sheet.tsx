@@ -9,7 +9,6 @@ import { useMemo, useState } from 'react';
 
 import {
   Button,
-  Card,
   RowGroup,
   Sheet,
   SwitchRow,
@@ -74,7 +73,19 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button label={buttonLabel} onPress={confirmClose} />}
+      footer={
+        <>
+          {' '}
+          <ValueLine isTotal label="To goals" value={money.format(total)} />
+          <ValueLine
+            label="Balance after this and unpaid bills"
+            value={money.format(resultingBalance)}
+            valueColor={resultingBalance < 0 ? 'danger' : 'text'}
+            testID="resulting-balance"
+          />
+          <Button label={buttonLabel} onPress={confirmClose} />
+        </>
+      }
     >
       <Text color="muted">{message}</Text>
       <AllocationList allocations={allocations} isPreview />
@@ -88,15 +99,6 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
           />
         </RowGroup>
       )}
-      <Card aria-live="polite">
-        <ValueLine isTotal label="To goals" value={money.format(total)} />
-        <ValueLine
-          label="Balance after this and unpaid bills"
-          value={money.format(resultingBalance)}
-          valueColor={resultingBalance < 0 ? 'danger' : 'text'}
-          testID="resulting-balance"
-        />
-      </Card>
     </Sheet>
   );
 }

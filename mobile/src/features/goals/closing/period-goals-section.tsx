@@ -18,7 +18,7 @@ import { AllocationList } from './allocation-list';
 import { CloseSheet } from './close-sheet';
 
 function describeOpenPeriod(
-  { plan }: CloseStatus,
+  { plan, closes }: CloseStatus,
   payMode: PayMode,
   today: CalendarDate,
 ): string {
@@ -30,7 +30,9 @@ function describeOpenPeriod(
     payMode === 'manual'
       ? 'when your next income arrives'
       : `after ${formatDate(plan.range.end, today)}`;
-  return `${preview} This period closes by itself ${timing}.`;
+  return closes.length > 0
+    ? `Part of this period is already closed. ${formatDateRange(plan.range, today)} closes by itself ${timing}.`
+    : `${preview} This period closes by itself ${timing}.`;
 }
 
 function describeClosedPeriod(

@@ -36,7 +36,7 @@ export function GoalCard({ state, isSortable }: GoalCardProps) {
       >
         <Card>
           <View style={[styles.header, isSortable && styles.besideHandle]}>
-            <Text variant="heading" style={styles.name}>
+            <Text variant="heading" numberOfLines={3} style={styles.name}>
               {name}
             </Text>
             {state.status === 'paused' ? (
