@@ -13,8 +13,8 @@ import {
   sumByDate,
 } from '../periods/income-projection';
 import { splitIncome } from '../tax/reserve-rate';
+import { isExtraIncome } from '../transactions/extra-income';
 import { hasEnoughHistory } from './estimation';
-import { isExtraIncome } from './extra-income';
 import { estimateReliableIncome } from './reliable-income';
 import { getActiveUsualPay } from './scheduled-pay';
 

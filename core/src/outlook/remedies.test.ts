@@ -7,6 +7,7 @@ import {
   getDateIn,
   getOutlook,
 } from '../../../test/support/outlook-ledgers';
+import { projectNextIncome } from '../periods';
 import { findLowestDay } from './daily-balances';
 import { sliceDip } from './dip';
 import { applyRemedy, listRemedies } from './remedies';
@@ -107,6 +108,17 @@ test('extra income adds to estimated income instead of replacing it', () => {
   builder.commit(applyRemedy, filterRemedies(builder, 'addIncome')[0]);
 
   expect(findTightAlert(getOutlook(builder))).toBeNull();
+});
+
+test('extra income does not move the next income on Overview', () => {
+  const builder = createBuilder(40_00);
+  addPastIncomes(builder, 1000_00, [52, 38, 24, 10]);
+
+  builder.commit(applyRemedy, filterRemedies(builder, 'addIncome')[0]);
+
+  expect(projectNextIncome(builder.ledger, builder.today).expectedDate).toBe(
+    getDateIn(4),
+  );
 });
 
 test('a remedy applied twice adds one income', () => {

@@ -10,10 +10,10 @@ import type { Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, FULL_RATE, MAX_AMOUNT } from '../money';
 import { splitIncome } from '../tax/reserve-rate';
+import { planExtraIncome } from '../transactions/extra-income';
 import { findLowestDay, offsetBalances } from './daily-balances';
 import { findRecoveryDate, getDipShortfall, sliceDip } from './dip';
 import { roundToUnit } from './estimation';
-import { planExtraIncome } from './extra-income';
 import type { DailyBalance, Outlook } from './projection';
 import {
   findAlertOn,

@@ -17,7 +17,7 @@ import type { Settings } from '../settings/settings';
 import { splitIncome } from '../tax/reserve-rate';
 import type { Tag } from '../transactions/classification';
 import { isLateIncome } from '../transactions/transaction';
-import { isExtraIncome } from './extra-income';
+import { isExtraIncome } from '../transactions/extra-income';
 
 /** Covers pay moved by a long weekend, without overlap between weekly pay dates. */
 const PAY_DATE_TOLERANCE_DAYS = 3;

@@ -4,6 +4,7 @@ import { memoizeByReference, sliceByDate } from '../collections';
 import { addDays, type CalendarDate, toDayNumber } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
+import { isExtraIncome } from '../transactions/extra-income';
 import type { Transaction } from '../transactions/transaction';
 
 export const MIN_PROJECTION_SAMPLES = 3;
@@ -97,7 +98,8 @@ export function projectNextIncome(
   today: CalendarDate,
 ): IncomeProjection | null {
   const incomes = listIncomes(transactions).filter(
-    ({ isExpected, date }) => !isExpected || date >= today,
+    (income) =>
+      !income.isExpected || (income.date >= today && !isExtraIncome(income)),
   );
   return projectIncome(sumByDate(incomes));
 }

@@ -2,17 +2,19 @@ import {
   addMonths,
   type CalendarDate,
   formatMonth,
+  formatShortMonth,
   getDateInMonth,
   getDayOfMonth,
   getLaterDate,
   getMonth,
   getOutlookRange,
+  getYear,
   listCashCalendarDays,
 } from '@ebbwise/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, IconButton, MonthGrid, Screen } from '../../components';
 import { useAppSelector, useLedger, useToday } from '../../store';
@@ -21,6 +23,9 @@ import { CalendarLegend } from './calendar-legend';
 import { DayCell, DayNumber } from './day-cell';
 import { DayDetail } from './day-detail';
 
+/** The narrowest screen on which the longest month name fits on one line. */
+const FULL_TITLE_MIN_WIDTH = 375;
+
 export function CalendarScreen() {
   const today = useToday();
   // The key resets the selection, which a new date can put out of range.
@@ -28,6 +33,8 @@ export function CalendarScreen() {
 }
 
 function CashCalendar({ today }: { today: CalendarDate }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_TITLE_MIN_WIDTH;
   const ledger = useLedger();
   const outlook = useAppSelector(selectOutlook);
   const [selectedDate, setSelectedDate] = useState(today);
@@ -60,7 +67,11 @@ function CashCalendar({ today }: { today: CalendarDate }) {
   return (
     <Screen
       kind="tab"
-      title={formatMonth(month)}
+      title={
+        isNarrow
+          ? `${formatShortMonth(month)} ${getYear(selectedDate)}`
+          : formatMonth(month)
+      }
       actions={
         <>
           <IconButton

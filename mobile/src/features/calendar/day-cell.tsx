@@ -14,7 +14,7 @@ import { getStatusFill, STATUS_TONES, useStatusLabels } from './day-status';
 import { BillMarker, PayMarker } from './markers';
 
 const BALANCE_FONT_SIZE = 10;
-const MAX_BALANCE_LENGTH = 6;
+const MAX_BALANCE_LENGTH = 5.5;
 
 export function DayNumber({
   date,

@@ -8,6 +8,7 @@ import {
   type Remedy,
 } from '@ebbwise/core';
 import { partition } from 'es-toolkit/array';
+import truncate from 'es-toolkit/compat/truncate';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Target from 'lucide-react-native/icons/target';
@@ -22,6 +23,9 @@ import {
 import { useLedger, useToday } from '../../store';
 import { useCommit } from '../saving';
 import { formatOnDate } from './outlook-labels';
+
+/** A longer name would push the date out of a row's two-line title. */
+const MAX_NAME_LENGTH = 22;
 
 interface RemedyLabels {
   icon: IconSource;
@@ -43,7 +47,7 @@ function describeRemedy(
     case 'moveBill':
       return {
         icon: CalendarClock,
-        title: `Pay ${remedy.occurrence.name} ${formatOnDate(remedy.date, today)}`,
+        title: `Pay ${truncate(remedy.occurrence.name, { length: MAX_NAME_LENGTH, omission: '…' })} ${formatOnDate(remedy.date, today)}`,
         subtitle: effect,
         undoMessage: `${remedy.occurrence.name} moved to ${formatDate(remedy.date, today)}`,
       };

@@ -1,10 +1,7 @@
 import type { CalendarDate } from '../dates';
 import type { Rule } from '../ledger/change';
 import type { Cents } from '../money';
-import {
-  createTransactionDraft,
-  type Transaction,
-} from '../transactions/transaction';
+import { createTransactionDraft, type Transaction } from './transaction';
 
 const EXTRA_INCOME_ID_PREFIX = 'extra-income:';
 
