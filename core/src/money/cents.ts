@@ -18,6 +18,11 @@ export function applyRate(amount: Cents, rate: BasisPoints): Cents {
   return Math.round((amount * rate) / FULL_RATE);
 }
 
+/** Rounds `amount` to whole units of the currency. */
+export function roundToWholeUnits(amount: Cents): Cents {
+  return Math.round(amount / 100) * 100;
+}
+
 export function sumAmounts(items: readonly { amount: Cents }[]): Cents {
   return items.reduce((total, item) => total + item.amount, 0);
 }

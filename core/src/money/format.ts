@@ -1,4 +1,4 @@
-import type { BasisPoints, Cents } from './cents';
+import { type BasisPoints, type Cents, roundToWholeUnits } from './cents';
 
 export interface MoneyFormatter {
   /** `$` */
@@ -40,7 +40,7 @@ export function createMoneyFormatter(currency: string): MoneyFormatter {
     getSignPrefix(amount) + numberFormat.format(Math.abs(amount) / 100);
   const formatShort = (amount: Cents) => stripZeroCents(format(amount));
   const formatRounded = (amount: Cents) =>
-    formatShort(Math.round(amount / 100) * 100);
+    formatShort(roundToWholeUnits(amount));
 
   return {
     symbol,

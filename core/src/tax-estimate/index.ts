@@ -1,3 +1,4 @@
+export * from './catch-up';
 export * from './federal-figures';
 export * from './federal-tax';
 export * from './profit-forecast';

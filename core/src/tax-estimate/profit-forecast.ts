@@ -2,15 +2,13 @@ import { sliceByDate } from '../collections';
 import {
   type CalendarDate,
   countDaysBetween,
-  getEarlierDate,
   getYear,
   getYearRange,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { type Cents, sumAmounts } from '../money';
+import { type Cents, roundToWholeUnits, sumAmounts } from '../money';
 import { getYearToDate } from '../tax/business-year';
 import { getDeductibleProfit } from '../tax/deductions';
-import { isReceivedIncome } from '../transactions/transaction';
 import { measureRunRate, type RunRate } from './run-rate';
 
 /** The expected totals of a whole tax year. */
@@ -18,6 +16,7 @@ export interface ProfitForecast {
   income: Cents;
   deductions: Cents;
   profit: Cents;
+  incomeToDate: Cents;
   /** The deductible profit in the ledger so far. */
   profitToDate: Cents;
   /** The part of `income` that is still to be received. */
@@ -41,7 +40,7 @@ function forecastRemainingIncome(
     ? runRate.dailyIncome * countDaysBetween(runRate.window.end, yearRange.end)
     : 0;
   // The run rate already includes the usual invoices, so the two are not added.
-  return Math.max(expectedIncome, Math.round(extrapolatedIncome));
+  return Math.max(expectedIncome, roundToWholeUnits(extrapolatedIncome));
 }
 
 /** Adds the rest of `taxYear`, at the current run rate, to its actual figures. */
@@ -59,11 +58,12 @@ export function forecastProfit(
   const income = actual.income + remainingIncome;
   const deductions =
     actual.deductions +
-    Math.round(remainingIncome * (runRate?.deductionRatio ?? 0));
+    roundToWholeUnits(remainingIncome * (runRate?.deductionRatio ?? 0));
   return {
     income,
     deductions,
     profit: income - deductions,
+    incomeToDate: actual.income,
     profitToDate: actual.profit,
     remainingIncome,
     runRate,
@@ -79,7 +79,7 @@ export function overrideProfit(
   const impliedIncome = Math.round(
     Math.max(0, profit - forecast.profitToDate) / margin,
   );
-  const income = forecast.income - forecast.remainingIncome + impliedIncome;
+  const income = forecast.incomeToDate + impliedIncome;
   return {
     ...forecast,
     income,
@@ -87,26 +87,4 @@ export function overrideProfit(
     profit,
     remainingIncome: hasEnded ? 0 : impliedIncome,
   };
-}
-
-/**
- * Returns the ledger's first day if it lies after January of `taxYear`. Income
- * from earlier in that year may then be missing.
- */
-export function findMidYearStart(
-  { transactions, settings }: Ledger,
-  taxYear: number,
-  today: CalendarDate,
-): CalendarDate | null {
-  const firstIncome = transactions.find(
-    (transaction) =>
-      transaction.tag === 'business' && isReceivedIncome(transaction),
-  );
-  const start = getEarlierDate(
-    firstIncome?.date ?? today,
-    settings.firstUseDate ?? today,
-  );
-  return getYear(start) === taxYear && start > `${taxYear}-01-31`
-    ? start
-    : null;
 }

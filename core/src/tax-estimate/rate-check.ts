@@ -7,17 +7,22 @@ import { applyRate, type BasisPoints, type Cents } from '../money';
 import { MAX_RESERVE_RATE } from '../tax/reserve-rate';
 import { adjustReserve } from '../tax/reserve-rules';
 import { summarizeReserveYear } from '../tax/reserve-year';
+import {
+  type ForecastWarnings,
+  getForecastWarnings,
+} from './forecast-warnings';
 import { estimateYearTax, type YearEstimate } from './year-estimate';
 
 const ONE_PERCENT: BasisPoints = 1_00;
 const MIN_TOLERANCE: Cents = 100_00;
 const MAX_SHORTFALL_TOLERANCE: Cents = 500_00;
 
-export type RateStatus = 'short' | 'onTrack' | 'over';
+export type RateStatus = 'short' | 'onTrack' | 'over' | 'noIncome' | 'settled';
 
 export interface RateCheck {
   estimate: YearEstimate;
   hasEnded: boolean;
+  warnings: ForecastWarnings;
   /** The tax paid for the year, plus what is held for it. */
   coveredToDate: Cents;
   /** The share of the required reserve that belongs to the income received so far. */
@@ -32,36 +37,36 @@ export interface RateCheck {
   surplus: Cents;
   /** Null if the year has ended or expects no income. */
   suggestedRate: BasisPoints | null;
-  /** What `coveredToDate` lacks. */
-  catchUpAmount: Cents;
-  /** What is held beyond `requiredToDate`. */
+  /** The part of `surplus` that is already held. It is 0 while there is a warning. */
   releasableAmount: Cents;
 }
 
 /** A shortfall costs more than a surplus, so its tolerance is narrower. */
-function getRateStatus(difference: Cents, income: Cents): RateStatus {
-  const onePercentOfIncome = applyRate(income, ONE_PERCENT);
+function getRateStatus(
+  { requiredReserve, forecast }: YearEstimate,
+  projectedReserve: Cents,
+): RateStatus {
+  if (forecast.income === 0) return 'noIncome';
+  const onePercentOfIncome = applyRate(forecast.income, ONE_PERCENT);
   const shortfallTolerance = clamp(
     onePercentOfIncome,
     MIN_TOLERANCE,
     MAX_SHORTFALL_TOLERANCE,
   );
   const surplusTolerance = Math.max(MIN_TOLERANCE, 2 * onePercentOfIncome);
-  if (difference < -shortfallTolerance) return 'short';
-  return difference > surplusTolerance ? 'over' : 'onTrack';
+  if (projectedReserve < requiredReserve - shortfallTolerance) return 'short';
+  if (projectedReserve > requiredReserve + surplusTolerance) return 'over';
+  return 'onTrack';
 }
 
 /**
  * Returns the whole year's rate, rounded up to a whole percent. It leaves a past
  * shortfall to `catchUpReserve`: a rate that closed it would spike in December.
  */
-function suggestRate({
-  requiredReserve,
-  forecast,
-}: YearEstimate): BasisPoints | null {
-  if (forecast.income === 0) return null;
-  const percent = Math.ceil((100 * requiredReserve) / forecast.income);
-  return Math.min(MAX_RESERVE_RATE, percent * ONE_PERCENT);
+function suggestRate({ effectiveRate }: YearEstimate): BasisPoints | null {
+  if (effectiveRate === null) return null;
+  const roundedRate = Math.ceil(effectiveRate / ONE_PERCENT) * ONE_PERCENT;
+  return Math.min(MAX_RESERVE_RATE, roundedRate);
 }
 
 /** Compares the reserve with the estimated tax. Returns null without a tax profile. */
@@ -75,10 +80,16 @@ export function checkReserveRate(
   const { requiredReserve } = estimate;
   const { income, remainingIncome } = estimate.forecast;
   const hasEnded = taxYear < getYear(today);
+  const warnings = getForecastWarnings(ledger, estimate, today);
+  const hasWarning = Object.values(warnings).some(Boolean);
 
-  const { paid, held } = summarizeReserveYear(ledger, taxYear, today);
+  const { paid, held, isSettled } = summarizeReserveYear(
+    ledger,
+    taxYear,
+    today,
+  );
   const coveredToDate = paid + held;
-  const receivedFraction = income === 0 ? 1 : 1 - remainingIncome / income;
+  const receivedFraction = income === 0 ? 0 : 1 - remainingIncome / income;
   const requiredToDate = Math.round(requiredReserve * receivedFraction);
 
   const remainingReserve = applyRate(
@@ -86,33 +97,38 @@ export function checkReserveRate(
     ledger.settings.reserveRate,
   );
   const projectedReserve = coveredToDate + remainingReserve;
+  const status = isSettled
+    ? 'settled'
+    : getRateStatus(estimate, projectedReserve);
+  const surplus = Math.max(0, projectedReserve - requiredReserve);
+  const heldSurplus = clamp(
+    coveredToDate - requiredToDate,
+    0,
+    Math.min(held, surplus),
+  );
+
   return {
     estimate,
     hasEnded,
+    warnings,
     coveredToDate,
     requiredToDate,
     remainingReserve,
     projectedReserve,
-    status: getRateStatus(projectedReserve - requiredReserve, income),
+    status,
     shortfall: Math.max(0, requiredReserve - projectedReserve),
-    surplus: Math.max(0, projectedReserve - requiredReserve),
+    surplus,
     suggestedRate: hasEnded ? null : suggestRate(estimate),
-    catchUpAmount: Math.max(0, requiredToDate - coveredToDate),
-    releasableAmount: clamp(coveredToDate - requiredToDate, 0, held),
+    releasableAmount: status === 'over' && !hasWarning ? heldSurplus : 0,
   };
 }
 
-/** Adds to the reserve of `taxYear` what it is short so far. */
-export const catchUpReserve: Rule<number> = (ledger, taxYear, context) => {
-  const amount = checkReserveRate(
-    ledger,
-    taxYear,
-    context.today,
-  )?.catchUpAmount;
-  if (!amount) return {};
+export const releaseSurplus: Rule<number> = (ledger, taxYear, context) => {
+  const amount =
+    checkReserveRate(ledger, taxYear, context.today)?.releasableAmount ?? 0;
   return adjustReserve(
     ledger,
-    { id: context.createId(), taxYear, direction: 'add', amount },
+    { id: context.createId(), taxYear, direction: 'release', amount },
     context,
   );
 };

@@ -14,7 +14,10 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { listBusinessTransactions } from '../tax/business-year';
+import {
+  findFirstBusinessIncome,
+  listBusinessTransactions,
+} from '../tax/business-year';
 import { getDeductibleProfit } from '../tax/deductions';
 import type { Transaction } from '../transactions/transaction';
 
@@ -43,7 +46,7 @@ function getOutlierExcess(amounts: readonly Cents[]): Cents {
   return largest > OUTLIER_FACTOR * secondLargest ? largest - secondLargest : 0;
 }
 
-function getWindow(
+function getPaydayWindow(
   paydays: readonly CalendarDate[],
   today: CalendarDate,
 ): DateRange {
@@ -64,6 +67,11 @@ function getWindow(
     start,
     end: getLaterDate(today, addDays(start, Math.round(dayCount) - 1)),
   };
+}
+
+/** Includes the idle months of a seasonal business in its run rate. */
+function extendToFullYear({ start, end }: DateRange): DateRange {
+  return { start: getEarlierDate(start, addDays(end, 1 - HISTORY_DAYS)), end };
 }
 
 function sumRecurringDeductions(
@@ -91,8 +99,9 @@ export function measureRunRate(
   ledger: Ledger,
   today: CalendarDate,
 ): RunRate | null {
+  const historyStart = addDays(today, 1 - HISTORY_DAYS);
   const transactions = listBusinessTransactions(ledger, {
-    start: addDays(today, 1 - HISTORY_DAYS),
+    start: historyStart,
     end: today,
   });
   const incomesByDate = groupBy(
@@ -105,7 +114,10 @@ export function measureRunRate(
   const amounts = Object.values(incomesByDate).map(sumAmounts);
   const outlierExcess = paydays.length > 1 ? getOutlierExcess(amounts) : 0;
   const income = sum(amounts) - outlierExcess;
-  const window = getWindow(paydays, today);
+  const paydayWindow = getPaydayWindow(paydays, today);
+  const isEstablished =
+    (findFirstBusinessIncome(ledger)?.date ?? today) < historyStart;
+  const window = isEstablished ? extendToFullYear(paydayWindow) : paydayWindow;
   const deductions = sumRecurringDeductions(ledger, transactions, {
     start: window.start,
     end: today,

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, minBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import type { Change } from '../ledger/change';
@@ -7,7 +7,6 @@ import { createRecordSchema } from '../ledger/record';
 import {
   allowBlank,
   type BasisPoints,
-  type Cents,
   createRateInputSchema,
   nonNegativeAmountInputSchema,
   nonNegativeCentsSchema,
@@ -38,6 +37,8 @@ const taxProfileSchema = z.object({
   healthPremiums: nonNegativeCentsSchema,
   retirementContributions: nonNegativeCentsSchema,
   isServiceBusiness: z.boolean(),
+  /** The user confirmed that no income precedes a ledger that starts mid-year. */
+  isIncomeComplete: z.boolean(),
   /** Replaces the profit that is forecast from the ledger. */
   profitOverride: nonNegativeCentsSchema.nullable(),
 });
@@ -66,13 +67,13 @@ export const taxProfileInputSchema = taxProfileSchema.extend({
   priorYearAgi: optionalAmountSchema,
   healthPremiums: amountOrZeroSchema,
   retirementContributions: amountOrZeroSchema,
-  profitOverride: optionalAmountSchema,
 });
 
 /** These describe one year only, so they are never carried forward. */
 const YEAR_SPECIFIC_DEFAULTS = {
   priorYearTax: null,
   priorYearAgi: null,
+  isIncomeComplete: false,
   profitOverride: null,
 };
 
@@ -92,6 +93,10 @@ export function createTaxProfile(taxYear: number): TaxProfile {
   };
 }
 
+function copyToYear(profile: TaxProfile, taxYear: number): TaxProfile {
+  return { ...profile, ...YEAR_SPECIFIC_DEFAULTS, taxYear };
+}
+
 /** Returns the profile of `taxYear`, or else the latest earlier one, carried forward. */
 export function findTaxProfile(
   { taxProfiles }: Ledger,
@@ -103,7 +108,17 @@ export function findTaxProfile(
   );
   return !latest || latest.taxYear === taxYear
     ? latest
-    : { ...latest, ...YEAR_SPECIFIC_DEFAULTS, taxYear };
+    : copyToYear(latest, taxYear);
+}
+
+/** Returns the values that a form for `taxYear` starts with. A later year's profile will do. */
+export function getTaxProfileDefaults(
+  ledger: Ledger,
+  taxYear: number,
+): TaxProfile {
+  const earliest = minBy(ledger.taxProfiles, (profile) => profile.taxYear);
+  if (!earliest) return createTaxProfile(taxYear);
+  return findTaxProfile(ledger, taxYear) ?? copyToYear(earliest, taxYear);
 }
 
 export function saveTaxProfile(_ledger: Ledger, profile: TaxProfile): Change {
@@ -111,15 +126,12 @@ export function saveTaxProfile(_ledger: Ledger, profile: TaxProfile): Change {
   return { put: [{ ...profile, type: 'taxProfile', id }] };
 }
 
-export function setProfitOverride(
+export function updateTaxProfile(
   ledger: Ledger,
-  {
-    taxYear,
-    profitOverride,
-  }: { taxYear: number; profitOverride: Cents | null },
+  updates: Partial<TaxProfile> & Pick<TaxProfile, 'taxYear'>,
 ): Change {
-  const profile = findTaxProfile(ledger, taxYear) ?? createTaxProfile(taxYear);
-  return saveTaxProfile(ledger, { ...profile, profitOverride });
+  const profile = getTaxProfileDefaults(ledger, updates.taxYear);
+  return saveTaxProfile(ledger, { ...profile, ...updates });
 }
 
 /** Deletes every year's profile, because an earlier one would be carried forward. */

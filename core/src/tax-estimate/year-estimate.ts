@@ -1,7 +1,13 @@
 import { memoizeByReference } from '../collections';
 import { type CalendarDate, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { applyRate, type Cents } from '../money';
+import {
+  applyRate,
+  type BasisPoints,
+  type Cents,
+  FULL_RATE,
+  roundToWholeUnits,
+} from '../money';
 import { estimateFederalTax, type FederalTax } from './federal-tax';
 import {
   forecastProfit,
@@ -10,7 +16,7 @@ import {
 } from './profit-forecast';
 import { findTaxProfile, type TaxProfile } from './tax-profile';
 
-/** The household's tax with the business, less its tax without it. */
+/** The household's tax with the business, less its tax without it, rounded to whole dollars. */
 export interface AddedTax {
   /** Includes the Additional Medicare Tax. */
   selfEmploymentTax: Cents;
@@ -24,6 +30,8 @@ export interface YearEstimate extends AddedTax {
   forecast: ProfitForecast;
   /** The whole federal return, wages included. */
   household: FederalTax;
+  /** The same return without the business. */
+  baseline: FederalTax;
   /** Federal withholding, as stated in the profile or else as assumed. */
   withholding: Cents;
   /** The tax on wages alone, less `withholding`. Negative if too much is withheld. */
@@ -32,6 +40,8 @@ export interface YearEstimate extends AddedTax {
   expenseSavings: Cents;
   /** The tax that the reserve must cover for the whole year. */
   requiredReserve: Cents;
+  /** `requiredReserve` over the expected income, or null if that is 0. */
+  effectiveRate: BasisPoints | null;
 }
 
 function estimateHouseholdTax(
@@ -49,10 +59,13 @@ function estimateHouseholdTax(
 function estimateAddedTax(profile: TaxProfile, profit: Cents): AddedTax {
   const baseline = estimateHouseholdTax(profile, 0);
   const household = estimateHouseholdTax(profile, profit);
-  const federalTax = household.totalTax - baseline.totalTax;
-  const incomeTax =
-    household.incomeTaxBeforeCredits - baseline.incomeTaxBeforeCredits;
-  const stateTax = applyRate(Math.max(0, profit), profile.stateRate);
+  const federalTax = roundToWholeUnits(household.totalTax - baseline.totalTax);
+  const incomeTax = roundToWholeUnits(
+    household.incomeTaxBeforeCredits - baseline.incomeTaxBeforeCredits,
+  );
+  const stateTax = roundToWholeUnits(
+    applyRate(Math.max(0, profit), profile.stateRate),
+  );
   return {
     selfEmploymentTax: federalTax - incomeTax,
     incomeTax,
@@ -91,9 +104,13 @@ function computeYearEstimate(
   const added = estimateAddedTax(profile, forecast.profit);
   const baseline = estimateHouseholdTax(profile, 0);
   const withholding = getWithholding(profile, baseline);
-  const withholdingShortfall = baseline.totalTax - withholding;
+  const withholdingShortfall = roundToWholeUnits(
+    baseline.totalTax - withholding,
+  );
+  const requiredReserve = Math.max(0, added.addedTax + withholdingShortfall);
   return {
     ...added,
+    baseline,
     profile,
     forecast,
     household: estimateHouseholdTax(profile, forecast.profit),
@@ -101,7 +118,11 @@ function computeYearEstimate(
     withholdingShortfall,
     expenseSavings:
       estimateAddedTax(profile, forecast.income).addedTax - added.addedTax,
-    requiredReserve: Math.max(0, added.addedTax + withholdingShortfall),
+    requiredReserve,
+    effectiveRate:
+      forecast.income === 0
+        ? null
+        : Math.round((FULL_RATE * requiredReserve) / forecast.income),
   };
 }
 

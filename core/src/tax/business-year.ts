@@ -14,7 +14,11 @@ import {
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import type { CategoryId } from '../transactions/classification';
-import { getSignedAmount, type Transaction } from '../transactions/transaction';
+import {
+  getSignedAmount,
+  isReceivedIncome,
+  type Transaction,
+} from '../transactions/transaction';
 
 export interface CategoryTotal {
   categoryId: CategoryId;
@@ -47,6 +51,15 @@ export function listBusinessTransactions(
 ): Transaction[] {
   return sliceByDate(transactions, range).filter(
     ({ tag, isExpected }) => tag === 'business' && !isExpected,
+  );
+}
+
+export function findFirstBusinessIncome({
+  transactions,
+}: Ledger): Transaction | undefined {
+  return transactions.find(
+    (transaction) =>
+      transaction.tag === 'business' && isReceivedIncome(transaction),
   );
 }
 

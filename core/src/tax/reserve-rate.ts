@@ -10,6 +10,9 @@ import type { Tag } from '../transactions/classification';
 
 export const MAX_RESERVE_RATE: BasisPoints = 60_00;
 
+/** The income on which screens illustrate a rate. */
+export const EXAMPLE_INCOME: Cents = 2000_00;
+
 export const reserveRateSchema = z.int().min(0).max(MAX_RESERVE_RATE);
 export const reserveRateInputSchema = createRateInputSchema(MAX_RESERVE_RATE);
 

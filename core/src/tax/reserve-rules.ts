@@ -61,6 +61,14 @@ export const settlementInputSchema = z.object({
 
 export type SettlementInput = z.output<typeof settlementInputSchema>;
 
+/** Returns how much the balance changes when a year that holds `held` is settled. */
+export function getSettlementEffect(
+  held: Cents,
+  { outcome, amount }: Pick<SettlementInput, 'outcome' | 'amount'>,
+): Cents {
+  return outcome === 'refund' ? held + amount : held - amount;
+}
+
 /** Records the final payment or the refund of an ended year, which releases what it holds. */
 export const settleTaxYear: Rule<SettlementInput> = (
   ledger,

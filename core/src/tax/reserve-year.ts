@@ -5,6 +5,7 @@ import type { CalendarDate } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import {
+  getReserveHeld,
   isFiledBeforeFirstUse,
   listReserveMovements,
   type ReserveMovement,
@@ -22,6 +23,8 @@ export interface ReserveYear {
   /** The part of `paid` that the reserve did not cover. */
   paidFromBalance: Cents;
   held: Cents;
+  heldBeforeSettlement: Cents;
+  heldForOtherYears: Cents;
   /** Oldest first. */
   movements: ReserveMovement[];
   settlement: TaxSettlement | undefined;
@@ -42,20 +45,9 @@ export function isYearSettled(ledger: Ledger, taxYear: number): boolean {
   );
 }
 
-/** Splits a final payment between the reserve and the balance. */
-export function splitFinalPayment(
-  held: Cents,
-  finalPayment: Cents,
-): { fromBalance: Cents; released: Cents } {
-  return {
-    fromBalance: Math.max(0, finalPayment - held),
-    released: Math.max(0, held - finalPayment),
-  };
-}
-
 function getReleasedAmount({ event, amount }: ReserveMovement): Cents {
   if (event.type === 'taxSettlement')
-    return splitFinalPayment(-amount, event.finalPayment).released;
+    return Math.max(0, -amount - event.finalPayment);
   return event.type === 'reserveAdjustment' ? Math.max(0, -amount) : 0;
 }
 
@@ -84,6 +76,10 @@ export function summarizeReserveYear(
     paid,
     paidFromBalance: paid - (reserved - released - held),
     held,
+    heldBeforeSettlement: sumAmounts(
+      movements.filter(({ event }) => event !== settlement),
+    ),
+    heldForOtherYears: getReserveHeld(ledger, today) - held,
     movements,
     settlement,
     isSettled: isYearSettled(ledger, taxYear),

@@ -69,12 +69,17 @@ export const listReserveMovements = memoizeByReference(
     ].sort((a, b) => compareStrings(a.date, b.date) || a.postedAt - b.postedAt);
 
     const heldByYear = new Map<number, Cents>();
+    const settledYears = new Set<number>();
     return events.flatMap((event) => {
       const taxYear =
         event.type === 'transaction' ? getYear(event.date) : event.taxYear;
       if (isFiledBeforeFirstUse(ledger.settings, taxYear)) return [];
       const held = heldByYear.get(taxYear) ?? 0;
-      const amount = applyEvent(held, event) - held;
+      // A backdated settlement can precede other events of its year.
+      const amount = settledYears.has(taxYear)
+        ? 0
+        : applyEvent(held, event) - held;
+      if (event.type === 'taxSettlement') settledYears.add(taxYear);
       heldByYear.set(taxYear, held + amount);
       return { event, date: event.date, taxYear, amount };
     });
