@@ -3,6 +3,7 @@ import {
   addMonths,
   type CalendarDate,
   createGeneratedPayment,
+  createTaxProfile,
   createTransactionDraft,
   type Draft,
   getDateInMonth,
@@ -14,6 +15,7 @@ import {
   listOverdueOccurrences,
   listQuarterKeys,
   recordBalanceCheck,
+  saveTaxProfile,
   sliceByDate,
   type TaxPayment,
   type TransactionFields,
@@ -105,6 +107,13 @@ export function buildSample(
   addBills(builder, persona.bills, yearCount);
   addTaxPayments(builder, getYear(firstUseDate));
   addGoals(builder, persona.goals);
+  if (persona.taxProfile) {
+    builder.commit(saveTaxProfile, {
+      ...createTaxProfile(getYear(firstUseDate)),
+      ...persona.taxProfile,
+      isIncomeComplete: true,
+    });
+  }
   builder.commit(recordBalanceCheck, {
     statedCash: persona.balance,
     areSavingsElsewhere: true,

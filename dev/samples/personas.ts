@@ -7,6 +7,7 @@ import {
   createPaySchedule,
   type Settings,
   type Tag,
+  type TaxProfile,
 } from '@ebbwise/core';
 
 import type { SampleGoal } from './sample-goals';
@@ -29,6 +30,7 @@ export interface Persona {
   /** The money that is free to use today. */
   balance: Cents;
   goals: SampleGoal[];
+  taxProfile?: Partial<TaxProfile>;
   incomes: TransactionPattern[];
   expenses: TransactionPattern[];
   bills: (Partial<BillInput> & { amount: Cents; dueInDays: number })[];
@@ -74,6 +76,7 @@ export const designer: Persona = {
       startedDaysAgo: 240,
     },
   ],
+  taxProfile: { stateRate: 8_00 },
   incomes: [
     {
       notes: [
@@ -232,6 +235,14 @@ export const employee: Persona = {
       isActive: false,
     },
   ],
+  taxProfile: {
+    filingStatus: 'married_joint',
+    ownWages: 72_000_00,
+    ownWithholding: 6_900_00,
+    spouseWages: 88_000_00,
+    spouseWithholding: 9_400_00,
+    stateRate: 4_95,
+  },
   incomes: [
     {
       notes: ['Paycheck'],

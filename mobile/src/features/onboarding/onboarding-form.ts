@@ -7,7 +7,8 @@ import {
 import { useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 
-import { payFormSchema, reserveRateFormSchema } from '../settings';
+import { reserveRateFormSchema } from '../reserve';
+import { payFormSchema } from '../settings';
 
 export const onboardingSchema = z
   .object({

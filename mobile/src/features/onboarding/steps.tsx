@@ -11,8 +11,9 @@ import {
   useSubmit,
 } from '../../components';
 import { OverdrawnField } from '../balance';
+import { ReserveRateFields } from '../reserve';
 import { useCommit } from '../saving';
-import { PayFields, ReserveRateFields } from '../settings';
+import { PayFields } from '../settings';
 import { listCurrencyOptions } from './currencies';
 import { useOnboardingForm } from './onboarding-form';
 import { StepScreen } from './step-screen';

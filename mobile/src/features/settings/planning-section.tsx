@@ -32,7 +32,7 @@ export function PlanningSection() {
           tone="tax"
           title="Tax reserve"
           subtitle={`${formatRate(settings.reserveRate)} of business income`}
-          onPress={() => router.push('/settings/reserve')}
+          onPress={() => router.push('/reserve')}
         />
         <ListRow
           icon={TriangleAlert}

@@ -6,10 +6,11 @@ import { useToday } from '../../store';
 import { PermissionOffer, useAreNotificationsOff } from '../notifications';
 import { TightBanner } from '../outlook';
 import { NextPaymentCard, QuarterBanner, QuarterTimeline } from '../quarters';
+import { ReserveRow, SettlementBanner } from '../reserve';
+import { RateCheckRow } from '../tax-estimate';
 import { YearPicker } from '../tax-year';
 import { BusinessCard } from './business-card';
 import { ProfitChartCard } from './profit-chart-card';
-import { ReserveRow } from './reserve-row';
 
 export function TaxesScreen() {
   const currentYear = getYear(useToday());
@@ -27,8 +28,10 @@ export function TaxesScreen() {
       <NextPaymentCard />
       <QuarterTimeline selectedYear={selectedYear} />
       <PermissionOffer />
+      <SettlementBanner />
       <RowGroup>
         <ReserveRow year={year} />
+        <RateCheckRow year={year} />
       </RowGroup>
       <BusinessCard year={year} />
       <ProfitChartCard year={year} />

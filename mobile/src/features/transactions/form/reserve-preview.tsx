@@ -1,13 +1,14 @@
-import { amountInputSchema, formatRate, splitIncome } from '@ebbwise/core';
+import { amountInputSchema, splitIncome } from '@ebbwise/core';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useWatch } from 'react-hook-form';
 
-import { Banner, Text, useMoney } from '../../../components';
+import { Banner, useMoney } from '../../../components';
+import { IncomeRateChip } from '../../reserve';
 import { useTransactionForm } from './use-transaction-form';
 
 export function ReservePreview() {
   const money = useMoney();
-  const { control } = useTransactionForm();
+  const { control, setValue } = useTransactionForm();
   const [amountText, tag, reserveRate = 0] = useWatch({
     control,
     name: ['amount', 'tag', 'reserveRate'],
@@ -29,9 +30,13 @@ export function ReservePreview() {
       }
       trailing={
         isBusiness && (
-          <Text variant="bodyStrong" color="tax">
-            {formatRate(reserveRate)}
-          </Text>
+          <IncomeRateChip
+            amount={amount}
+            rate={reserveRate}
+            onChange={(rate) =>
+              setValue('reserveRate', rate, { shouldDirty: true })
+            }
+          />
         )
       }
     />

@@ -1,5 +1,7 @@
 import {
+  type BasisPoints,
   type Cents,
+  EXAMPLE_INCOME,
   formatRate,
   formatRateInput,
   reserveRateInputSchema,
@@ -16,18 +18,23 @@ import {
   useMoney,
 } from '../../components';
 
-const EXAMPLE_INCOME: Cents = 2000_00;
-const COMMON_RATE_OPTIONS = [15_00, 20_00, 25_00, 30_00, 35_00].map((rate) => ({
-  value: formatRateInput(rate),
-  label: formatRate(rate),
-}));
+const COMMON_RATES = [15_00, 20_00, 25_00, 30_00, 35_00];
 
 export const reserveRateFormSchema = z.object({
   reserveRate: reserveRateInputSchema,
 });
 
+interface ReserveRateFieldsProps {
+  /** The income that the live example splits. */
+  amount?: Cents;
+  presetRates?: readonly BasisPoints[];
+}
+
 /** Requires a FormProvider whose values include those of `reserveRateFormSchema`. */
-export function ReserveRateFields() {
+export function ReserveRateFields({
+  amount = EXAMPLE_INCOME,
+  presetRates = COMMON_RATES,
+}: ReserveRateFieldsProps) {
   const money = useMoney();
   const { control } = useFormContext<z.input<typeof reserveRateFormSchema>>();
   const { data: reserveRate } = reserveRateInputSchema.safeParse(
@@ -36,7 +43,7 @@ export function ReserveRateFields() {
   const example =
     reserveRate === undefined
       ? null
-      : splitIncome({ amount: EXAMPLE_INCOME, tag: 'business', reserveRate });
+      : splitIncome({ amount, tag: 'business', reserveRate });
 
   return (
     <>
@@ -51,13 +58,16 @@ export function ReserveRateFields() {
         control={control}
         name="reserveRate"
         label="Common rates"
-        options={COMMON_RATE_OPTIONS}
+        options={presetRates.map((rate) => ({
+          value: formatRateInput(rate),
+          label: formatRate(rate),
+        }))}
       />
       {example && (
         <Banner
           tone="tax"
           icon={Landmark}
-          title={`A ${money.formatShort(EXAMPLE_INCOME)} payment sets aside ${money.formatShort(example.reserve)}`}
+          title={`A ${money.formatShort(amount)} payment sets aside ${money.formatShort(example.reserve)}`}
           message={`${money.formatShort(example.net)} is yours to use`}
         />
       )}

@@ -1,0 +1,1 @@
+export { RateCheckScreen as default } from '../../../src/features/tax-estimate';

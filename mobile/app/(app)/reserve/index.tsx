@@ -1,0 +1,1 @@
+export { ReserveScreen as default } from '../../../src/features/reserve';

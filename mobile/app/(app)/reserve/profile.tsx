@@ -1,0 +1,1 @@
+export { TaxProfileScreen as default } from '../../../src/features/tax-estimate';

@@ -1,0 +1,1 @@
+export { ReserveRateScreen as default } from '../../../src/features/reserve';

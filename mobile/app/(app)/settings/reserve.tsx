@@ -1,1 +1,0 @@
-export { ReserveRateScreen as default } from '../../../src/features/settings';

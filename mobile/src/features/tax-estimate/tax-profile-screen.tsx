@@ -1,0 +1,92 @@
+import {
+  type Cents,
+  deleteTaxProfiles,
+  formatAmountInput,
+  formatRateInput,
+  getTaxProfileDefaults,
+  saveTaxProfile,
+  type TaxProfile,
+  taxProfileInputSchema,
+} from '@ebbwise/core';
+import { useState } from 'react';
+
+import { Button, Footnote, FormScreen, useSchemaForm } from '../../components';
+import { useLedger } from '../../store';
+import { useCommit } from '../saving';
+import { useYearParam } from '../tax-year';
+import {
+  DeductionFields,
+  FilingFields,
+  PriorYearFields,
+  type TaxProfileFormValues,
+  WageFields,
+} from './tax-profile-fields';
+
+const formatUnlessNull = (amount: Cents | null) =>
+  amount === null ? '' : formatAmountInput(amount);
+const formatUnlessZero = (amount: Cents) =>
+  amount === 0 ? '' : formatAmountInput(amount);
+
+function toFormValues(profile: TaxProfile): TaxProfileFormValues {
+  return {
+    ...profile,
+    stateRate:
+      profile.stateRate === 0 ? '' : formatRateInput(profile.stateRate),
+    ownWages: formatUnlessZero(profile.ownWages),
+    ownWithholding: formatUnlessNull(profile.ownWithholding),
+    spouseWages: formatUnlessZero(profile.spouseWages),
+    spouseWithholding: formatUnlessNull(profile.spouseWithholding),
+    priorYearTax: formatUnlessNull(profile.priorYearTax),
+    priorYearAgi: formatUnlessNull(profile.priorYearAgi),
+    healthPremiums: formatUnlessZero(profile.healthPremiums),
+    retirementContributions: formatUnlessZero(profile.retirementContributions),
+  };
+}
+
+export function TaxProfileScreen() {
+  const commit = useCommit();
+  const ledger = useLedger();
+  const year = useYearParam();
+  const profile = getTaxProfileDefaults(ledger, year);
+  const form = useSchemaForm(taxProfileInputSchema, toFormValues(profile));
+  const [isExpanded, setIsExpanded] = useState(
+    profile.healthPremiums > 0 ||
+      profile.retirementContributions > 0 ||
+      profile.isServiceBusiness,
+  );
+  const deletion = {
+    title: 'Delete your tax profile?',
+    message:
+      'It’s removed for every year. Your rate and your reserve stay as they are.',
+    onConfirm: () =>
+      commit(deleteTaxProfiles, undefined, {
+        undoMessage: 'Tax profile deleted',
+      }),
+  };
+
+  return (
+    <FormScreen
+      title={`Tax profile for ${year}`}
+      form={form}
+      onSubmit={(values) => commit(saveTaxProfile, values)}
+      deletion={ledger.taxProfiles.length > 0 ? deletion : undefined}
+    >
+      <Footnote>
+        Rough figures for the whole year are fine. Skip what doesn’t apply. Your
+        answers carry over to later years.
+      </Footnote>
+      <FilingFields />
+      <WageFields />
+      <PriorYearFields year={year} />
+      {isExpanded ? (
+        <DeductionFields />
+      ) : (
+        <Button
+          label="More"
+          variant="secondary"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </FormScreen>
+  );
+}
