@@ -1,6 +1,7 @@
 import {
   closePeriod,
   type CloseStatus,
+  formatDate,
   type PayPeriod,
   planManualClose,
   recalculatePeriod,
@@ -59,6 +60,10 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
   const isBalanceLimited = status.plan.allocations.some(
     ({ limit }) => limit === 'balance',
   );
+  const balanceDateNote =
+    period.end < today
+      ? `, on ${formatDate(period.end, today)} (or today, if lower)`
+      : '';
 
   const confirmClose = () => {
     onClose();
@@ -78,7 +83,7 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
           {' '}
           <ValueLine isTotal label="To goals" value={money.format(total)} />
           <ValueLine
-            label="Balance after this and unpaid bills"
+            label={`Balance after this and unpaid bills${balanceDateNote}`}
             value={money.format(resultingBalance)}
             valueColor={resultingBalance < 0 ? 'danger' : 'text'}
             testID="resulting-balance"
