@@ -46,7 +46,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Text
                 variant="smallStrong"
                 color={color}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={1.1} style={styles.label}
               >
                 {label}
               </Text>
@@ -71,10 +71,11 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
   tab: {
-    flexGrow: 1,
-    minWidth: 56,
+    flex: 1,
     alignItems: 'center',
     gap: 3,
     paddingVertical: 9,
   },
+  // On the narrowest phones the longest label is wider than its tab.
+  label: { marginHorizontal: -8 },
 });
