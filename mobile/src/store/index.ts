@@ -5,5 +5,6 @@ export * from './delete-all-data';
 export * from './hooks';
 export * from './notifications';
 export * from './open-store';
+export * from './recover-storage';
 export * from './selectors';
 export { dateRead } from './today-slice';

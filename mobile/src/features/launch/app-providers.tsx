@@ -19,7 +19,7 @@ export function AppProviders({
   children,
 }: PropsWithChildren<{ services: Services }>) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { result, retry } = useStoreLoader(services);
+  const { result, retry, recover } = useStoreLoader(services);
   const isReady = result !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -35,7 +35,11 @@ export function AppProviders({
           {'store' in result ? (
             <Provider store={result.store}>{children}</Provider>
           ) : (
-            <StorageErrorScreen error={result.error} onRetry={retry} />
+            <StorageErrorScreen
+              error={result.error}
+              onRetry={retry}
+              onRecover={recover}
+            />
           )}
         </ServicesContext>
       </ThemeProvider>

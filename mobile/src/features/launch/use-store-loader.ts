@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Services } from '../../ports';
-import { type AppStore, openStore } from '../../store';
+import { type AppStore, openStore, recoverStorage } from '../../store';
 
 type LoadResult = { store: AppStore } | { error: unknown };
 
@@ -15,6 +15,11 @@ export function useStoreLoader(services: Services) {
     );
   }, [services]);
 
+  const recover = () =>
+    recoverStorage(services).then(load, (error: unknown) =>
+      setResult({ error }),
+    );
+
   useEffect(load, [load]);
-  return { result, retry: load };
+  return { result, retry: load, recover };
 }

@@ -46,7 +46,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Text
                 variant="smallStrong"
                 color={color}
-                maxFontSizeMultiplier={1.1} style={styles.label}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
               >
                 {label}
               </Text>

@@ -7,6 +7,7 @@ export const MAX_ENTRIES_PER_VALUE = 500;
 
 export const COMMIT_PREFIX = 'ledger:commit:';
 export const SHARD_PREFIX = 'ledger:shard:';
+export const DAMAGED_PREFIX = 'damaged:';
 
 export interface Entry {
   record: StoredRecord;
@@ -66,11 +67,8 @@ export function parseCommit(
   return commit;
 }
 
-export function parseShard(
-  key: string,
-  text: string | null | undefined,
-): Entry[] {
+/** Returns null for a missing or damaged value. */
+export function parseShard(text: string | null | undefined): Entry[] | null {
   const entries = parseJson(text);
-  if (!Array.isArray(entries)) throw new StorageFormatError('damaged', key);
-  return entries as Entry[];
+  return Array.isArray(entries) ? (entries as Entry[]) : null;
 }

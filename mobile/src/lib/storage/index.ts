@@ -1,2 +1,2 @@
-export { StorageFormatError } from './format';
+export { type DeviceState, StorageFormatError } from './format';
 export { RecordStorage, type WriteOptions } from './record-storage';

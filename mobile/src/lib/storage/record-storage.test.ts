@@ -110,3 +110,36 @@ describe('opening', () => {
     });
   });
 });
+
+describe('salvage', () => {
+  async function salvageAfterDamageTo(kind) {
+    await storage.write(createRecords(600));
+    await storage.write([createRecord(599, 2)]);
+    store.values.set(listKeys(kind)[0], '{"cut off');
+    await RecordStorage.salvage(store, (deviceState) => deviceState);
+    return reopenStorage();
+  }
+
+  test('recovers the latest version of every record after damage to the checkpoint', async () => {
+    const salvaged = await salvageAfterDamageTo('commit');
+
+    expect(salvaged.listRecords()).toEqual([
+      ...createRecords(599),
+      createRecord(599, 2),
+    ]);
+  });
+
+  test('recovers the other shards after damage to one', async () => {
+    expect((await salvageAfterDamageTo('shard')).listRecords()).toHaveLength(
+      100,
+    );
+  });
+
+  test('keeps the damaged value until the store is cleared', async () => {
+    const salvaged = await salvageAfterDamageTo('shard');
+    expect([...store.values.values()]).toContain('{"cut off');
+
+    await salvaged.clear();
+    expect([...store.values.values()]).not.toContain('{"cut off');
+  });
+});

@@ -6,13 +6,16 @@ import { createTaskQueue } from '../task-queue';
 import {
   type Commit,
   COMMIT_PREFIX,
+  DAMAGED_PREFIX,
   type DeviceState,
   type Entry,
   MAX_ENTRIES_PER_VALUE,
   serializeCommit,
 } from './format';
+import { salvageValues } from './salvage';
 import { planShards } from './shards';
 import {
+  createEmptySnapshot,
   listLedgerKeys,
   readSnapshot,
   type Snapshot,
@@ -47,6 +50,16 @@ export class RecordStorage {
 
   static async open(store: KeyValueStore): Promise<RecordStorage> {
     return new RecordStorage(store, await readSnapshot(store));
+  }
+
+  /** Replaces a store that cannot be opened with a checkpoint of its readable values. */
+  static async salvage(
+    store: KeyValueStore,
+    mapDeviceState: (state: DeviceState) => DeviceState,
+  ): Promise<void> {
+    const { entries, deviceState, sequence } = await salvageValues(store);
+    const storage = new RecordStorage(store, createEmptySnapshot(sequence));
+    await storage.writeCheckpoint(entries, mapDeviceState(deviceState));
   }
 
   readonly getRecord: RecordLookup = (id) =>
@@ -93,14 +106,12 @@ export class RecordStorage {
   clear(): Promise<void> {
     return this.enqueue(async () => {
       await this.writeCommit({ shardKeys: [], deviceState: {} });
-      this.snapshot = {
-        entries: new Map(),
-        deviceState: {},
-        shards: [],
-        journal: [],
-        head: this.sequence,
-      };
+      this.snapshot = createEmptySnapshot(this.sequence);
       await this.removeObsoleteKeys();
+      const keys = await this.store.listKeys();
+      await this.store.removeMany(
+        keys.filter((key) => key.startsWith(DAMAGED_PREFIX)),
+      );
     });
   }
 

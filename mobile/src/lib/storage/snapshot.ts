@@ -24,6 +24,10 @@ export interface Snapshot {
   head: number;
 }
 
+export function createEmptySnapshot(head: number): Snapshot {
+  return { entries: new Map(), deviceState: {}, shards: [], journal: [], head };
+}
+
 const INITIAL_COMMIT_KEY = `${COMMIT_PREFIX}0`;
 
 export async function listLedgerKeys(store: KeyValueStore): Promise<string[]> {
@@ -76,7 +80,8 @@ export async function readSnapshot(store: KeyValueStore): Promise<Snapshot> {
 
   const entries = new Map<string, Entry>();
   const shards = checkpoint.shardKeys.map((key, index) => {
-    const shardEntries = parseShard(key, shardValues[index]);
+    const shardEntries = parseShard(shardValues[index]);
+    if (!shardEntries) throw new StorageFormatError('damaged', key);
     for (const entry of shardEntries) entries.set(entry.record.id, entry);
     return { key, ids: shardEntries.map(({ record }) => record.id) };
   });

@@ -16,3 +16,4 @@ export {
   type SyncProgress,
   type SyncStatus,
 } from './sync-status';
+export { resetSyncPosition } from './sync-state';

@@ -9,7 +9,7 @@ import {
   writeCredentials,
 } from './credentials';
 import type { LocalRecords, MergePlan } from './merge';
-import { INITIAL_SYNC_STATE, type SyncState } from './sync-state';
+import { readSyncState, type SyncState } from './sync-state';
 
 export interface ReplicaDependencies {
   storage: RecordStorage;
@@ -40,8 +40,7 @@ export class Replica {
   }
 
   getState(): SyncState {
-    const { sync } = this.dependencies.storage.getDeviceState();
-    return (sync as SyncState | undefined) ?? INITIAL_SYNC_STATE;
+    return readSyncState(this.dependencies.storage.getDeviceState());
   }
 
   isEmpty(): boolean {

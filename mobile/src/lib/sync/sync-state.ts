@@ -1,6 +1,8 @@
 import type { Checkpoint, Cursor } from '@ebbwise/contracts';
 import type { Timestamp } from '@ebbwise/core';
 
+import type { DeviceState } from '../storage';
+
 /** How far this device has synced. It is valid only for the token that reached it. */
 export interface SyncPosition {
   tokenFingerprint: string;
@@ -31,3 +33,15 @@ export const INITIAL_SYNC_STATE: SyncState = {
   unreadableRecordIds: [],
   malformedInvoiceIds: [],
 };
+
+export function readSyncState({ sync }: DeviceState): SyncState {
+  return (sync as SyncState | undefined) ?? INITIAL_SYNC_STATE;
+}
+
+/** Without a position, the next sync pulls every record. */
+export function resetSyncPosition(deviceState: DeviceState): DeviceState {
+  return {
+    ...deviceState,
+    sync: { ...readSyncState(deviceState), position: null },
+  };
+}
