@@ -40,6 +40,7 @@ test('the cause totals what goes out by the day of the alert', () => {
   expect(getAlertCause(createOutlook(), getDateIn(12))).toMatchObject({
     billTotal: 800_00,
     otherPaymentTotal: 60_00,
+    lowestBalance: 15_00,
     recoveryDate: getDateIn(14),
   });
 });

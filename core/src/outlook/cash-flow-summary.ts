@@ -4,7 +4,8 @@ import { sumBy } from 'es-toolkit/math';
 import { sliceByDate } from '../collections';
 import type { CalendarDate, DateRange } from '../dates';
 import { type Cents, sumAmounts } from '../money';
-import { findRecoveryDate } from './dip';
+import { findLowestDay } from './daily-balances';
+import { findRecoveryDate, sliceDip } from './dip';
 import type { KnownItem } from './known-items';
 import type { Outlook, OutlookDay } from './projection';
 
@@ -58,6 +59,8 @@ export interface AlertCause {
   otherPayments: KnownItem[];
   otherPaymentTotal: Cents;
   estimatedSpending: Cents;
+  /** The lowest balance of the whole dip, which the remedies are sized to. */
+  lowestBalance: Cents;
   /** The day when income lifts the balance back to the threshold, if that is near. */
   recoveryDate: CalendarDate | null;
 }
@@ -80,6 +83,7 @@ export function getAlertCause(
     otherPayments,
     otherPaymentTotal: Math.abs(sumAmounts(otherPayments)),
     estimatedSpending,
+    lowestBalance: findLowestDay(sliceDip(outlook, outlook.days)).balance,
     recoveryDate: findRecoveryDate(outlook),
   };
 }

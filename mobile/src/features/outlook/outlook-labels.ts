@@ -75,16 +75,19 @@ function describeOutflows(cause: AlertCause, money: MoneyFormatter): string {
 }
 
 function describeRecovery(
-  { recoveryDate }: AlertCause,
-  { date, lowestDay }: TightAlert,
+  { lowestBalance, recoveryDate }: AlertCause,
+  alert: TightAlert,
   today: CalendarDate,
+  money: MoneyFormatter,
 ): string | null {
-  const fallsFurther = lowestDay.date > date;
-  if (!recoveryDate)
-    return fallsFurther ? 'It falls further after that.' : null;
+  const decline =
+    lowestBalance < alert.balance
+      ? `It falls to ${formatBalance(lowestBalance, money)}`
+      : null;
+  if (!recoveryDate) return decline && `${decline} after that.`;
   const recovery = formatDate(recoveryDate, today);
-  return fallsFurther
-    ? `It falls further until income lifts it around ${recovery}.`
+  return decline
+    ? `${decline} before income lifts it around ${recovery}.`
     : `Income should lift it around ${recovery}.`;
 }
 
@@ -102,6 +105,6 @@ export function describeAlertCause(
     outflows
       ? `After ${outflows}, you’re at ${balance}, under ${limit}.`
       : `Your balance of ${balance} is already under ${limit}.`,
-    describeRecovery(cause, alert, today),
+    describeRecovery(cause, alert, today, money),
   ]).join(' ');
 }
