@@ -6,6 +6,7 @@ import {
 import { type CalendarDate, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { listIncomes } from '../periods/income-projection';
 import type { Settings } from '../settings/settings';
 import {
   isReceivedIncome,
@@ -59,7 +60,7 @@ function applyEvent(held: Cents, event: ReserveEvent): Cents {
 export const listReserveMovements = memoizeByReference(
   (ledger: Ledger): ReserveMovement[] => {
     const events: ReserveEvent[] = [
-      ...ledger.transactions.filter(
+      ...listIncomes(ledger.transactions).filter(
         (transaction) =>
           transaction.reserveAmount > 0 && isReceivedIncome(transaction),
       ),
