@@ -4,6 +4,7 @@ import { browserAppLock } from './app-lock';
 import { createShiftedClock } from './clock';
 import { browserFiles } from './files';
 import { createIndexedDbStore } from './indexed-db-store';
+import { loadPdfFonts } from './load-pdf-fonts';
 import { loadSkia } from './load-skia';
 import { createBrowserNotifier } from './notifier';
 import { devOptions } from './options';
@@ -25,6 +26,7 @@ export const browserServices: Services = {
   createId: () => crypto.randomUUID(),
   files: browserFiles,
   keyValueStore,
+  loadPdfFonts,
   loadSkia,
   qrScanner: pastingQrScanner,
   notifier: localNotifier,

@@ -5,6 +5,7 @@ import { generateDecade, generateYear } from './generate-transactions';
 import { designer, driver, employee } from './personas';
 import { createRandom } from './random';
 import type { SampleName } from './sample-names';
+import { addSampleTrips } from './sample-trips';
 
 const PERSONAS = { designer, driver, employee };
 
@@ -31,5 +32,6 @@ export function createSampleRecords(
           generateYear(PERSONAS[name], today, random),
           { today, yearCount: 1 },
         );
+  addSampleTrips(builder, name, random);
   return [...builder.records.values()];
 }

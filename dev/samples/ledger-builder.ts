@@ -5,16 +5,19 @@ import {
   type Cents,
   completeOnboarding,
   createLedger,
+  type Distance,
   getDayOfMonth,
   type GoalInput,
   type Rule,
   saveBill,
   saveGoal,
   saveTransaction,
+  saveTrip,
   type Settings,
   stampChange,
   type StoredRecord,
   type TransactionInput,
+  type TripInput,
 } from '@ebbwise/core';
 
 /** Builds sample and test ledgers through the real rules, with no storage or real clock. */
@@ -108,6 +111,17 @@ export class LedgerBuilder {
     };
     this.commit(saveGoal, input);
     return input.id;
+  }
+
+  /** Saves a trip dated today, unless overridden. */
+  addTrip(distance: Distance, overrides: Partial<TripInput> = {}): void {
+    this.commit(saveTrip, {
+      id: this.createId(),
+      date: this.today,
+      distance,
+      purpose: 'Client visit',
+      ...overrides,
+    });
   }
 
   createId(): string {

@@ -87,6 +87,12 @@ export interface AppLock {
   showInAppSwitcher: () => Promise<void>;
 }
 
+/** The contents of TrueType files. */
+export interface PdfFontFiles {
+  regular: Uint8Array;
+  bold: Uint8Array;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services extends SyncServices {
   appLock: AppLock;
@@ -94,6 +100,8 @@ export interface Services extends SyncServices {
   createId: () => string;
   files: Files;
   keyValueStore: KeyValueStore;
+  /** The PDF libraries can be imported only after this has resolved. */
+  loadPdfFonts: () => Promise<PdfFontFiles>;
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
   qrScanner: QrScanner;

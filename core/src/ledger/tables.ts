@@ -8,6 +8,7 @@ import {
   periodCloseSchema,
 } from '../goals/goal-records';
 import { invoiceReviewSchema } from '../invoices/invoice-review-record';
+import { mileageYearSchema, tripSchema } from '../mileage/mileage-records';
 import { settingEntrySchema } from '../settings/settings';
 import {
   importLinkSchema,
@@ -33,6 +34,7 @@ export const TABLE_SCHEMAS = {
   goalTransfers: goalTransferSchema,
   importLinks: importLinkSchema,
   invoiceReviews: invoiceReviewSchema,
+  mileageYears: mileageYearSchema,
   occurrenceOverrides: occurrenceOverrideSchema,
   payeeChoices: payeeChoiceSchema,
   processorTransfers: processorTransferSchema,
@@ -46,6 +48,7 @@ export const TABLE_SCHEMAS = {
   taxProfiles: taxProfileRecordSchema,
   taxSettlements: taxSettlementSchema,
   transactions: transactionSchema,
+  trips: tripSchema,
 };
 
 export type TableName = keyof typeof TABLE_SCHEMAS;

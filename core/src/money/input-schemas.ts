@@ -6,7 +6,10 @@ import { type DecimalError, parseDecimal } from './parse-decimal';
 const MAX_INPUT_LENGTH = 40;
 const TOO_LARGE_MESSAGE = 'Enter an amount up to 999,999,999.99';
 
-function createDecimalInputSchema(messages: Record<DecimalError, string>) {
+/** Parses typed text into integer hundredths. */
+export function createDecimalInputSchema(
+  messages: Record<DecimalError, string>,
+) {
   return z
     .string()
     .trim()

@@ -13,7 +13,18 @@ export const payModeSchema = z.enum(['schedule', 'manual']);
 
 export type PayMode = z.infer<typeof payModeSchema>;
 
+const MAX_BUSINESS_NAME_LENGTH = 60;
+
+export const businessNameSchema = z
+  .string()
+  .trim()
+  .max(
+    MAX_BUSINESS_NAME_LENGTH,
+    `Keep the name to ${MAX_BUSINESS_NAME_LENGTH} characters`,
+  );
+
 export const settingsSchema = z.object({
+  businessName: businessNameSchema.default(''),
   /** The last day of the latest close whose notice was dismissed. */
   closeNoticeDismissedThrough: calendarDateSchema.nullable().default(null),
   currency: z

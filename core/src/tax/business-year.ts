@@ -140,6 +140,7 @@ export function listTaxYears(ledger: Ledger, today: CalendarDate): number[] {
       currentYear - 1,
       ...transactionYears,
       ...eventYears,
+      ...ledger.trips.map(({ date }) => getYear(date)),
     ]),
   ]
     .filter((year) => year <= currentYear)

@@ -2,6 +2,7 @@ import { clamp, sumBy } from 'es-toolkit/math';
 
 import type { DateRange } from '../dates';
 import type { Ledger } from '../ledger/ledger';
+import { getVehicleDeduction } from '../mileage/vehicle-deduction';
 import { applyRate, type BasisPoints, type Cents } from '../money';
 import { type CategoryTotal, summarizeBusiness } from './business-year';
 
@@ -28,6 +29,23 @@ function toDeduction({ categoryId, amount }: CategoryTotal): CategoryDeduction {
   return { categoryId, amount, deductible };
 }
 
+/** Standard mileage replaces the car's expenses, and applies even if there are none. */
+function applyVehicleDeduction(
+  categories: readonly CategoryDeduction[],
+  deductible: Cents,
+): CategoryDeduction[] {
+  const isVehicle = ({ categoryId }: CategoryTotal) =>
+    categoryId === 'carAndTruck';
+  if (deductible > 0 && !categories.some(isVehicle))
+    return [
+      ...categories,
+      { categoryId: 'carAndTruck', amount: 0, deductible },
+    ];
+  return categories.map((category) =>
+    isVehicle(category) ? { ...category, deductible } : category,
+  );
+}
+
 /** The home office deduction cannot create or increase a loss, so apply this last. */
 function limitHomeOffice(
   categories: readonly CategoryDeduction[],
@@ -47,7 +65,13 @@ export function getDeductibleProfit(
   range: DateRange,
 ): DeductibleProfit {
   const { income, categories: totals } = summarizeBusiness(ledger, range);
-  const categories = limitHomeOffice(totals.map(toDeduction), income);
+  const categories = limitHomeOffice(
+    applyVehicleDeduction(
+      totals.map(toDeduction),
+      getVehicleDeduction(ledger, range),
+    ),
+    income,
+  );
   const deductions = sumDeductible(categories);
   return { income, categories, deductions, profit: income - deductions };
 }

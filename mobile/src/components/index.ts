@@ -41,7 +41,7 @@ export * from './screen-header';
 export * from './search-box';
 export * from './section';
 export * from './segmented-control';
-export * from './swipe-to-delete';
+export * from './swipeable-card-row';
 export * from './switch-row';
 export * from './text';
 export * from './text-input';

@@ -9,6 +9,7 @@ const TABLE_LABELS = new Map<TableName, string>([
   ['bills', 'Bills'],
   ['goals', 'Goals'],
   ['taxPayments', 'Tax payments'],
+  ['trips', 'Trips'],
 ]);
 
 const UNLABELED_TABLE_NAMES = TABLE_NAMES.filter(

@@ -3,12 +3,14 @@ import { useState } from 'react';
 
 import { Footnote, RowGroup, Screen } from '../../components';
 import { useToday } from '../../store';
+import { MileageRow } from '../mileage';
 import { PermissionOffer, useAreNotificationsOff } from '../notifications';
 import { TightBanner } from '../outlook';
 import { NextPaymentCard, QuarterBanner, QuarterTimeline } from '../quarters';
 import { ReserveRow, SettlementBanner } from '../reserve';
 import { RateCheckRow } from '../tax-estimate';
 import { YearPicker } from '../tax-year';
+import { LastYearOffer, SummaryActions } from '../year-end';
 import { BusinessCard } from './business-card';
 import { ProfitChartCard } from './profit-chart-card';
 
@@ -32,9 +34,12 @@ export function TaxesScreen() {
       <RowGroup>
         <ReserveRow year={year} />
         <RateCheckRow year={year} />
+        <MileageRow year={year} />
       </RowGroup>
+      {year === currentYear && <LastYearOffer />}
       <BusinessCard year={year} />
       <ProfitChartCard year={year} />
+      <SummaryActions year={year} />
       <Footnote>
         For US taxes. Personal income and spending are never counted here.
       </Footnote>

@@ -7,17 +7,16 @@ import {
 } from '@ebbwise/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref, use, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   CheckMark,
-  Divider,
   type ListRowProps,
-  SwipeToDelete,
+  SwipeableCardRow,
   Text,
 } from '../../components';
 import { useToday } from '../../store';
-import { radius, spacing, useColors } from '../../theme';
+import { spacing } from '../../theme';
 import { useCommit } from '../saving';
 import { getTransactionTitle } from './transaction-labels';
 import { TransactionRow } from './transaction-row';
@@ -81,42 +80,30 @@ interface DayRowProps {
   isLast: boolean;
 }
 
-/** Draws its slice of the day's card, because the list recycles rows one by one. */
 const DayRow = memo(function DayRow({
   transaction,
   isFirst,
   isLast,
 }: DayRowProps) {
-  const colors = useColors();
   const commit = useCommit();
   const selectionProps = useSelectionProps(transaction.id);
   const undoMessage = `${getTransactionTitle(transaction)} deleted`;
   return (
-    <View
-      style={[
-        styles.row,
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-        { borderColor: colors.border },
-      ]}
+    <SwipeableCardRow
+      isFirst={isFirst}
+      isLast={isLast}
+      onDelete={() =>
+        commit(deleteTransaction, transaction.id, { undoMessage })
+      }
     >
-      <SwipeToDelete
-        onDelete={() =>
-          commit(deleteTransaction, transaction.id, { undoMessage })
-        }
-      >
-        {(isSwiping) => (
-          <View style={styles.rowContent}>
-            {!isFirst && <Divider />}
-            <TransactionRow
-              transaction={transaction}
-              disabled={isSwiping}
-              {...selectionProps}
-            />
-          </View>
-        )}
-      </SwipeToDelete>
-    </View>
+      {(isSwiping) => (
+        <TransactionRow
+          transaction={transaction}
+          disabled={isSwiping}
+          {...selectionProps}
+        />
+      )}
+    </SwipeableCardRow>
   );
 });
 
@@ -167,16 +154,4 @@ export function TransactionList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.margin, paddingBottom: spacing.margin },
   dayHeading: { paddingTop: 16, paddingBottom: 8, paddingLeft: 2 },
-  row: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-  rowContent: { paddingHorizontal: spacing.cardPadding },
 });

@@ -1,0 +1,4 @@
+export * from './mileage-rates';
+export * from './mileage-records';
+export * from './mileage-rules';
+export * from './vehicle-deduction';

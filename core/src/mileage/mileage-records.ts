@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../dates';
+import { createRecordSchema } from '../ledger/record';
+
+/** An integer number of hundredths of a mile. */
+export type Distance = number;
+
+/** An integer number of hundredths of a cent per mile: 7250 is 72.5¢. */
+export type MileageRate = number;
+
+export const MAX_TRIP_DISTANCE: Distance = 99_999_00;
+export const MAX_MILEAGE_RATE: MileageRate = 200_00;
+const MAX_PURPOSE_LENGTH = 200;
+
+export const tripSchema = createRecordSchema('trip', {
+  date: calendarDateSchema,
+  distance: z.int().positive().max(MAX_TRIP_DISTANCE),
+  purpose: z
+    .string()
+    .trim()
+    .min(1, 'Say what the trip was for')
+    .max(
+      MAX_PURPOSE_LENGTH,
+      `Keep the purpose to ${MAX_PURPOSE_LENGTH} characters`,
+    ),
+});
+
+export type Trip = z.infer<typeof tripSchema>;
+
+const vehicleMethodSchema = z.enum(['standard', 'actual']);
+
+export type VehicleMethod = z.infer<typeof vehicleMethodSchema>;
+
+export const VEHICLE_METHOD_LABELS: Record<VehicleMethod, string> = {
+  standard: 'Standard mileage',
+  actual: 'Actual car costs',
+};
+
+export const VEHICLE_METHODS = vehicleMethodSchema.options;
+
+/** The user's choices for one tax year. */
+export const mileageYearSchema = createRecordSchema('mileageYear', {
+  taxYear: z.int(),
+  /** Null selects the method with the larger deduction. */
+  method: vehicleMethodSchema.nullable(),
+  /** Replaces the built-in rates for the whole year. */
+  customRate: z.int().positive().max(MAX_MILEAGE_RATE).nullable(),
+});
+
+export type MileageYear = z.infer<typeof mileageYearSchema>;
+
+const distanceFormat = new Intl.NumberFormat('en-US');
+
+/** `1,204.5` */
+export function formatDistance(distance: Distance): string {
+  return distanceFormat.format(distance / 100);
+}
+
+/** `1 mile`, `1,204.5 miles` */
+export function formatMiles(distance: Distance): string {
+  return `${formatDistance(distance)} ${distance === 1_00 ? 'mile' : 'miles'}`;
+}
+
+/** `72.5¢` */
+export function formatMileageRate(rate: MileageRate): string {
+  return `${rate / 100}¢`;
+}

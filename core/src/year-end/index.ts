@@ -1,0 +1,4 @@
+export type * from './report';
+export * from './summary';
+export * from './summary-csv';
+export * from './summary-report';

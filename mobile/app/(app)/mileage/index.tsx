@@ -1,0 +1,1 @@
+export { MileageScreen as default } from '../../../src/features/mileage';

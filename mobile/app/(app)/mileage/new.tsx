@@ -1,0 +1,1 @@
+export { NewTripScreen as default } from '../../../src/features/mileage';

@@ -1,0 +1,3 @@
+export { MileageRow } from './mileage-row';
+export { MileageScreen } from './mileage-screen';
+export { EditTripScreen, NewTripScreen } from './trip-form-screens';

@@ -1,0 +1,34 @@
+import { formatMiles, repeatLastTrip } from '@ebbwise/core';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+
+import { Icon, ListRow, playHaptic, RowGroup } from '../../components';
+import { useLedger } from '../../store';
+import { useCommit } from '../saving';
+
+export function RepeatTripRow() {
+  const commit = useCommit();
+  const lastTrip = useLedger().trips.at(-1);
+  if (!lastTrip) return null;
+
+  const miles = formatMiles(lastTrip.distance);
+  const repeatTrip = () => {
+    playHaptic();
+    return commit(repeatLastTrip, undefined, {
+      undoMessage: `${miles} logged for today`,
+    });
+  };
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Repeat}
+        tone="action"
+        title="Repeat last trip"
+        subtitle={`${miles} · ${lastTrip.purpose}`}
+        accessory={<Icon source={Plus} color="action" />}
+        hasChevron={false}
+        onPress={repeatTrip}
+      />
+    </RowGroup>
+  );
+}

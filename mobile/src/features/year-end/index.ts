@@ -1,0 +1,2 @@
+export { LastYearOffer } from './last-year-offer';
+export { SummaryActions } from './summary-actions';
