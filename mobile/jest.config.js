@@ -2,6 +2,8 @@ const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
+  '@cantoo',
+  '@exodus',
   '@noble',
   '@reduxjs',
   '@scure',
@@ -20,8 +22,8 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: ['node_modules/(?!@noble|@scure)'],
+      transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: ['node_modules/(?!@noble|@scure|unpdf)'],
       setupFiles: ['<rootDir>/../test/support/seed-properties.ts'],
     },
     {

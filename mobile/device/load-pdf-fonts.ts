@@ -1,3 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
@@ -12,7 +13,6 @@ async function readAsset(moduleId: number): Promise<Uint8Array> {
 
 export async function loadPdfFonts(): Promise<PdfFontFiles> {
   // Importing fontkit constructs an ASCII TextDecoder, and Expo's supports only UTF-8.
-  const { TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
   Object.assign(globalThis, { TextDecoder });
 
   return {

@@ -5,7 +5,6 @@ import { deviceAppLock } from './app-lock';
 import { asyncStorageStore } from './async-storage-store';
 import { createDeviceFiles } from './device-files';
 import { createDeviceNotifier } from './device-notifier';
-import { loadPdfFonts } from './load-pdf-fonts';
 import { qrScanner } from './qr-scanner';
 import { syncServices } from './sync-services';
 
@@ -16,7 +15,7 @@ export const deviceServices: Services = {
   createId: randomUUID,
   files: createDeviceFiles(),
   keyValueStore: asyncStorageStore,
-  loadPdfFonts,
+  loadPdfFonts: async () => (await import('./load-pdf-fonts')).loadPdfFonts(),
   // Skia is linked into the native binary.
   loadSkia: () => Promise.resolve(),
   notifier: createDeviceNotifier(),

@@ -1,24 +1,23 @@
-import { formatFullDate } from '@ebbwise/core';
+import { type DataExport, formatFullDate } from '@ebbwise/core';
 import { useState } from 'react';
 
 import { Button, ConfirmSheet, type PressHandler } from '../../components';
-import type { ExportReview } from './use-restore';
 
-interface RestoreActionsProps {
-  review: ExportReview;
+export interface RestoreActionsProps {
+  dataExport: DataExport;
   hasCurrentData: boolean;
   onRestore: PressHandler;
   onChooseFile: PressHandler;
 }
 
 export function RestoreActions({
-  review,
+  dataExport,
   hasCurrentData,
   onRestore,
   onChooseFile,
 }: RestoreActionsProps) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const exportDate = formatFullDate(review.dataExport.exportedOn);
+  const exportDate = formatFullDate(dataExport.exportedOn);
   return (
     <>
       <Button

@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   formatDate,
   formatFullDate,
   getSignedAmount,
@@ -23,22 +24,27 @@ import { useToday } from '../../store';
 import { getTransactionTitle } from '../transactions';
 import { ExportAllRow } from './export-rows';
 import { countRecords, RecordCounts } from './record-counts';
-import type { ExportReview } from './use-restore';
 
 const EXAMPLE_COUNT = 3;
 
+interface RestoreReviewProps {
+ exportedOn: CalendarDate;
+ preview: RestorePreview;
+ hasCurrentData: boolean;
+}
+
 export function RestoreReview({
-  dataExport,
+  exportedOn,
   preview,
   hasCurrentData,
-}: ExportReview & { hasCurrentData: boolean }) {
+}: RestoreReviewProps) {
   return (
     <>
       <Card testID="restore-contents">
         <Text variant="caption" color="muted">
           Exported on
         </Text>
-        <Figure maxLength={20}>{formatFullDate(dataExport.exportedOn)}</Figure>
+        <Figure maxLength={20}>{formatFullDate(exportedOn)}</Figure>
         <Divider />
         <RecordCounts ledger={preview.restored} />
       </Card>

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Screen } from '../../components';
 import { useSettings } from '../../store';
 import { ProgressCard } from './progress-card';
-import { RestoreActions } from './restore-actions';
+import { RestoreActions, type RestoreActionsProps } from './restore-actions';
 import { RestoreReview } from './restore-review';
 import { useRestore } from './use-restore';
+import { useRestorePreview } from './use-restore-preview';
 
 const TITLE = 'Restore';
 
@@ -52,21 +53,7 @@ export function RestoreScreen() {
         </Screen>
       );
     case 'reviewing':
-      return (
-        <Screen
-          title={TITLE}
-          footer={
-            <RestoreActions
-              review={state.review}
-              hasCurrentData={isOnboarded}
-              onRestore={() => restore(state.review)}
-              onChooseFile={chooseFile}
-            />
-          }
-        >
-          <RestoreReview {...state.review} hasCurrentData={isOnboarded} />
-        </Screen>
-      );
+      return <ReviewStep dataExport={state.dataExport} hasCurrentData={isOnboarded} onRestore={() => restore(state.dataExport)} onChooseFile={chooseFile} />;
     case 'restoring':
       return (
         <Screen title={TITLE}>
@@ -74,6 +61,20 @@ export function RestoreScreen() {
         </Screen>
       );
   }
+}
+
+function ReviewStep(props: RestoreActionsProps) {
+  const { dataExport, hasCurrentData } = props;
+  const preview = useRestorePreview(dataExport);
+  return (
+    <Screen title={TITLE} footer={preview && <RestoreActions {...props} />}>
+      {preview ? (
+        <RestoreReview exportedOn={dataExport.exportedOn} preview={preview} hasCurrentData={hasCurrentData} />
+      ) : (
+        <ProgressCard label="Comparing it with your data" />
+      )}
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,49 +1,23 @@
-import {
-  assertExportSize,
-  type DataExport,
-  type IncrementalTask,
-  type Ledger,
-  previewRestore,
-  readExport,
-  type RestorePreview,
-  scaleProgress,
-} from '@ebbwise/core';
+import { assertExportSize, type DataExport, readExport } from '@ebbwise/core';
 import { delay } from 'es-toolkit/promise';
 import { useState } from 'react';
 
 import { useToast } from '../../components';
 import { runInSlices } from '../../lib/run-in-slices';
-import { restoreDataExport, useAppDispatch, useServices } from '../../store';
+import { restoreDataExport, useAppDispatch, useServices, useSyncEngine } from '../../store';
 import { describeReadError } from './read-error-message';
-
-export interface ExportReview {
-  dataExport: DataExport;
-  preview: RestorePreview;
-}
 
 type RestoreState =
   | { step: 'choosing'; errorMessage?: string }
   | { step: 'reading'; progress: number }
-  | { step: 'reviewing'; review: ExportReview }
+  | { step: 'reviewing'; dataExport: DataExport }
   | { step: 'restoring' };
-
-function* reviewExport(
-  text: string,
-  ledger: Ledger,
-): IncrementalTask<ExportReview> {
-  const dataExport = yield* scaleProgress(0, 0.6, readExport(text));
-  const preview = yield* scaleProgress(
-    0.6,
-    1,
-    previewRestore(ledger, dataExport),
-  );
-  return { dataExport, preview };
-}
 
 /** The steps of a restore. Nothing is written before `restore` is called. */
 export function useRestore(onRestored: () => void) {
   const { files } = useServices();
   const dispatch = useAppDispatch();
+  const syncEngine = useSyncEngine();
   const showToast = useToast();
   const [state, setState] = useState<RestoreState>({ step: 'choosing' });
 
@@ -54,28 +28,26 @@ export function useRestore(onRestored: () => void) {
       const file = await files.pick();
       if (!file) return;
       assertExportSize(file.size);
+      // The preview should also count what other devices have added.
+      void syncEngine.sync();
       onProgress(0);
       const text = await file.readText();
-      // Read only now: a sync may have changed it while the picker was open.
-      const ledger = dispatch((_dispatch, getState) => getState().ledger);
-      const review = await runInSlices(reviewExport(text, ledger), {
-        onProgress,
-      });
-      setState({ step: 'reviewing', review });
+      const dataExport = await runInSlices(readExport(text), { onProgress });
+      setState({ step: 'reviewing', dataExport });
     } catch (error) {
       setState({ step: 'choosing', errorMessage: describeReadError(error) });
     }
   };
 
-  const restore = async (review: ExportReview) => {
+  const restore = async (dataExport: DataExport) => {
     setState({ step: 'restoring' });
     // Lets the progress indicator render before the write occupies the thread.
     await delay(0);
     try {
-      await dispatch(restoreDataExport(review.dataExport));
+      await dispatch(restoreDataExport(dataExport));
     } catch (error) {
       console.warn('Failed to restore an export', error);
-      setState({ step: 'reviewing', review });
+      setState({ step: 'reviewing', dataExport });
       showToast({
         isError: true,
         message:
