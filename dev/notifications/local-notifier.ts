@@ -56,6 +56,11 @@ export class LocalNotifier implements Notifier {
     return Promise.resolve();
   }
 
+  dismissDelivered() {
+    this.setState({ delivered: [] });
+    return Promise.resolve();
+  }
+
   listPendingIds() {
     return Promise.resolve(this.state.pending.map(({ id }) => id));
   }

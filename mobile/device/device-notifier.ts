@@ -107,6 +107,7 @@ export function createDeviceNotifier(): Notifier {
       });
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
+    dismissDelivered: Notifications.dismissAllNotificationsAsync,
     listPendingIds: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(
         ({ identifier }) => identifier,

@@ -65,6 +65,8 @@ export interface Notifier {
     body: string,
   ) => Promise<void>;
   cancel: (id: string) => Promise<void>;
+  /** Removes every delivered notification from the system's list. */
+  dismissDelivered: () => Promise<void>;
   listPendingIds: () => Promise<string[]>;
   /** Reads the permission without prompting. */
   permission: () => Promise<NotificationPermission>;

@@ -1,5 +1,11 @@
 import { deleteAllData, exportAllData } from '../pages/data';
 import { pickFile } from '../pages/files';
+import {
+  getDelivered,
+  getPending,
+  PANEL_VIEWPORT,
+  startClockAtNoon,
+} from '../pages/notifications';
 import { completeOnboarding } from '../pages/onboarding';
 import { addIncome } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
@@ -8,7 +14,9 @@ const SCREEN_PATHS = ['/', '/calendar', '/goals', '/taxes', '/bills'];
 
 const getScreen = ({ page }) => page.getByRole('main').first();
 
-test('export, delete and restore give the same figures on every screen', async ({ app }) => {
+test('export, delete and restore give the same figures on every screen', async ({
+  app,
+}) => {
   test.slow();
   await app.launch({ sample: 'designer', today: '2027-03-10' });
   const textByPath = new Map();
@@ -37,22 +45,30 @@ test.describe('with one income', () => {
     await addIncome(app, '2000', { note: 'Logo project' });
   });
 
-  test('a restore shows what it would remove, asks, and replaces the data', async ({ app }) => {
+  test('a restore shows what it would remove, asks, and replaces the data', async ({
+    app,
+  }) => {
     const file = await exportAllData(app);
     await addIncome(app, '300', { note: 'Poster' });
     await app.tap('Settings');
     await app.tap(/^Restore from an export/);
     await pickFile(app, 'Choose a file', file);
 
-    await expect(app.getByTestId('restore-contents')).toContainText('March 10, 2027');
-    await expect(app.getByTestId('restore-removed')).toContainText('+$300.00 · Poster');
+    await expect(app.getByTestId('restore-contents')).toContainText(
+      'March 10, 2027',
+    );
+    await expect(app.getByTestId('restore-removed')).toContainText(
+      '+$300.00 · Poster',
+    );
     await expect(app.getText('on every synced device')).toBeVisible();
     await app.tap('Restore this export');
     await app.tapInSheet('Replace my data');
     await expect(app.getByTestId('period-income')).toHaveText('$2,000.00');
   });
 
-  test('a wrong, truncated or newer file names the cause and changes nothing', async ({ app }) => {
+  test('a wrong, truncated or newer file names the cause and changes nothing', async ({
+    app,
+  }) => {
     const text = String((await exportAllData(app)).content);
     await app.tap('Settings');
     await app.tap(/^Restore from an export/);
@@ -60,7 +76,10 @@ test.describe('with one income', () => {
     for (const [content, message] of [
       ['Date,Amount', 'This isn’t a file made by “Export all data”'],
       [text.slice(0, -40), 'The file is cut off'],
-      [text.replace('"formatVersion": 1', '"formatVersion": 99'), 'newer version of Ebbwise'],
+      [
+        text.replace('"formatVersion": 1', '"formatVersion": 99'),
+        'newer version of Ebbwise',
+      ],
     ]) {
       await pickFile(app, /^Choose a/, { name: 'export.json', content });
       await expect(app.getText(message)).toBeVisible();
@@ -70,7 +89,9 @@ test.describe('with one income', () => {
     expect(String((await exportAllData(app)).content)).toBe(text);
   });
 
-  test('delete all needs the typed word, and leaves nothing after a relaunch', async ({ app }) => {
+  test('delete all needs the typed word, and leaves nothing after a relaunch', async ({
+    app,
+  }) => {
     await app.tap('Settings');
     await app.tap(/^Delete all data/);
     await app.getInput('Type DELETE').fill('yes');
@@ -83,4 +104,23 @@ test.describe('with one income', () => {
     const { records } = JSON.parse(String((await exportAllData(app)).content));
     expect(records.filter(({ type }) => type !== 'setting')).toEqual([]);
   });
+});
+
+test('delete all clears pending and delivered notifications', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(PANEL_VIEWPORT);
+  await startClockAtNoon(app);
+  await app.launch({
+    sample: 'designer',
+    today: '2027-04-08',
+    notifications: 'granted',
+  });
+  await expect(getDelivered(app).first()).toBeVisible();
+  await expect(getPending(app).first()).toBeVisible();
+
+  await deleteAllData(app);
+  await expect(getDelivered(app)).toHaveCount(0);
+  await expect(getPending(app)).toHaveCount(0);
 });

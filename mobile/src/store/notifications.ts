@@ -51,6 +51,9 @@ function applyNotificationPlan(): AppThunk<Promise<void>> {
     });
     for (const id of difference(pendingIds, plan.retainedIds))
       await notifier.cancel(id);
+    // After all data is deleted, delivered notifications would still show its amounts.
+    if (ledger.settings.firstUseDate === null)
+      await notifier.dismissDelivered();
 
     // `scheduled` is empty at launch, so everything is scheduled again: after a
     // force stop Android still lists notifications whose alarms it has removed.
