@@ -2,7 +2,6 @@ const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
-  '@cantoo',
   '@exodus',
   '@noble',
   '@reduxjs',
@@ -24,6 +23,10 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       transform: { '\\.[cm]?[jt]s$': '@swc/jest' },
       transformIgnorePatterns: ['node_modules/(?!@noble|@scure|unpdf)'],
+      // Exported for import() only, which Jest compiles to require().
+      moduleNameMapper: {
+        '^unpdf/pdfjs$': '<rootDir>/../node_modules/unpdf/dist/pdfjs.mjs',
+      },
       setupFiles: ['<rootDir>/../test/support/seed-properties.ts'],
     },
     {

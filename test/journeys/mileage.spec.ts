@@ -3,7 +3,9 @@ import { completeOnboarding } from '../pages/onboarding';
 import { addExpense } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
 
-test('a repeated trip is valued at today’s rate, and only one method is deducted', async ({ app }) => {
+test('a repeated trip is valued at today’s rate, and only one method is deducted', async ({
+  app,
+}) => {
   await completeOnboarding(app, { today: '2026-07-02' });
   await addExpense(app, '40', { category: 'Car and truck', note: 'Fuel' });
   await openMileage(app);
@@ -19,7 +21,9 @@ test('a repeated trip is valued at today’s rate, and only one method is deduct
   await expect(app.getByTestId('car-deduction')).toHaveText('$40.00');
 });
 
-test('a trip and a provisional rate can be edited, and the trip deleted', async ({ app }) => {
+test('a trip and a provisional rate can be edited, and the trip deleted', async ({
+  app,
+}) => {
   await completeOnboarding(app, { today: '2027-03-10' });
   await openMileage(app);
   await addTrip(app, '10', 'Bank');

@@ -4,7 +4,9 @@ import { addExpense, addIncome } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
 import { readPdfPages } from '../support/read-pdf';
 
-test('check 10: the year-end summary totals business expenses by category', async ({ app }) => {
+test('check 10: the year-end summary totals business expenses by category', async ({
+  app,
+}) => {
   await completeOnboarding(app);
   await addIncome(app, '5000');
   await addExpense(app, '120.25', { category: 'Supplies', note: 'Café ink' });
@@ -32,7 +34,9 @@ test('check 10: the year-end summary totals business expenses by category', asyn
   expect(pages.flat().join('\n')).not.toMatch(/Groceries|777/);
 });
 
-test('in January one tap shares last year’s summary, under the business name', async ({ app }) => {
+test('in January one tap shares last year’s summary, under the business name', async ({
+  app,
+}) => {
   await completeOnboarding(app, { today: '2027-01-20' });
   await addIncome(app, '900', { date: '2026-12-15' });
   await app.openTab('Taxes');
@@ -42,20 +46,29 @@ test('in January one tap shares last year’s summary, under the business name',
   await app.tap(/^Your 2026 summary/);
 
   const [firstPage] = await readPdfPages((await takeSharedFile(app)).content);
-  expect(firstPage.slice(0, 2)).toEqual(['2026 year-end summary', 'Dvořák Design']);
+  expect(firstPage.slice(0, 2)).toEqual([
+    '2026 year-end summary',
+    'Dvořák Design',
+  ]);
   expect(firstPage).toContain('1 Gross receipts $900.00 $900.00');
 });
 
-test('a note that looks like a formula stays text in both CSV files', async ({ app }) => {
+test('a note that looks like a formula stays text in both CSV files', async ({
+  app,
+}) => {
   await completeOnboarding(app);
   await addExpense(app, '12', { category: 'Supplies', note: '=1+1' });
 
   await app.openTab('Taxes');
   await app.tap('Share as CSV');
-  expect(String((await takeSharedFile(app)).content)).toContain("Expense,2027-03-10,22,Supplies,'=1+1,,12.00,");
+  expect(String((await takeSharedFile(app)).content)).toContain(
+    "Expense,2027-03-10,22,Supplies,'=1+1,,12.00,",
+  );
 
   await app.openTab('Overview');
   await app.tap('Settings');
   await app.tap(/^Export transactions/);
-  expect(String((await takeSharedFile(app)).content)).toContain("2027-03-10,'=1+1,-12.00,Expense,Business,Supplies");
+  expect(String((await takeSharedFile(app)).content)).toContain(
+    "2027-03-10,'=1+1,-12.00,Expense,Business,Supplies",
+  );
 });

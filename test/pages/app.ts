@@ -20,7 +20,9 @@ export class App {
       if (message.type() === 'error') this.errors.push(message.text());
     });
     page.on('request', (request) => {
-      const { hostname } = new URL(request.url());
+      const { hostname, protocol } = new URL(request.url());
+      // The built-in PDF viewer loads its own files from the browser.
+      if (['chrome:', 'chrome-extension:'].includes(protocol)) return;
       if (!['', 'localhost', '127.0.0.1'].includes(hostname))
         this.errors.push(`Request to ${hostname}`);
     });

@@ -6,7 +6,12 @@ export async function openMileage(app: App) {
 }
 
 /** Starts and ends on Mileage. */
-export async function addTrip(app: App, miles: string, purpose: string, date?: string) {
+export async function addTrip(
+  app: App,
+  miles: string,
+  purpose: string,
+  date?: string,
+) {
   await app.tap('Add trip');
   await app.getInput('Miles').fill(miles);
   await app.getInput('Purpose').fill(purpose);

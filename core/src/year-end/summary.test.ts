@@ -2,8 +2,11 @@ import { sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
-import { amountArbitrary, createDateArbitrary } from '../../../test/support/arbitraries';
-import { addTaxPayment } from '../../../test/support/year-end-ledgers';
+import {
+  amountArbitrary,
+  createDateArbitrary,
+} from '../../../test/support/arbitraries';
+import { addTaxPayment } from '../../../test/support/quarter-ledgers';
 import { sumAmounts } from '../money';
 import { runToCompletion } from '../statements';
 import { CATEGORY_IDS } from '../transactions';
@@ -18,8 +21,15 @@ beforeEach(() => {
   builder = new LedgerBuilder('2026-12-31');
 });
 
-const getSummary = (year = 2026) => summarizeYearEnd(builder.ledger, year, TODAY);
-const listCsvLines = () => runToCompletion(serializeSummaryCsv(getSummary())).split('\r\n');
+const payQuarter = (quarter, date, overrides = {}) =>
+  addTaxPayment(builder, { taxYear: 2026, quarter }, 1000_00, {
+    date,
+    ...overrides,
+  });
+const getSummary = (year = 2026) =>
+  summarizeYearEnd(builder.ledger, year, TODAY);
+const listCsvLines = () =>
+  runToCompletion(serializeSummaryCsv(getSummary())).split('\r\n');
 const listReportLines = (tablesKey = 'firstPageTables') =>
   createSummaryReport(getSummary())
     [tablesKey].flatMap(({ groups }) => groups.flatMap(({ rows }) => rows))
@@ -47,21 +57,28 @@ describe('summarizeYearEnd', () => {
       fc.property(fc.array(expenseArbitrary), (inputs) => {
         builder = new LedgerBuilder(TODAY);
         for (const input of inputs) builder.addExpense(input.amount, input);
-        const expected = sumBy(inputs, ({ amount, isRefund }) => (isRefund ? -amount : amount));
+        const expected = sumBy(inputs, ({ amount, isRefund }) =>
+          isRefund ? -amount : amount,
+        );
 
         const { categories, months, expenses } = getSummary();
         expect(expenses).toBe(expected);
         expect(sumAmounts(categories)).toBe(expected);
-        expect(sumAmounts(categories.flatMap((category) => category.expenses))).toBe(expected);
+        expect(
+          sumAmounts(categories.flatMap((category) => category.expenses)),
+        ).toBe(expected);
         expect(sumBy(months, (month) => month.expenses)).toBe(expected);
       }),
     );
   });
 
   test('orders categories by Schedule C line', () => {
-    for (const categoryId of CATEGORY_IDS) builder.addExpense(1_00, { categoryId });
+    for (const categoryId of CATEGORY_IDS)
+      builder.addExpense(1_00, { categoryId });
     const lines = getSummary().categories.map(({ line }) => line);
-    expect(lines.join(' ')).toBe('8 9 11 15 17 18 20 22 24a 24b 25 25 27b 27b 30');
+    expect(lines.join(' ')).toBe(
+      '8 9 11 15 17 18 20 22 24a 24b 25 25 27b 27b 30',
+    );
   });
 
   test('uses line 27a for other expenses before 2025', () => {
@@ -70,8 +87,8 @@ describe('summarizeYearEnd', () => {
   });
 
   test('selects January payments by tax year', () => {
-    addTaxPayment(builder, 4, '2026-01-15', { taxYear: 2025 });
-    addTaxPayment(builder, 4, '2027-01-14');
+    payQuarter(4, '2026-01-15', { taxYear: 2025 });
+    payQuarter(4, '2027-01-14');
     expect(getSummary().payments).toMatchObject([{ date: '2027-01-14' }]);
   });
 });
@@ -79,7 +96,9 @@ describe('summarizeYearEnd', () => {
 describe('createSummaryReport', () => {
   test('shows meals at full and at half', () => {
     builder.addExpense(90_00, { categoryId: 'meals' });
-    expect(listReportLines()).toContain('24b|Meals (50% deductible)|$90.00|$45.00');
+    expect(listReportLines()).toContain(
+      '24b|Meals (50% deductible)|$90.00|$45.00',
+    );
   });
 
   test('deducts standard mileage in place of car costs', () => {
@@ -89,19 +108,25 @@ describe('createSummaryReport', () => {
   });
 
   test('totals a quarter’s payments with their dates', () => {
-    addTaxPayment(builder, 1, '2026-03-01');
-    addTaxPayment(builder, 1, '2026-04-10', { stateAmount: 200_00 });
-    expect(listReportLines()).toContain('Q1 2026|Apr 15, 2026|Mar 1, 2026; Apr 10, 2026|$2,000.00|$200.00');
+    payQuarter(1, '2026-03-01');
+    payQuarter(1, '2026-04-10', { stateAmount: 200_00 });
+    expect(listReportLines()).toContain(
+      'Q1 2026|Apr 15, 2026|Mar 1, 2026; Apr 10, 2026|$2,000.00|$200.00',
+    );
   });
 
   test('itemizes the payments of a quarter that has several', () => {
-    addTaxPayment(builder, 1, '2026-03-01');
-    addTaxPayment(builder, 1, '2026-04-10');
-    expect(listReportLines('detailTables')).toContain('Mar 1, 2026|Q1 2026|$1,000.00|$0.00');
+    payQuarter(1, '2026-03-01');
+    payQuarter(1, '2026-04-10');
+    expect(listReportLines('detailTables')).toContain(
+      'Mar 1, 2026|Q1 2026|$1,000.00|$0.00',
+    );
   });
 
   test('marks the current year as incomplete', () => {
-    expect(createSummaryReport(getSummary(2027)).details).toMatch('Jan 1, 2027 – Feb 1, 2027 (year to date)');
+    expect(createSummaryReport(getSummary(2027)).details).toMatch(
+      'Jan 1, 2027 – Feb 1, 2027 (year to date)',
+    );
   });
 });
 
@@ -109,9 +134,13 @@ describe('serializeSummaryCsv', () => {
   test('holds a row for each part of the report', () => {
     builder.addIncome(500_00);
     builder.addExpense(90_00, { categoryId: 'meals', note: 'Lunch' });
-    builder.addExpense(10_00, { categoryId: 'meals', note: 'Lunch', isRefund: true });
+    builder.addExpense(10_00, {
+      categoryId: 'meals',
+      note: 'Lunch',
+      isRefund: true,
+    });
     builder.addTrip(100_00);
-    addTaxPayment(builder, 4, '2027-01-14');
+    payQuarter(4, '2027-01-14');
     expect(listCsvLines()).toEqual(
       expect.arrayContaining([
         'Totals,,24b,Meals,,,80.00,40.00',

@@ -28,9 +28,9 @@ import { countRecords, RecordCounts } from './record-counts';
 const EXAMPLE_COUNT = 3;
 
 interface RestoreReviewProps {
- exportedOn: CalendarDate;
- preview: RestorePreview;
- hasCurrentData: boolean;
+  exportedOn: CalendarDate;
+  preview: RestorePreview;
+  hasCurrentData: boolean;
 }
 
 export function RestoreReview({

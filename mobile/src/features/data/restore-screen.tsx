@@ -53,7 +53,14 @@ export function RestoreScreen() {
         </Screen>
       );
     case 'reviewing':
-      return <ReviewStep dataExport={state.dataExport} hasCurrentData={isOnboarded} onRestore={() => restore(state.dataExport)} onChooseFile={chooseFile} />;
+      return (
+        <ReviewStep
+          dataExport={state.dataExport}
+          hasCurrentData={isOnboarded}
+          onRestore={() => restore(state.dataExport)}
+          onChooseFile={chooseFile}
+        />
+      );
     case 'restoring':
       return (
         <Screen title={TITLE}>
@@ -69,7 +76,11 @@ function ReviewStep(props: RestoreActionsProps) {
   return (
     <Screen title={TITLE} footer={preview && <RestoreActions {...props} />}>
       {preview ? (
-        <RestoreReview exportedOn={dataExport.exportedOn} preview={preview} hasCurrentData={hasCurrentData} />
+        <RestoreReview
+          exportedOn={dataExport.exportedOn}
+          preview={preview}
+          hasCurrentData={hasCurrentData}
+        />
       ) : (
         <ProgressCard label="Comparing it with your data" />
       )}

@@ -1,11 +1,17 @@
-import { type DataExport, previewRestore, type RestorePreview } from '@ebbwise/core';
+import {
+  type DataExport,
+  previewRestore,
+  type RestorePreview,
+} from '@ebbwise/core';
 import { useEffect, useState } from 'react';
 
 import { runInSlices } from '../../lib/run-in-slices';
 import { useLedger } from '../../store';
 
 /** Null until first computed. It is computed again whenever a sync changes the ledger. */
-export function useRestorePreview(dataExport: DataExport): RestorePreview | null {
+export function useRestorePreview(
+  dataExport: DataExport,
+): RestorePreview | null {
   const ledger = useLedger();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
 

@@ -4,7 +4,12 @@ import { useState } from 'react';
 
 import { useToast } from '../../components';
 import { runInSlices } from '../../lib/run-in-slices';
-import { restoreDataExport, useAppDispatch, useServices, useSyncEngine } from '../../store';
+import {
+  restoreDataExport,
+  useAppDispatch,
+  useServices,
+  useSyncEngine,
+} from '../../store';
 import { describeReadError } from './read-error-message';
 
 type RestoreState =

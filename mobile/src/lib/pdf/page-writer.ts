@@ -59,7 +59,9 @@ export class PageWriter {
   }
 
   /** Makes each page the current one in turn, and calls `drawOnPage`. */
-  forEachPage(drawOnPage: (pageNumber: number, pageCount: number) => void): void {
+  forEachPage(
+    drawOnPage: (pageNumber: number, pageCount: number) => void,
+  ): void {
     this.pageContents.forEach((content, index) => {
       this.content = content;
       drawOnPage(index + 1, this.pageContents.length);

@@ -1,10 +1,15 @@
-import { addDays, CATEGORY_IDS, createSummaryReport, summarizeYearEnd } from '@ebbwise/core';
+import {
+  addDays,
+  CATEGORY_IDS,
+  createSummaryReport,
+  summarizeYearEnd,
+} from '@ebbwise/core';
 import { range } from 'es-toolkit/math';
 
 import { LedgerBuilder } from '../../../../dev/samples/ledger-builder';
 import { readPdfFonts } from '../../../../test/support/pdf-fonts';
 import { readPdfPages } from '../../../../test/support/read-pdf';
-import { addTaxPayment } from '../../../../test/support/year-end-ledgers';
+import { addTaxPayment } from '../../../../test/support/quarter-ledgers';
 import { renderReport } from './render-report';
 
 let builder;
@@ -14,7 +19,9 @@ beforeEach(() => {
 
 async function renderPages() {
   const summary = summarizeYearEnd(builder.ledger, 2026, '2027-02-01');
-  return readPdfPages(await renderReport(createSummaryReport(summary), readPdfFonts()));
+  return readPdfPages(
+    await renderReport(createSummaryReport(summary), readPdfFonts()),
+  );
 }
 
 async function renderNote(note) {
@@ -29,11 +36,17 @@ test('an empty year renders its zero totals', async () => {
 });
 
 test('the first page holds every category, two mileage rates and weekly payments', async () => {
-  for (const categoryId of CATEGORY_IDS) builder.addExpense(999_999_999_99, { categoryId });
+  for (const categoryId of CATEGORY_IDS)
+    builder.addExpense(999_999_999_99, { categoryId });
   builder.addTrip(10_00, { date: '2026-02-01' });
   builder.addTrip(10_00, { date: '2026-08-01' });
   for (const week of range(52))
-    addTaxPayment(builder, Math.floor(week / 13) + 1, addDays('2026-01-01', week * 7));
+    addTaxPayment(
+      builder,
+      { taxYear: 2026, quarter: Math.floor(week / 13) + 1 },
+      1000_00,
+      { date: addDays('2026-01-01', week * 7) },
+    );
 
   const [firstPage] = await renderPages();
   expect(firstPage).toContain('Total paid $52,000.00 $0.00');
@@ -44,12 +57,18 @@ describe('a category that spans several pages', () => {
   let pages;
   beforeAll(async () => {
     builder = new LedgerBuilder('2026-12-31', { businessName: 'Tide Studio' });
-    for (const note of notes) builder.addExpense(1_00, { categoryId: 'supplies', note });
+    for (const note of notes)
+      builder.addExpense(1_00, { categoryId: 'supplies', note });
     pages = await renderPages();
   });
 
   test('prints each expense once, in order', () => {
-    expect(pages.flat().join('\n').match(/Item \d+/g)).toEqual(notes);
+    expect(
+      pages
+        .flat()
+        .join('\n')
+        .match(/Item \d+/g),
+    ).toEqual(notes);
   });
 
   test('repeats its headers', () => {
@@ -62,7 +81,10 @@ describe('a category that spans several pages', () => {
 
   test('numbers every page', () => {
     expect(pages.map((lines) => lines.at(-1))).toEqual(
-      range(1, 6).map((pageNumber) => `Tide Studio · 2026 year-end summary Page ${pageNumber} of 5`),
+      range(1, 6).map(
+        (pageNumber) =>
+          `Tide Studio · 2026 year-end summary Page ${pageNumber} of 5`,
+      ),
     );
   });
 });

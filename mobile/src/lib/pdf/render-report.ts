@@ -94,20 +94,17 @@ function* drawBody(writer: PageWriter, report: Report): IncrementalTask<void> {
   yield* scaleProgress(0.1, 0.8, drawTables(writer, report.detailTables));
 }
 
-function drawFooters(writer: PageWriter,
-  { footer }: Report,
-): void {
+function drawFooters(writer: PageWriter, { footer }: Report): void {
   const top = CONTENT_BOTTOM + BLOCK_GAP;
   writer.forEachPage((pageNumber, pageCount) => {
     writer.drawText(footer, TEXT_STYLES.caption, {
       top,
       width: CONTENT_WIDTH - PAGE_NUMBER_WIDTH,
     });
-    writer.drawText(
-      `Page ${pageNumber} of ${pageCount}`,
-      TEXT_STYLES.caption,
-      { top, isRightAligned: true },
-    );
+    writer.drawText(`Page ${pageNumber} of ${pageCount}`, TEXT_STYLES.caption, {
+      top,
+      isRightAligned: true,
+    });
   });
 }
 

@@ -2,9 +2,13 @@ import fc from 'fast-check';
 
 import { wrapText } from './wrap-text';
 
-const wrapAtLength = (text, maxLength) => wrapText(text, maxLength, ({ length }) => length);
+const wrapAtLength = (text, maxLength) =>
+  wrapText(text, maxLength, ({ length }) => length);
 const removeSpaces = (text) => text.replaceAll(' ', '');
-const inputArbitraries = [fc.stringMatching(/^[ab ]{0,60}$/), fc.integer({ min: 1, max: 12 })];
+const inputArbitraries = [
+  fc.stringMatching(/^[ab ]{0,60}$/),
+  fc.integer({ min: 1, max: 12 }),
+];
 
 test('breaks at the last space that fits', () => {
   expect(wrapAtLength('ink and paper', 7)).toEqual(['ink and', 'paper']);
@@ -25,7 +29,9 @@ test('no line exceeds maxWidth', () => {
 test('only spaces are dropped', () => {
   fc.assert(
     fc.property(...inputArbitraries, (text, maxLength) => {
-      expect(removeSpaces(wrapAtLength(text, maxLength).join(''))).toBe(removeSpaces(text));
+      expect(removeSpaces(wrapAtLength(text, maxLength).join(''))).toBe(
+        removeSpaces(text),
+      );
     }),
   );
 });
