@@ -1,16 +1,12 @@
+import { maxBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { type CalendarDate, calendarDateSchema } from '../dates';
 import type { Change, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { allowBlank, type Cents, nonNegativeAmountInputSchema } from '../money';
-import { listTaxYears } from './business-year';
-import { getFilingDeadline } from './reserve';
-import {
-  findTaxSettlement,
-  isYearSettled,
-  summarizeReserveYear,
-} from './reserve-year';
+import { getFilingDeadline, listReserveMovements } from './reserve';
+import { findTaxSettlement, summarizeReserveYear } from './reserve-year';
 
 export interface ReserveAdjustmentInput {
   id: string;
@@ -98,11 +94,13 @@ export function findYearToSettle(
   ledger: Ledger,
   today: CalendarDate,
 ): { taxYear: number; held: Cents } | null {
-  for (const taxYear of listTaxYears(ledger, today)) {
-    if (today < getFilingDeadline(taxYear) || isYearSettled(ledger, taxYear))
-      continue;
-    const { held } = summarizeReserveYear(ledger, taxYear, today);
-    if (held > 0) return { taxYear, held };
-  }
-  return null;
+  const heldByYear = new Map<number, Cents>();
+  for (const { taxYear, amount } of listReserveMovements(ledger))
+    heldByYear.set(taxYear, (heldByYear.get(taxYear) ?? 0) + amount);
+  const candidates = [...heldByYear]
+    .map(([taxYear, held]) => ({ taxYear, held }))
+    .filter(
+      ({ taxYear, held }) => held > 0 && today >= getFilingDeadline(taxYear),
+    );
+  return maxBy(candidates, ({ taxYear }) => taxYear) ?? null;
 }
