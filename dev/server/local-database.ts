@@ -9,7 +9,7 @@ const CONNECTION_TIMEOUT_MS = 3000;
 const SOCKET_DIRECTORY =
   process.platform === 'darwin' ? '/tmp' : '/var/run/postgresql';
 
-/** An installed server, reached as `psql` does, and then the one in compose.yaml. */
+/** An installed server, reached as `psql` does, and then the one in dev/compose.yaml. */
 const DEFAULT_DATABASE_URLS = [
   `postgresql://${encodeURIComponent(userInfo().username)}@localhost/ebbwise?host=${SOCKET_DIRECTORY}`,
   'postgresql://postgres:postgres@localhost:5432/ebbwise',

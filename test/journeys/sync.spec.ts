@@ -101,3 +101,24 @@ test('a device that the server has forgotten reconnects in one tap', async ({
     .poll(() => server.database.runQuery('SELECT id FROM records'))
     .not.toEqual([]);
 });
+
+test('deleting all data offline erases the account later, and the other device chooses', async ({
+  phone,
+  tablet,
+}) => {
+  await pairDevices(phone, tablet);
+  await setOffline(phone, true);
+  await phone.tap('Settings');
+  await phone.tap(/^Delete all data/);
+  await phone.getInput('Type DELETE').fill('DELETE');
+  await phone.tap('Delete everything');
+  await expect(phone.getButton('Get started')).toBeVisible();
+
+  await setOffline(phone, false);
+  await expect(tablet.getButton('Erase this device')).toBeVisible();
+  await tablet.tap('Keep it here');
+
+  await expect(tablet.getByTestId('leftover')).toHaveText('$1,500.00');
+  await tablet.tap('Settings');
+  await expect(tablet.getText('Saved on this device only')).toBeVisible();
+});

@@ -76,3 +76,13 @@ test.each(['pullRecords', 'listInvoices'])(
     expect(phone.storage.listRecords()).toEqual([]);
   },
 );
+
+test('a reinstalled app whose account was erased starts afresh', async () => {
+  await deletePhoneData();
+  tablet.keyValueStore.values.clear();
+  await tablet.launch();
+
+  await syncInOrder(phone, tablet);
+
+  expect(tablet.status).toMatchObject({ suspension: null, failure: null });
+});

@@ -146,6 +146,15 @@ test('a revoked device forgets the recovery key', async () => {
   expect(await tablet.engine.account.getRecoveryKey()).toBeNull();
 });
 
+test('a reinstalled app that still has its secrets gets its ledger back', async () => {
+  phone.keyValueStore.values.clear();
+
+  await phone.launch();
+  await phone.sync();
+
+  expect(phone.getAmount('fee')).toBe(100_00);
+});
+
 describe('a device restored from backup without its secrets', () => {
   let tablet;
 

@@ -1,4 +1,5 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
+import { exportText, restoreText } from '../../../test/support/exports';
 import { deleteTransaction } from '../transactions';
 import { importPaidInvoices } from './invoice-import';
 
@@ -43,6 +44,16 @@ test('a deleted invoice is not imported again', () => {
   builder.commit(importPaidInvoices, [INVOICE]);
 
   expect(builder.ledger.transactions).toEqual([]);
+});
+
+test('an invoice that a restore removed can be delivered again', () => {
+  const text = exportText(builder);
+  builder.commit(importPaidInvoices, [INVOICE]);
+  restoreText(builder, text);
+
+  builder.commit(importPaidInvoices, [INVOICE]);
+
+  expect(builder.ledger.transactions).toHaveLength(1);
 });
 
 test.each([

@@ -18,7 +18,7 @@ function getIncomeId({
   return `invoice:${externalInvoiceId}`;
 }
 
-/** Adds each invoice as business income, unless the ledger has it or once had it. */
+/** Adds each invoice as business income, unless the ledger has it or the user deleted it. */
 export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
   { settings, tombstones, transactions },
   invoices,
@@ -32,7 +32,9 @@ export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
   );
   const newInvoices = uniqBy(invoices, getIncomeId).filter((invoice) => {
     const id = getIncomeId(invoice);
-    return !knownIds.has(id) && !tombstones.has(id);
+    const tombstone = tombstones.get(id);
+    const isDeletedByUser = tombstone !== undefined && !tombstone.isRollback;
+    return !knownIds.has(id) && !isDeletedByUser;
   });
   // The sender's time zone can be a day ahead of this device's.
   const lastReceivedDate = addDays(today, 1);

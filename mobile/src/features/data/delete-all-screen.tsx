@@ -12,11 +12,22 @@ import {
   useSubmit,
   useToast,
 } from '../../components';
-import { deleteAllData, useAppDispatch, useLedger } from '../../store';
+import {
+  deleteAllData,
+  useAppDispatch,
+  useLedger,
+  useServices,
+  useSyncStatus,
+} from '../../store';
 import { ExportAllRow } from './export-rows';
 import { RecordCounts } from './record-counts';
 
 const CONFIRMATION_WORD = 'DELETE';
+
+const ACCOUNT_WARNING =
+  'Everything below is erased from this device and from sync, and your reminders stop. If you’re offline, the synced copy goes when you next connect. Your other devices will ask whether to keep their own.';
+const LOCAL_WARNING =
+  'Everything below is erased from this device, and your reminders stop. It isn’t syncing, so no other copy is touched.';
 
 const confirmationSchema = z.object({
   confirmation: z
@@ -33,6 +44,10 @@ export function DeleteAllScreen() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const ledger = useLedger();
+  const { backend } = useServices();
+  const { suspension } = useSyncStatus();
+  const canEraseAccount =
+    backend !== null && (suspension === null || suspension === 'disconnected');
   const form = useSchemaForm(confirmationSchema, { confirmation: '' });
 
   const deleteData = async () => {
@@ -63,7 +78,7 @@ export function DeleteAllScreen() {
         tone="danger"
         icon={TriangleAlert}
         title="This can’t be undone"
-        message="Everything below is erased from this device and from sync, and your reminders stop. Your other devices will ask whether to keep their own copy."
+        message={canEraseAccount ? ACCOUNT_WARNING : LOCAL_WARNING}
       />
       <Card>
         <RecordCounts ledger={ledger} />

@@ -9,8 +9,8 @@ import {
   Text,
 } from '../../components';
 import { formatRecoveryKey, type RecoveryKey } from '../../lib/sync';
+import { KeyScanner } from './key-scanner';
 import { RecoveryKeyField } from './recovery-key-field';
-import { ScanSheet } from './scan-sheet';
 import { SyncBanner } from './sync-banner';
 import { useIsSyncOn } from './use-is-sync-on';
 import { useJoinFlow } from './use-join-flow';
@@ -43,19 +43,14 @@ export function JoinScreen() {
         you no longer have it, use the recovery key you saved.
       </Text>
       <Button
-        label="Scan the code"
+        label={isScanning ? 'Stop scanning' : 'Scan the code'}
         variant="secondary"
         icon={ScanLine}
         disabled={isJoining}
-        onPress={() => setIsScanning(true)}
+        onPress={() => setIsScanning(!isScanning)}
       />
+      {isScanning && <KeyScanner onScan={submitScannedKey} />}
       <RecoveryKeyField control={form.control} />
-      {isScanning && (
-        <ScanSheet
-          onScan={submitScannedKey}
-          onClose={() => setIsScanning(false)}
-        />
-      )}
       {mergePrompt && (
         <ConfirmSheet
           title="Merge this device’s records?"

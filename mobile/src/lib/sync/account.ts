@@ -86,10 +86,13 @@ export class Account {
 
   /** Stops syncing, and keeps the ledger and its queue. Only `disconnected` keeps the key. */
   async suspend(suspension: Suspension): Promise<void> {
+    const isKeyLost = suspension !== 'disconnected';
+    // The iOS keychain outlives an uninstall, so a fresh install can be refused too.
+    if (isKeyLost && this.replica.isEmpty()) return this.startOver();
+
     const replica = this.replaceReplica();
     await replica.updateState({ suspension });
-    if (suspension !== 'disconnected')
-      await replica.updateCredentials(() => ({ account: null }));
+    if (isKeyLost) await replica.updateCredentials(() => ({ account: null }));
   }
 
   /** Makes the next session create an account under a new recovery key. */

@@ -2,17 +2,16 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Banner, FieldError, LinkButton, Sheet } from '../../components';
+import { Banner, FieldError, LinkButton } from '../../components';
 import { type RecoveryKey, recoveryKeyInputSchema } from '../../lib/sync';
 import { useServices } from '../../store';
 import { radius, useColors } from '../../theme';
 
-interface ScanSheetProps {
+interface KeyScannerProps {
   onScan: (recoveryKey: RecoveryKey) => void;
-  onClose: () => void;
 }
 
-export function ScanSheet({ onScan, onClose }: ScanSheetProps) {
+export function KeyScanner({ onScan }: KeyScannerProps) {
   const colors = useColors();
   const { qrScanner } = useServices();
   const [isPermitted, setIsPermitted] = useState<boolean | null>(null);
@@ -32,7 +31,7 @@ export function ScanSheet({ onScan, onClose }: ScanSheetProps) {
   };
 
   return (
-    <Sheet title="Scan the code" onClose={onClose}>
+    <>
       {isPermitted === false ? (
         <Banner
           tone="caution"
@@ -52,13 +51,13 @@ export function ScanSheet({ onScan, onClose }: ScanSheetProps) {
         </View>
       )}
       <FieldError>{error}</FieldError>
-    </Sheet>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   viewfinder: {
-    aspectRatio: 1,
+    aspectRatio: 4 / 3,
     borderRadius: radius.deepCard,
     overflow: 'hidden',
   },
