@@ -338,7 +338,7 @@ components:
         checkpoint: { $ref: '#/components/schemas/Checkpoint' }
     RecordPage:
       type: object
-      required: [records, cursor, more, remainingCount, checkpoint]
+      required: [records, cursor, more, remainingCount, checkpoint, hasInvoices]
       properties:
         records:
           type: array
@@ -347,6 +347,9 @@ components:
         more: { type: boolean }
         remainingCount: { type: integer, minimum: 0 }
         checkpoint: { $ref: '#/components/schemas/Checkpoint' }
+        hasInvoices:
+          type: boolean
+          description: True if invoices are waiting. It spares each poll a second request.
 
     CompanionKeyRequest:
       type: object

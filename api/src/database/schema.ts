@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -67,7 +68,11 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
-    index().on(table.accountId, table.position),
+    // Partial, so that only queries by position can use it. For an account newer
+    // than its statistics, the planner would otherwise scan it for each id lookup.
+    index()
+      .on(table.accountId, table.position)
+      .where(sql`${table.position} > 0`),
   ],
 );
 

@@ -3,5 +3,9 @@ import { Module } from '@nestjs/common';
 import { InvoicesController } from './invoices.controller';
 import { InvoicesService } from './invoices.service';
 
-@Module({ controllers: [InvoicesController], providers: [InvoicesService] })
+@Module({
+  controllers: [InvoicesController],
+  providers: [InvoicesService],
+  exports: [InvoicesService],
+})
 export class InvoicesModule {}

@@ -13,6 +13,7 @@ import { formatCursor, getNextPosition, parseCursor } from '../database/cursor';
 import { DatabaseService } from '../database/database.service';
 import { accounts } from '../database/schema';
 import { ApiError } from '../http/api-error';
+import { InvoicesService } from '../invoices/invoices.service';
 import { exchangeCheckpoint } from './checkpoint';
 import {
   countRecordsAfter,
@@ -26,6 +27,7 @@ export type SyncQuery = NonNullable<PullRecordsData['query']>;
 export class SyncService {
   constructor(
     private readonly database: DatabaseService,
+    private readonly invoices: InvoicesService,
     @Inject(CONFIG) private readonly config: Config,
   ) {}
 
@@ -74,11 +76,10 @@ export class SyncService {
   async pullRecords(device: Principal, query: SyncQuery): Promise<RecordPage> {
     const { executor } = this.database;
     const sincePosition = parseCursor(query.since);
-    const rows = await selectRecordPage(
-      executor,
-      device.accountId,
-      sincePosition,
-    );
+    const [rows, hasInvoices] = await Promise.all([
+      selectRecordPage(executor, device.accountId, sincePosition),
+      this.invoices.hasInvoices(device.accountId),
+    ]);
     const lastRow = rows.at(-1);
     const remainingCount = lastRow
       ? await countRecordsAfter(executor, device.accountId, lastRow.position)
@@ -100,6 +101,7 @@ export class SyncService {
       more: remainingCount > 0,
       remainingCount,
       checkpoint,
+      hasInvoices,
     };
   }
 }

@@ -35,6 +35,15 @@ describeBackends((createAccounts) => {
     expect(await listInvoices()).toEqual([lateArrival]);
   });
 
+  test('a pull says whether the account has invoices waiting', async () => {
+    expect(await client.pullRecords(token)).toMatchObject({
+      hasInvoices: true,
+    });
+    expect(await client.pullRecords(otherAccountToken)).toMatchObject({
+      hasInvoices: false,
+    });
+  });
+
   test('lists a companion key without its secret', async () => {
     expect((await client.listCompanionKeys(token)).keys).toEqual([
       { id: companion.id, label: null, createdAt: expect.any(String) },

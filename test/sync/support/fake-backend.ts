@@ -109,6 +109,7 @@ export class FakeBackend {
         return {
           ...page,
           records: items,
+          hasInvoices: device.account.invoices.size > 0,
           checkpoint: String(device.checkpoint),
         };
       },

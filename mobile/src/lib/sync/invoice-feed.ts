@@ -54,7 +54,7 @@ export async function importInvoiceFeed(
   importer: InvoiceImporter,
 ): Promise<Cursor | undefined> {
   let cursor: Cursor | undefined;
-  let hasMore = importer.isEnabled();
+  let hasMore = true;
   while (hasMore) {
     const page = await session.backend.listInvoices(session.token, cursor);
     if (page.invoices.length === 0) break;

@@ -37,34 +37,41 @@ export class Pull {
   async run(
     today: CalendarDate,
     onProgress: (progress: SyncProgress) => void,
-  ): Promise<SyncPosition> {
-    const position = await this.downloadPages(onProgress);
-    if (position.cursor !== this.startPosition?.cursor)
-      await this.mergeRecords(position, today);
-    return position;
-  }
-
-  private async downloadPages(
-    onProgress: (progress: SyncProgress) => void,
-  ): Promise<SyncPosition> {
-    const { backend, token } = this.session;
-    const tokenFingerprint = getFingerprint(token);
-    for (;;) {
-      const { records, cursor, checkpoint, more, remainingCount } =
-        await backend.pullRecords(token, {
-          since: this.position?.cursor,
-          checkpoint: this.position?.checkpoint,
-        });
-      await Promise.all(records.map((record) => this.addRecord(record)));
-      this.position = { tokenFingerprint, cursor, checkpoint };
-      if (!more) return this.position;
-
+  ): Promise<{ position: SyncPosition; hasInvoices: boolean }> {
+    let page = await this.downloadNextPage();
+    while (page.more) {
       const completedCount = this.records.size;
       onProgress({
         completedCount,
-        totalCount: completedCount + remainingCount,
+        totalCount: completedCount + page.remainingCount,
       });
+      page = await this.downloadNextPage();
     }
+
+    const { position, hasInvoices } = page;
+    if (position.cursor !== this.startPosition?.cursor) {
+      await this.mergeRecords(position, today);
+    }
+    return { position, hasInvoices };
+  }
+
+  private async downloadNextPage() {
+    const { backend, replica, token } = this.session;
+    replica.assertOpen();
+    const { records, cursor, checkpoint, ...page } = await backend.pullRecords(
+      token,
+      {
+        since: this.position?.cursor,
+        checkpoint: this.position?.checkpoint,
+      },
+    );
+    await Promise.all(records.map((record) => this.addRecord(record)));
+    this.position = {
+      tokenFingerprint: getFingerprint(token),
+      cursor,
+      checkpoint,
+    };
+    return { ...page, position: this.position };
   }
 
   private async addRecord(encrypted: EncryptedRecord): Promise<void> {

@@ -113,13 +113,16 @@ export class SyncEngine {
       this.unfinishedPull = new Pull(session);
     }
     // Pulling first shows the import which invoices another device has deleted.
-    const position = await this.unfinishedPull.run(
+    const { position, hasInvoices } = await this.unfinishedPull.run(
       toCalendarDate(clock.now()),
       this.publishStatus,
     );
     this.unfinishedPull = null;
 
-    const invoiceCursor = await importInvoiceFeed(session, invoiceImporter);
+    const invoiceCursor =
+      hasInvoices && invoiceImporter.isEnabled()
+        ? await importInvoiceFeed(session, invoiceImporter)
+        : undefined;
     await pushQueuedRecords(session, position, this.publishStatus);
     // Only now does the server hold these invoices as encrypted records.
     if (invoiceCursor)

@@ -1,0 +1,2 @@
+DROP INDEX "records_account_id_position_index";--> statement-breakpoint
+CREATE INDEX "records_account_id_position_index" ON "records" USING btree ("account_id","position") WHERE "records"."position" > 0;
