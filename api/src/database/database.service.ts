@@ -41,12 +41,12 @@ export class DatabaseService implements OnModuleInit, OnApplicationShutdown {
       // Releases the row locks of an instance that vanished in mid-transaction.
       idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     });
-    // An unhandled 'error' event ends the process. The pool emits it for idle
-    // connections, and each client for itself while it is checked out.
+    // An unhandled 'error' event ends the process. Each client emits its own,
+    // and the pool repeats those of idle clients.
     const logConnectionError = (error: Error) =>
       this.logger.warn({ event: 'connection_lost', ...describeError(error) });
-    this.pool.on('error', logConnectionError);
     this.pool.on('connect', (client) => client.on('error', logConnectionError));
+    this.pool.on('error', () => undefined);
     this.executor = drizzle(this.pool);
   }
 
