@@ -54,6 +54,10 @@ export class TestDevice {
     return this.store.getState().ledger;
   }
 
+  get today() {
+    return this.store.getState().today;
+  }
+
   get status() {
     return this.store.getState().sync;
   }
@@ -90,7 +94,7 @@ export class TestDevice {
       id,
       kind: 'income',
       amount,
-      date: this.store.getState().today,
+      date: this.today,
       tag: 'business',
       categoryId: null,
       note: '',
