@@ -25,6 +25,7 @@ export const test = base.extend<
   { server: ScratchServer }
 >({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, runTests) => {
       buildApi();
       const server = await startScratchServer();
