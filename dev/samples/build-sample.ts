@@ -9,18 +9,17 @@ import {
   getDateInMonth,
   getDayOfMonth,
   getMonth,
+  getQuarterAmounts,
   getQuarterDueDate,
-  getQuarterRange,
   getYear,
   listOverdueOccurrences,
   listQuarterKeys,
   recordBalanceCheck,
+  saveTaxPayment,
   saveTaxProfile,
-  sliceByDate,
-  type TaxPayment,
   type TransactionFields,
 } from '@ebbwise/core';
-import { range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math';
 
 import { LedgerBuilder } from './ledger-builder';
 import type { Persona } from './personas';
@@ -58,28 +57,27 @@ function addBills(
   putDrafts(builder, payments);
 }
 
-/** Pays each past quarter's reserve on its due date. */
+/** Pays each past quarter's reserve on its due date, split with the state as the app suggests. */
 function addTaxPayments(builder: LedgerBuilder, firstYear: number): void {
-  const payments = range(firstYear, getYear(builder.today) + 1)
+  const pastQuarters = range(firstYear, getYear(builder.today) + 1)
     .flatMap(listQuarterKeys)
-    .map((key): Draft<TaxPayment> => ({
+    .filter((key) => getQuarterDueDate(key) < builder.today);
+  for (const key of pastQuarters) {
+    const { amountDue, safeHarborTopUp, stateDue } = getQuarterAmounts(
+      builder.ledger,
+      key,
+      builder.today,
+    );
+    const unpaidReserve = amountDue - safeHarborTopUp;
+    if (unpaidReserve === 0) continue;
+    builder.commit(saveTaxPayment, {
       ...key,
-      type: 'taxPayment',
       id: builder.createId(),
       date: getQuarterDueDate(key),
-      postedAt: 0,
-      federalAmount: sumBy(
-        sliceByDate(builder.ledger.transactions, getQuarterRange(key)),
-        ({ reserveAmount }) => reserveAmount,
-      ),
-      stateAmount: 0,
-    }));
-  putDrafts(
-    builder,
-    payments.filter(
-      ({ date, federalAmount }) => date < builder.today && federalAmount > 0,
-    ),
-  );
+      federalAmount: unpaidReserve - stateDue,
+      stateAmount: stateDue,
+    });
+  }
 }
 
 /** Builds the ledger of a persona who has used the app for `yearCount` years up to `today`. */
@@ -105,8 +103,6 @@ export function buildSample(
     ),
   );
   addBills(builder, persona.bills, yearCount);
-  addTaxPayments(builder, getYear(firstUseDate));
-  addGoals(builder, persona.goals);
   if (persona.taxProfile) {
     builder.commit(saveTaxProfile, {
       ...createTaxProfile(getYear(firstUseDate)),
@@ -114,6 +110,8 @@ export function buildSample(
       isIncomeComplete: true,
     });
   }
+  addTaxPayments(builder, getYear(firstUseDate));
+  addGoals(builder, persona.goals);
   builder.commit(recordBalanceCheck, {
     statedCash: persona.balance,
     areSavingsElsewhere: true,

@@ -82,3 +82,21 @@ test('back-filled income offers to record the quarter that was already paid', as
 
   await expect(app.getByTestId('balance')).toHaveText('$3,000.00');
 });
+
+test('a tax profile adds the least that avoids a penalty, and the outlook sees what the reserve lacks', async ({
+  app,
+}) => {
+  await completeOnboarding(app, { today: '2027-04-05', reserveRate: '1' });
+  await addIncome(app, '60000', { date: '2027-03-02' });
+  await app.getByTestId('upcoming-quarter').click();
+  await app.tap(/^What’s the least I can send/);
+  await app.getInput('Total tax').fill('4000');
+  await app.getInput('Adjusted gross income').fill('40000');
+  await app.save();
+  await expect(app.getByTestId('minimum-payment')).toHaveText('$1,000.00');
+
+  await app.launch({}, '/outlook');
+  await expect(app.getByTestId('known-item-row')).toContainText(
+    /Q1 2027 estimated tax.*−\$400\.00/,
+  );
+});

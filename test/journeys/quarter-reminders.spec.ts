@@ -79,3 +79,28 @@ test('Settings reschedules the reminders and sends a test', async ({ app }) => {
   await app.tap('Send a test reminder');
   await expect(getDelivered(app)).toContainText('Reminders are working');
 });
+
+test.describe('on a trip', () => {
+  // Chromium allows one time zone override at a time, so the test sets its own.
+  test.use({ timezoneId: '' });
+
+  test('the reminders move to the local hour on return to the foreground', async ({
+    app,
+    page,
+    context,
+  }) => {
+    const session = await context.newCDPSession(page);
+    await turnOnReminders(app);
+    await session.send('Emulation.setTimezoneOverride', {
+      timezoneId: 'Pacific/Marquesas',
+    });
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+    await app.tap('Settings');
+
+    await expect(app.getButton(/^Reminders/)).toContainText(
+      'Next Apr 8 at 9:00 AM',
+    );
+  });
+});

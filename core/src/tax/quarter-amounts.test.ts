@@ -102,6 +102,7 @@ describe('with a tax profile', () => {
       profitOverride: 100_000_00,
       priorYearAgi: 60_000_00,
       priorYearTax,
+      isIncomeComplete: true,
       ...overrides,
     });
     return builder;
@@ -132,6 +133,13 @@ describe('with a tax profile', () => {
     builder.today = '2027-04-16';
 
     expect(getSummary(builder, Q1).status).toBe('notNeeded');
+  });
+
+  test('a minimum of 0 from an uncertain forecast does not suppress overdue', () => {
+    const builder = createProfileBuilder(0, { isIncomeComplete: false });
+    builder.today = '2027-04-16';
+
+    expect(getSummary(builder, Q1).status).toBe('overdue');
   });
 
   test('a quarter that ended before the first income is not overdue', () => {

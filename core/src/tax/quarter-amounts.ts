@@ -4,6 +4,7 @@ import { sliceByDate } from '../collections';
 import { type CalendarDate, getYearRange } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { getForecastWarnings } from '../tax-estimate/forecast-warnings';
 import {
   estimateYearTax,
   type YearEstimate,
@@ -36,6 +37,8 @@ export interface QuarterAmounts extends QuarterIncome {
   paidAhead: Cents;
   /** Null without a tax profile. */
   safeHarbor: SafeHarbor | null;
+  /** True if the profit forecast behind `safeHarbor` has a warning. */
+  isForecastUncertain: boolean;
   /** What the safe harbor requires beyond the unpaid reserve. */
   safeHarborTopUp: Cents;
   amountDue: Cents;
@@ -111,6 +114,9 @@ export function getQuarterAmounts(
     released,
     paidAhead: Math.max(0, paidToDate - reserve),
     safeHarbor,
+    isForecastUncertain:
+      estimate !== null &&
+      Object.values(getForecastWarnings(ledger, estimate, today)).some(Boolean),
     safeHarborTopUp: amountDue - unpaidReserve,
     amountDue,
     federalDue: amountDue - stateDue,

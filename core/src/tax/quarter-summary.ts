@@ -54,19 +54,26 @@ export function isPaymentUrgent(status: QuarterStatus): boolean {
   return status === 'dueSoon' || status === 'overdue';
 }
 
+/** True if a reliable forecast shows that no federal payment is required. */
+export function isPaymentOptional({
+  safeHarbor,
+  isForecastUncertain,
+}: QuarterAmounts): boolean {
+  return safeHarbor?.minimumPayment === 0 && !isForecastUncertain;
+}
+
 function getPastQuarterStatus(
   ledger: Ledger,
   key: QuarterKey,
   today: CalendarDate,
 ): QuarterStatus {
-  const { incomeToDate, safeHarbor, amountDue } = getQuarterAmounts(
-    ledger,
-    key,
-    today,
-  );
-  const owed = safeHarbor ? safeHarbor.minimumPayment : amountDue;
+  const amounts = getQuarterAmounts(ledger, key, today);
   // No installment is required for a period that ended before the year's first income.
-  if (owed === 0 || incomeToDate === 0) return 'notNeeded';
+  const isOwed =
+    amounts.incomeToDate > 0 &&
+    amounts.amountDue > 0 &&
+    !isPaymentOptional(amounts);
+  if (!isOwed) return 'notNeeded';
 
   const isLaterQuarterPaid = ledger.taxPayments.some(
     ({ taxYear, quarter }) => taxYear === key.taxYear && quarter > key.quarter,

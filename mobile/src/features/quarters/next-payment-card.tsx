@@ -1,7 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, DeepCard, Icon, Touchable } from '../../components';
+import { Button, DeepCard, Touchable } from '../../components';
 import { useAppSelector } from '../../store';
 import { QuarterHeadline } from './quarter-headline';
 import { openPaymentForm, openQuarter } from './quarter-routes';
@@ -11,15 +10,8 @@ export function NextPaymentCard() {
   const summary = useAppSelector(selectNextTaxPayment);
   return (
     <DeepCard style={styles.card}>
-      <Touchable
-        testID="next-payment"
-        style={styles.link}
-        onPress={() => openQuarter(summary)}
-      >
-        <View style={styles.headline}>
-          <QuarterHeadline summary={summary} />
-        </View>
-        <Icon source={ChevronRight} color="onDeepMuted" size={18} />
+      <Touchable testID="next-payment" onPress={() => openQuarter(summary)}>
+        <QuarterHeadline summary={summary} hasChevron />
       </Touchable>
       <Button
         label="Mark quarter paid"
@@ -32,6 +24,4 @@ export function NextPaymentCard() {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  link: { flexDirection: 'row' },
-  headline: { flex: 1 },
 });

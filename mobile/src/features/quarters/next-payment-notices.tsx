@@ -2,6 +2,7 @@ import {
   countDaysBetween,
   formatDate,
   formatQuarter,
+  isPaymentOptional,
   isPaymentUrgent,
   type MoneyFormatter,
   type QuarterSummary,
@@ -26,10 +27,11 @@ import { openQuarter } from './quarter-routes';
 import { selectNextTaxPayment } from './selectors';
 
 function describeFunding(
-  { amountDue, uncoveredAmount, safeHarbor }: QuarterSummary,
+  summary: QuarterSummary,
   money: MoneyFormatter,
 ): string {
-  if (safeHarbor?.minimumPayment === 0) return 'No payment needed';
+  const { amountDue, uncoveredAmount } = summary;
+  if (isPaymentOptional(summary)) return 'No federal payment needed';
   if (uncoveredAmount > 0)
     return `${money.formatShort(uncoveredAmount)} more than your reserve`;
   return amountDue > 0

@@ -6,9 +6,10 @@ import {
   isAwaitingPayment,
   type QuarterSummary,
 } from '@ebbwise/core';
-import { StyleSheet } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
 
-import { LeadAmount, Text } from '../../components';
+import { Icon, LeadAmount, Text } from '../../components';
 import { useToday } from '../../store';
 import { describeAmountDue, STATUS_APPEARANCES } from './quarter-labels';
 
@@ -36,19 +37,33 @@ function getCaption(summary: QuarterSummary, today: CalendarDate): string {
   }
 }
 
+interface QuarterHeadlineProps {
+  summary: QuarterSummary;
+  hasChevron?: boolean;
+}
+
 /** The top of a deep card: the due date, the amount or the outcome, and why. */
-export function QuarterHeadline({ summary }: { summary: QuarterSummary }) {
+export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
   const today = useToday();
   const { status, dueDate, deadline, amountDue, paid } = summary;
+  const timing =
+    today > deadline
+      ? `was due ${formatDate(dueDate, today)}`
+      : `due ${formatWeekdayDate(dueDate, today)}`;
   return (
     <>
-      <Text
-        variant="caption"
-        color={status === 'overdue' ? 'onDeepDanger' : 'onDeepMuted'}
-      >
-        {formatQuarter(summary)} · {today > deadline ? 'was due' : 'due'}{' '}
-        {formatWeekdayDate(dueDate, today)}
-      </Text>
+      <View style={styles.header}>
+        <Text
+          variant="caption"
+          color={status === 'overdue' ? 'onDeepDanger' : 'onDeepMuted'}
+          style={styles.title}
+        >
+          {formatQuarter(summary)} · {timing}
+        </Text>
+        {hasChevron && (
+          <Icon source={ChevronRight} color="onDeepMuted" size={18} />
+        )}
+      </View>
       {status === 'paid' || isAwaitingPayment(status) ? (
         <LeadAmount
           amount={status === 'paid' ? paid : amountDue}
@@ -67,5 +82,7 @@ export function QuarterHeadline({ summary }: { summary: QuarterSummary }) {
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
   outcome: { marginVertical: 8 },
 });

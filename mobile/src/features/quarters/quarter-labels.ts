@@ -4,6 +4,7 @@ import {
   formatDate,
   formatDateRange,
   getQuarterRange,
+  isPaymentOptional,
   type QuarterKey,
   type QuarterStatus,
   type QuarterSummary,
@@ -63,12 +64,12 @@ export function describeTimeLeft(
 
 /** Says in a few words where `amountDue` comes from. */
 export function describeAmountDue(summary: QuarterSummary): string {
-  const { amountDue, reserved, reservedToDate, safeHarbor } = summary;
+  const { amountDue, reserved, reservedToDate } = summary;
   const period = formatIncomePeriod(summary);
-  if (safeHarbor?.minimumPayment === 0)
-    return 'No payment is needed to avoid a penalty';
+  if (isPaymentOptional(summary))
+    return 'Optional: the IRS needs no payment now';
   if (summary.safeHarborTopUp > 0) return 'The least that avoids a penalty';
-  if (reservedToDate === 0) return `Nothing reserved from ${period} income`;
+  if (reservedToDate === 0) return `Nothing reserved for ${period}`;
   if (amountDue === reserved) return `Reserved from ${period} income`;
   return amountDue > reserved
     ? 'Includes what’s left from earlier quarters'

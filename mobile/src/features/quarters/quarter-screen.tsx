@@ -14,6 +14,7 @@ import { PeriodSection } from './period-section';
 import { QuarterActions } from './quarter-actions';
 import { QuarterHeadline } from './quarter-headline';
 import { openPaymentForm, useRouteQuarter } from './quarter-routes';
+import { SafeHarborSection } from './safe-harbor-section';
 
 function getPaymentButtonLabel(status: QuarterStatus): string {
   if (status === 'paid') return 'Add another payment';
@@ -41,6 +42,7 @@ export function QuarterScreen() {
       <QuarterActions summary={summary} />
       <PaymentsSection summary={summary} />
       {hasAmount && <AmountSection summary={summary} />}
+      {hasAmount && <SafeHarborSection summary={summary} />}
       <PeriodSection summary={summary} />
       {isAwaiting && <HowToPaySection taxYear={summary.taxYear} />}
       {isAwaiting && <PermissionNotice />}

@@ -10,7 +10,7 @@ import {
 } from '@ebbwise/core';
 import { upperFirst } from 'es-toolkit/string';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable, useMoney } from '../../components';
 import { useAppSelector, useLedger, useToday } from '../../store';
@@ -24,6 +24,9 @@ import { openQuarter } from './quarter-routes';
 import { selectNextTaxPayment } from './selectors';
 
 const MARKER_SIZE = 32;
+
+/** Under this window width, at a font scale of 1, each date goes below its quarter. */
+const MIN_INLINE_TITLE_WIDTH = 360;
 
 /** A larger amount does not fit a quarter of the card's width. */
 const MAX_UNABBREVIATED_AMOUNT = 999_999_00;
@@ -50,6 +53,8 @@ function Connector({ isVisible }: { isVisible: boolean }) {
 function TimelineStep({ summary }: { summary: QuarterSummary }) {
   const colors = useColors();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleInline = width / fontScale >= MIN_INLINE_TITLE_WIDTH;
   const { quarter, status, dueDate } = summary;
   const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground, background } = TONES[tone];
@@ -70,7 +75,7 @@ function TimelineStep({ summary }: { summary: QuarterSummary }) {
         </View>
         <Connector isVisible={quarter < 4} />
       </View>
-      <View style={styles.title}>
+      <View style={[styles.title, isTitleInline && styles.inlineTitle]}>
         <Text variant="captionStrong">Q{quarter}</Text>
         <Text variant="caption">{dueDay}</Text>
       </View>
@@ -137,11 +142,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 4,
-    paddingHorizontal: 5,
-  },
+  title: { alignItems: 'center', justifyContent: 'center' },
+  inlineTitle: { flexDirection: 'row', gap: 4 },
 });
