@@ -31,7 +31,7 @@ function describeFunding(
   money: MoneyFormatter,
 ): string {
   const { amountDue, uncoveredAmount } = summary;
-  if (isPaymentOptional(summary)) return 'No federal payment needed';
+  if (amountDue === 0 && isPaymentOptional(summary)) return 'No payment needed';
   if (uncoveredAmount > 0)
     return `${money.formatShort(uncoveredAmount)} more than your reserve`;
   return amountDue > 0

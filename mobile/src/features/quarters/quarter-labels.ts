@@ -66,8 +66,8 @@ export function describeTimeLeft(
 export function describeAmountDue(summary: QuarterSummary): string {
   const { amountDue, reserved, reservedToDate } = summary;
   const period = formatIncomePeriod(summary);
-  if (isPaymentOptional(summary))
-    return 'Optional: the IRS needs no payment now';
+  if (amountDue === 0 && isPaymentOptional(summary))
+    return 'No payment is needed to avoid a penalty';
   if (summary.safeHarborTopUp > 0) return 'The least that avoids a penalty';
   if (reservedToDate === 0) return `Nothing reserved for ${period}`;
   if (amountDue === reserved) return `Reserved from ${period} income`;
