@@ -192,7 +192,7 @@ export const driver: Persona = {
       name: 'Rideshare insurance',
       amount: 190_00,
       dueInDays: 9,
-      categoryId: 'insurance',
+      categoryId: 'carAndTruck',
       isAutopay: true,
     },
     {
