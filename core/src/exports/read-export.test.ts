@@ -68,7 +68,7 @@ describe('a rejected file', () => {
     ['notAnExport', 'Date,Description,Amount'],
     ['notAnExport', '{ "formatVersion": 1, "records": [] }'],
     ['malformed', TEXT.replace('"income",', '"income"')],
-    ['malformed', editExport((json) => delete json.records)],
+    ['invalidHeader', editExport((json) => delete json.records)],
     ['newerVersion', '{ "format": "ebbwise-export", "formatVersion": 2 }'],
     ['missingSettings', editExport((json) => (json.records = []))],
     ['duplicateRecord', editExport(({ records }) => records.push(records[0]))],
@@ -94,6 +94,7 @@ describe('a rejected file', () => {
   test.each([
     ['income', { amount: 12.5 }, 'amount'],
     ['income', { date: '2026-02-30' }, 'date'],
+    ['income', { type: 'Transaction' }, 'type'],
     ['deleted', { deletedOn: null }, 'deletedOn'],
     ['setting:reserveRate', { value: 99_00 }, 'value'],
     ['setting:reserveRate', { value: undefined }, 'value'],

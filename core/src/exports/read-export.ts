@@ -28,6 +28,7 @@ export type ExportProblem =
         | 'newerVersion'
         | 'missingSettings';
     }
+  | { cause: 'invalidHeader'; field: string }
   /** `recordNumber` counts from 1. */
   | { cause: 'duplicateRecord'; recordNumber: number }
   | { cause: 'invalidRecord'; recordNumber: number; field: string };
@@ -42,7 +43,7 @@ export class ExportFileError extends Error {
 }
 
 const FORMAT_MARKER = new RegExp(`"format"\\s*:\\s*"${EXPORT_FORMAT}"`);
-const CLOSING_BRACKETS = /\n\s*\]\s*\}/;
+const CLOSING_BRACKETS = /\n\s*\][\s,]*\}/;
 
 /** The one field that every version has. */
 const versionSchema = z.object({ formatVersion: z.int().positive() });
@@ -74,9 +75,10 @@ function parseEnvelope(text: string): z.infer<typeof envelopeSchema> {
   if (version > EXPORT_FORMAT_VERSION)
     throw new ExportFileError({ cause: 'newerVersion' });
 
-  const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) throw new ExportFileError({ cause: 'malformed' });
-  return envelope;
+  const { data: envelope, error } = envelopeSchema.safeParse(json);
+  if (envelope) return envelope;
+  const field = String(error.issues[0]?.path[0] ?? 'format');
+  throw new ExportFileError({ cause: 'invalidHeader', field });
 }
 
 function* validateRecords(values: unknown[]): IncrementalTask<StoredRecord[]> {

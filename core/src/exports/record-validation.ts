@@ -24,6 +24,11 @@ const VALUE_SCHEMAS_BY_SETTING_KEY = new Map<string, z.ZodType>(
   ]),
 );
 
+/** The pattern rejects an edited type such as `Bill`, which would otherwise hide its record. */
+const unknownRecordSchema = storedRecordSchema.extend({
+  type: z.string().regex(/^[a-z][A-Za-z0-9]*$/),
+});
+
 function getSettingSchema(record: StoredRecord): z.ZodType {
   const key = 'key' in record ? String(record.key) : '';
   return settingEntrySchema.extend({
@@ -35,7 +40,7 @@ function getSettingSchema(record: StoredRecord): z.ZodType {
 function getRecordSchema(record: StoredRecord): z.ZodType {
   if (isTombstone(record)) return tombstoneSchema;
   if (record.type === 'setting') return getSettingSchema(record);
-  return SCHEMAS_BY_TYPE.get(record.type) ?? storedRecordSchema;
+  return SCHEMAS_BY_TYPE.get(record.type) ?? unknownRecordSchema;
 }
 
 /**

@@ -21,6 +21,8 @@ export function describeReadError(error: unknown): string {
       return 'The file was made by a newer version of Ebbwise. Update the app, then try again.';
     case 'missingSettings':
       return 'The file is incomplete: its settings are missing. Try another copy.';
+    case 'invalidHeader':
+      return `The file is damaged: “${problem.field}” can’t be read. Try another copy.`;
     case 'duplicateRecord':
       return `The file is damaged: item ${problem.recordNumber} repeats an earlier one. Try another copy.`;
     case 'invalidRecord':
