@@ -33,6 +33,7 @@ export * from './overlays/date-sheet';
 export * from './overlays/option-sheet';
 export * from './overlays/sheet';
 export * from './overlays/toast';
+export * from './paged-rows';
 export * from './pill';
 export * from './progress-bar';
 export * from './radio-list';

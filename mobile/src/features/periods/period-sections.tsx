@@ -4,13 +4,12 @@ import {
   type Transaction,
 } from '@ebbwise/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import {
-  Button,
   Checkbox,
   Footnote,
   LinkButton,
+  PagedRows,
   RowGroup,
   Section,
 } from '../../components';
@@ -21,8 +20,6 @@ import {
   openNewTransaction,
   TransactionRow,
 } from '../transactions';
-
-const EXPENSE_PAGE_SIZE = 15;
 
 function PaycheckRow({ income }: { income: Transaction }) {
   const commit = useCommit();
@@ -101,25 +98,15 @@ export function OtherSpendingSection({
 }: {
   expenses: Transaction[];
 }) {
-  const [visibleCount, setVisibleCount] = useState(EXPENSE_PAGE_SIZE);
   if (expenses.length === 0) return null;
   return (
     <Section title="Other spending">
-      <RowGroup>
-        {expenses
-          .slice(-visibleCount)
-          .reverse()
-          .map((expense) => (
-            <TransactionRow key={expense.id} transaction={expense} showsDate />
-          ))}
-      </RowGroup>
-      {expenses.length > visibleCount && (
-        <Button
-          label="Show more"
-          variant="secondary"
-          onPress={() => setVisibleCount(visibleCount * 2)}
-        />
-      )}
+      <PagedRows
+        items={[...expenses].reverse()}
+        renderRow={(expense) => (
+          <TransactionRow key={expense.id} transaction={expense} showsDate />
+        )}
+      />
     </Section>
   );
 }

@@ -16,12 +16,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import {
-  Button,
   Card,
   ConfirmSheet,
   type IconSource,
   ListRow,
-  RowGroup,
+  PagedRows,
   Section,
   Text,
   useMoney,
@@ -29,8 +28,6 @@ import {
 import { openPaymentForm } from '../quarters';
 import { useCommit } from '../saving';
 import { describeSettlement, openSettlement } from './settlement-links';
-
-const PAGE_SIZE = 25;
 
 function describeMovement(
   { event }: ReserveMovement,
@@ -112,7 +109,6 @@ export function MovementsSection({
 }: {
   movements: readonly ReserveMovement[];
 }) {
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <Section title="History">
       {movements.length === 0 ? (
@@ -123,20 +119,11 @@ export function MovementsSection({
           </Text>
         </Card>
       ) : (
-        <RowGroup>
-          {movements
-            .slice(-rowCount)
-            .reverse()
-            .map((movement) => (
-              <MovementRow key={movement.event.id} movement={movement} />
-            ))}
-        </RowGroup>
-      )}
-      {movements.length > rowCount && (
-        <Button
-          label="Show earlier"
-          variant="plain"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        <PagedRows
+          items={[...movements].reverse()}
+          renderRow={(movement) => (
+            <MovementRow key={movement.event.id} movement={movement} />
+          )}
         />
       )}
     </Section>

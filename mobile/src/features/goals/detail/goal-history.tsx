@@ -13,22 +13,18 @@ import Flag from 'lucide-react-native/icons/flag';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { useState } from 'react';
 
 import {
-  Button,
   Footnote,
   ListRow,
   type ListRowProps,
-  RowGroup,
+  PagedRows,
   Section,
   useMoney,
 } from '../../../components';
 import { useToday } from '../../../store';
 import { getTransactionTitle } from '../../transactions';
 import { describeAllocation } from '../goal-labels';
-
-const HISTORY_PAGE_SIZE = 12;
 
 function describeMovement(
   movement: GoalMovement,
@@ -70,7 +66,6 @@ function describeMovement(
 export function GoalHistory({ state }: { state: GoalState }) {
   const money = useMoney();
   const today = useToday();
-  const [visibleCount, setVisibleCount] = useState(HISTORY_PAGE_SIZE);
   const movements = listGoalHistory(state);
 
   return (
@@ -80,8 +75,9 @@ export function GoalHistory({ state }: { state: GoalState }) {
           Nothing yet. Money that goes in or out will be listed here.
         </Footnote>
       ) : (
-        <RowGroup>
-          {movements.slice(0, visibleCount).map((movement) => (
+        <PagedRows
+          items={movements}
+          renderRow={(movement) => (
             <ListRow
               key={movement.recordId}
               testID="goal-movement"
@@ -90,14 +86,7 @@ export function GoalHistory({ state }: { state: GoalState }) {
               valueColor={movement.amount > 0 ? 'good' : 'text'}
               {...describeMovement(movement, today, money)}
             />
-          ))}
-        </RowGroup>
-      )}
-      {movements.length > visibleCount && (
-        <Button
-          label="Show earlier"
-          variant="secondary"
-          onPress={() => setVisibleCount(visibleCount * 2)}
+          )}
         />
       )}
     </Section>

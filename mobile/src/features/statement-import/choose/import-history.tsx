@@ -2,9 +2,14 @@ import { formatDate } from '@ebbwise/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 
-import { formatCount, LinkButton, ListRow, Section } from '../../../components';
+import {
+  formatCount,
+  LinkButton,
+  ListRow,
+  PagedRows,
+  Section,
+} from '../../../components';
 import { useLedger, useToday } from '../../../store';
-import { PagedRows } from '../paged-rows';
 import { UndoImportSheet } from '../undo-import-sheet';
 
 export function ImportHistory() {

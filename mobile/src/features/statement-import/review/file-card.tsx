@@ -16,13 +16,13 @@ import {
   LinkButton,
   ListRow,
   type ListRowProps,
+  PagedRows,
   RowGroup,
   Sheet,
   Text,
 } from '../../../components';
 import { useToday } from '../../../store';
 import { DatedRow } from '../dated-row';
-import { PagedRows } from '../paged-rows';
 
 interface NoticeRowProps<Item> extends Pick<ListRowProps, 'icon' | 'tone'> {
   /** Completes "3 rows". */

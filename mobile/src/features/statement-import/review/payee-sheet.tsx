@@ -14,11 +14,11 @@ import {
   Button,
   Checkbox,
   Footnote,
+  PagedRows,
   SegmentedControl,
   Sheet,
 } from '../../../components';
 import { DatedRow } from '../dated-row';
-import { PagedRows } from '../paged-rows';
 import { type DecisionProps, setMembership } from './decision-props';
 
 const TREATMENT_TEXTS: Record<Treatment, { label: string; effect: string }> = {

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, RowGroup } from '../../components';
+import { Button } from './button';
+import { RowGroup } from './card';
 
-const PAGE_SIZE = 30;
+const INITIAL_ROW_COUNT = 20;
 
 interface PagedRowsProps<Item> {
   items: readonly Item[];
@@ -12,7 +13,7 @@ interface PagedRowsProps<Item> {
 
 /** A card of rows that grows on request, for use inside a scroll view. */
 export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   return (
     <>
       <RowGroup>{items.slice(0, visibleCount).map(renderRow)}</RowGroup>
@@ -20,7 +21,7 @@ export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>) {
         <Button
           label="Show more"
           variant="plain"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setVisibleCount(visibleCount * 2)}
         />
       )}
     </>
