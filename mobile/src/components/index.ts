@@ -32,6 +32,7 @@ export * from './overlays/confirm-sheet';
 export * from './overlays/date-sheet';
 export * from './overlays/option-sheet';
 export * from './overlays/sheet';
+export * from './overlays/sheet-modal';
 export * from './overlays/toast';
 export * from './paged-rows';
 export * from './pill';

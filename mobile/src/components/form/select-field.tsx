@@ -110,5 +110,6 @@ export function SelectField<Values extends FieldValues, Value>(
 }
 
 const styles = StyleSheet.create({
-  overlay: { width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { width: '100%', height: '100%', opacity: 0.001 },
 });

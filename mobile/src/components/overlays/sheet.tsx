@@ -1,13 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -18,10 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_OVERLAY_WIDTH, radius, spacing, useColors } from '../../theme';
 import { IconButton } from '../button';
 import { Text } from '../text';
+import { SheetModal } from './sheet-modal';
 import { ErrorToastOutlet } from './toast';
-
-/** Sheets are native modals that no view can cover, so the app lock hides them through this. */
-export const SheetVisibilityContext = createContext(true);
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -30,23 +22,12 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/**
- * A bottom sheet, open while it is mounted. To open a second one, render it
- * inside the first: iOS cannot present two sibling modals.
- */
+/** A bottom sheet, open while it is mounted. To follow it with another, see SheetModal. */
 export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={use(SheetVisibilityContext)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -92,7 +73,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
         </View>
         <ErrorToastOutlet />
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -44,7 +44,8 @@ export function AppLockGate({ children }: PropsWithChildren) {
 
   return (
     <>
-      <View aria-hidden={isCovered} style={styles.content}>
+      {/* If flattened while unlocked, locking would reparent the native navigation stack. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
         <SheetVisibilityContext value={!isCovered}>
           {children}
         </SheetVisibilityContext>

@@ -27,6 +27,7 @@ import {
   ListRow,
   RowGroup,
   Sheet,
+  SheetModal,
   Text,
   useMoney,
   useSchemaForm,
@@ -59,7 +60,10 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
     onClose();
     return commit(rule, occurrence, { undoMessage });
   };
-  const override = (changes: OverrideInput['changes'], undoMessage: string) => {
+  const saveOverride = (
+    changes: OverrideInput['changes'],
+    undoMessage: string,
+  ) => {
     onClose();
     return commit(
       overrideOccurrence,
@@ -74,76 +78,84 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
   const stopEditing = () => setEditedField(null);
 
   return (
-    <Sheet title={name} onClose={onClose}>
-      <Text color="muted">
-        {money.format(amount)} · {describeOccurrence(occurrence, today)}
-      </Text>
-      {status === 'unpaid' && (
-        <RowGroup>
-          <ListRow
-            icon={Check}
-            tone="good"
-            title="Mark paid today"
-            onPress={() => setPaid(markOccurrencePaid, `${name} marked paid`)}
-          />
-          <ListRow
-            icon={CalendarClock}
-            tone="action"
-            title="Move to another day"
-            onPress={() => setEditedField('dueDate')}
-          />
-          <ListRow
-            icon={Banknote}
-            tone="action"
-            title="Change this amount"
-            onPress={() => setEditedField('amount')}
-          />
-          <ListRow
-            icon={SkipForward}
-            title="Skip this one"
-            onPress={() => override({ isSkipped: true }, `${name} skipped`)}
-          />
-          <ListRow
-            icon={Pencil}
-            title="Edit the bill"
-            onPress={() => openScreen(`/bills/${billId}/edit`)}
-          />
-        </RowGroup>
-      )}
-      {status === 'skipped' && (
-        <RowGroup>
-          <ListRow
-            icon={Undo}
-            tone="action"
-            title="Don’t skip it"
-            onPress={() =>
-              override({ isSkipped: false }, `${name} is due again`)
-            }
-          />
-        </RowGroup>
-      )}
-      {payment && (
-        <RowGroup>
-          <ListRow
-            icon={Pencil}
-            tone="action"
-            title="Edit the payment"
-            subtitle="Change its date or amount"
-            onPress={() =>
-              openScreen({
-                pathname: '/transaction/[id]',
-                params: { id: payment.id },
-              })
-            }
-          />
-          <ListRow
-            icon={Undo}
-            title="Mark unpaid"
-            onPress={() =>
-              setPaid(markOccurrenceUnpaid, `${name} marked unpaid`)
-            }
-          />
-        </RowGroup>
+    <SheetModal label={name} onClose={editedField ? stopEditing : onClose}>
+      {editedField === null && (
+        <Sheet title={name} onClose={onClose}>
+          <Text color="muted">
+            {money.format(amount)} · {describeOccurrence(occurrence, today)}
+          </Text>
+          {status === 'unpaid' && (
+            <RowGroup>
+              <ListRow
+                icon={Check}
+                tone="good"
+                title="Mark paid today"
+                onPress={() =>
+                  setPaid(markOccurrencePaid, `${name} marked paid`)
+                }
+              />
+              <ListRow
+                icon={CalendarClock}
+                tone="action"
+                title="Move to another day"
+                onPress={() => setEditedField('dueDate')}
+              />
+              <ListRow
+                icon={Banknote}
+                tone="action"
+                title="Change this amount"
+                onPress={() => setEditedField('amount')}
+              />
+              <ListRow
+                icon={SkipForward}
+                title="Skip this one"
+                onPress={() =>
+                  saveOverride({ isSkipped: true }, `${name} skipped`)
+                }
+              />
+              <ListRow
+                icon={Pencil}
+                title="Edit the bill"
+                onPress={() => openScreen(`/bills/${billId}/edit`)}
+              />
+            </RowGroup>
+          )}
+          {status === 'skipped' && (
+            <RowGroup>
+              <ListRow
+                icon={Undo}
+                tone="action"
+                title="Don’t skip it"
+                onPress={() =>
+                  saveOverride({ isSkipped: false }, `${name} is due again`)
+                }
+              />
+            </RowGroup>
+          )}
+          {payment && (
+            <RowGroup>
+              <ListRow
+                icon={Pencil}
+                tone="action"
+                title="Edit the payment"
+                subtitle="Change its date or amount"
+                onPress={() =>
+                  openScreen({
+                    pathname: '/transaction/[id]',
+                    params: { id: payment.id },
+                  })
+                }
+              />
+              <ListRow
+                icon={Undo}
+                title="Mark unpaid"
+                onPress={() =>
+                  setPaid(markOccurrenceUnpaid, `${name} marked unpaid`)
+                }
+              />
+            </RowGroup>
+          )}
+        </Sheet>
       )}
       {editedField === 'dueDate' && (
         <DateSheet
@@ -151,7 +163,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
           value={dueDate}
           today={today}
           onSelect={(date) =>
-            override(
+            saveOverride(
               { dueDate: date },
               `${name} moved to ${formatDate(date, today)}`,
             )
@@ -163,7 +175,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
         <FormSheet
           title={name}
           form={amountForm}
-          onSubmit={(changes) => override(changes, `${name} changed`)}
+          onSubmit={(changes) => saveOverride(changes, `${name} changed`)}
           onClose={stopEditing}
         >
           <AmountField
@@ -176,6 +188,6 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
           />
         </FormSheet>
       )}
-    </Sheet>
+    </SheetModal>
   );
 }

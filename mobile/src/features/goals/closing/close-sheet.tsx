@@ -80,7 +80,6 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {' '}
           <ValueLine isTotal label="To goals" value={money.format(total)} />
           <ValueLine
             label={`Balance after this and unpaid bills${balanceDateNote}`}
