@@ -2,6 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { runSimulation } from './run-simulation';
 
+const PROGRESS_INTERVAL = 500;
+
 const { values } = parseArgs({
   options: {
     runs: { type: 'string', default: '10000' },
@@ -17,6 +19,7 @@ async function runSimulations(firstSeed, runCount) {
     await runSimulation(seed).catch((cause) => {
       throw new Error(`The run with seed ${seed} failed`, { cause });
     });
+    if (seed % PROGRESS_INTERVAL === 0) console.log(`Passed seed ${seed}`);
   }
   console.log(`${runCount} runs converged, from seed ${firstSeed}.`);
 }
