@@ -48,6 +48,14 @@ test('income entered as expected before a check and received after it moves the 
   expect(getBreakdown().cash).toBe(1400_00);
 });
 
+test('a planned expense that is moved to the day of a check, after it, moves the cash', () => {
+  const id = builder.addExpense(400_00, { date: '2026-09-10' });
+  builder.commit(recordBalanceCheck, { statedCash: 1000_00 });
+  builder.addExpense(400_00, { id });
+
+  expect(getBreakdown().cash).toBe(600_00);
+});
+
 test('earlier days roll backward from the check', () => {
   builder.addExpense(200_00, { date: '2026-09-02' });
   builder.commit(recordBalanceCheck, { statedCash: 1000_00 });

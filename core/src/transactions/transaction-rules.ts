@@ -66,11 +66,13 @@ export const saveTransaction: Rule<TransactionInput> = (
 ) => {
   const existing = findTransaction(ledger, input.id);
   const occurrence = findOccurrenceToSettle(ledger, input, existing);
+  const hasMovedCash =
+    existing && !existing.isExpected && existing.date <= today;
   const draft = createTransactionDraft({
     ...existing,
     ...input,
     isExpected: input.isExpected || input.date > today,
-    postedAt: existing && !existing.isExpected ? existing.postedAt : now,
+    postedAt: hasMovedCash ? existing.postedAt : now,
     reserveRate: input.reserveRate ?? getDefaultReserveRate(ledger, existing),
     billLink: occurrence ? toBillLink(occurrence) : null,
   });
