@@ -1,3 +1,4 @@
+export * from './automation';
 export * from './balance';
 export * from './bills';
 export * from './collections';

@@ -1,10 +1,9 @@
 import {
-  closeEndedPeriods,
+  AUTOMATIC_RULES,
   createPaySchedule,
   findGoalState,
   getBalance,
   getPeriodAt,
-  payAutopayBills,
   summarizePeriod,
   transferGoalMoney,
 } from '@ebbwise/core';
@@ -30,8 +29,7 @@ export function createManualBuilder() {
 /** Runs what the app runs by itself when it opens on `date`. */
 export function openAppOn(builder, date) {
   builder.today = date;
-  builder.commit(payAutopayBills, undefined);
-  builder.commit(closeEndedPeriods, undefined);
+  for (const rule of AUTOMATIC_RULES) builder.commit(rule, undefined);
 }
 
 export function addTransfer(builder, goalId, kind, amount) {

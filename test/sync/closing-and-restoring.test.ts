@@ -101,3 +101,19 @@ describe('restoring an export', () => {
     expect(tablet.getAmount('fee')).toBe(100_00);
   });
 });
+
+test('autopay under a clock that was a year ahead is reverted on both devices', async () => {
+  await phone.commit(saveBill, { ...RENT_BILL, isAutopay: true });
+  phone.now += 365 * DAY_MS;
+  await phone.launch();
+  await syncInOrder(phone, tablet);
+
+  phone.now -= 364 * DAY_MS;
+  await phone.launch();
+  await syncInOrder(phone, tablet, phone);
+
+  const latestDates = [phone, tablet].map(
+    ({ ledger }) => ledger.transactions.at(-1).date,
+  );
+  expect(latestDates).toEqual([RENT_BILL.nextDue, RENT_BILL.nextDue]);
+});

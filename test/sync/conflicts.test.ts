@@ -132,6 +132,22 @@ test('autopay on a stale device does not restore a payment that the user removed
   expect(await readAfterSync(countTransactions)).toEqual([0, 0]);
 });
 
+test('autopay on one device and a linked expense on the other pay the rent once', async () => {
+  await phone.commit(saveBill, { ...RENT_BILL, isAutopay: true });
+  await syncInOrder(phone, tablet);
+  await phone.saveIncome('check', 1500_00, {
+    kind: 'expense',
+    tag: 'personal',
+    billId: 'rent',
+  });
+  tablet.now += DAY_MS;
+  await tablet.launch();
+  await syncInOrder(phone, tablet);
+
+  const readIds = ({ ledger }) => ledger.transactions.map(({ id }) => id);
+  expect(await readAfterSync(readIds)).toEqual([['check'], ['check']]);
+});
+
 test('a record type from a later version passes through unchanged', async () => {
   const record = { type: 'mileageTrip', id: 'trip', updatedAt: 5, miles: 12 };
   await phone.storage.write([record]);

@@ -1,5 +1,6 @@
 import type { Change, Draft, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
+import { findUserDeletion } from '../ledger/record';
 import {
   createTransactionDraft,
   type Transaction,
@@ -19,6 +20,7 @@ import {
 import {
   getGeneratedPaymentKey,
   isGeneratedPayment,
+  listPaymentGroups,
   toBillLink,
 } from './payments';
 
@@ -90,16 +92,11 @@ export function overrideOccurrence(
 }
 
 /** Pays each autopay occurrence that has fallen due, dated on its due date. */
-export const payAutopayBills: Rule<undefined> = (ledger, _, { today }) => {
+export const payAutopayBills: Rule<undefined> = (ledger, _, { today, now }) => {
   const isReversedByUser = (occurrence: Occurrence) => {
-    const tombstone = ledger.tombstones.get(
-      getGeneratedPaymentKey(occurrence).id,
-    );
-    return (
-      tombstone !== undefined &&
-      !tombstone.isRollback &&
-      tombstone.deletedOn >= occurrence.dueDate
-    );
+    const { id } = getGeneratedPaymentKey(occurrence);
+    const deletion = findUserDeletion(ledger.tombstones, id);
+    return deletion !== undefined && deletion.deletedOn >= occurrence.dueDate;
   };
   return {
     isAutomatic: true,
@@ -110,9 +107,23 @@ export const payAutopayBills: Rule<undefined> = (ledger, _, { today }) => {
       .map((occurrence) =>
         createGeneratedPayment(occurrence, {
           date: occurrence.dueDate,
-          // Equal on every device, and after a same-day balance check only if the bill is.
-          postedAt: findBill(ledger, occurrence.billId)?.updatedAt ?? 0,
+          // After a same-day balance check only if the bill was saved after it.
+          postedAt: Math.min(
+            now,
+            findBill(ledger, occurrence.billId)?.updatedAt ?? 0,
+          ),
         }),
       ),
   };
 };
+
+/** Removes each generated payment whose occurrence another device paid with a linked expense. */
+export function removeReplacedPayments({ transactions }: Ledger): Change {
+  return {
+    isAutomatic: true,
+    isRollback: true,
+    remove: listPaymentGroups(transactions)
+      .filter(({ payments }) => payments.length > 1)
+      .flatMap(({ payments }) => payments.filter(isGeneratedPayment)),
+  };
+}

@@ -88,14 +88,25 @@ function createPlannedOccurrence(
   };
 }
 
-export function findOccurrence(
+/** Returns the occurrence as its bill and override define it, ignoring any payment. */
+export function findPlannedOccurrence(
   ledger: Ledger,
   { billId, cycle }: OccurrenceKey,
 ): Occurrence | undefined {
-  const group = indexPayments(ledger.transactions).get(billId)?.get(cycle);
-  if (group) return createPaidOccurrence(ledger, group);
   const bill = findBill(ledger, billId);
   return bill && createPlannedOccurrence(ledger, bill, cycle);
+}
+
+export function findOccurrence(
+  ledger: Ledger,
+  key: OccurrenceKey,
+): Occurrence | undefined {
+  const group = indexPayments(ledger.transactions)
+    .get(key.billId)
+    ?.get(key.cycle);
+  return group
+    ? createPaidOccurrence(ledger, group)
+    : findPlannedOccurrence(ledger, key);
 }
 
 function compareOccurrences(a: Occurrence, b: Occurrence): number {

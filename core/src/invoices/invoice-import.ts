@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
 
-import { addDays, type CalendarDate } from '../dates';
+import type { CalendarDate } from '../dates';
 import type { Rule } from '../ledger/change';
+import { findUserDeletion } from '../ledger/record';
 import type { Cents } from '../money';
 import { createTransactionDraft } from '../transactions/transaction';
 
@@ -22,7 +23,7 @@ function getIncomeId({
 export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
   { settings, tombstones, transactions },
   invoices,
-  { today, now },
+  { now },
 ) => {
   // An income that was merged with an invoice keeps its own id.
   const knownIds = new Set(
@@ -32,12 +33,8 @@ export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
   );
   const newInvoices = uniqBy(invoices, getIncomeId).filter((invoice) => {
     const id = getIncomeId(invoice);
-    const tombstone = tombstones.get(id);
-    const isDeletedByUser = tombstone !== undefined && !tombstone.isRollback;
-    return !knownIds.has(id) && !isDeletedByUser;
+    return !knownIds.has(id) && !findUserDeletion(tombstones, id);
   });
-  // The sender's time zone can be a day ahead of this device's.
-  const lastReceivedDate = addDays(today, 1);
   return {
     isAutomatic: true,
     put: newInvoices.map((invoice) =>
@@ -50,7 +47,6 @@ export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
         note: `Invoice ${invoice.externalInvoiceId}`,
         source: 'invoice',
         externalInvoiceId: invoice.externalInvoiceId,
-        isExpected: invoice.paidOn > lastReceivedDate,
         reserveRate: settings.reserveRate,
         postedAt: now,
       }),

@@ -26,7 +26,7 @@ export interface Change {
    * versions of a record, the one with the higher stamp wins. Defaults to 0.
    */
   automaticStamp?: number;
-  /** Marks removals that undo an import, which a later import may write again. */
+  /** Marks removals of records that an import or an automatic rule may write again. */
   isRollback?: boolean;
 }
 

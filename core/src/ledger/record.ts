@@ -19,7 +19,7 @@ export type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 export const tombstoneSchema = storedRecordSchema.extend({
   deletedOn: calendarDateSchema,
-  /** Set by undoing an import and by a restore: the record may be written again. */
+  /** True if the user did not reject this record, so a rule may write it again. */
   isRollback: z.boolean().optional(),
 });
 
@@ -28,6 +28,15 @@ export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 export function isTombstone(record: StoredRecord): record is Tombstone {
   return 'deletedOn' in record;
+}
+
+/** Returns the tombstone of `id`, unless a rollback wrote it. */
+export function findUserDeletion(
+  tombstones: ReadonlyMap<string, Tombstone>,
+  id: string,
+): Tombstone | undefined {
+  const tombstone = tombstones.get(id);
+  return tombstone?.isRollback ? undefined : tombstone;
 }
 
 export function createRecordSchema<

@@ -2,6 +2,7 @@ import { countBy } from 'es-toolkit/array';
 
 import { memoizeByReference } from '../../collections';
 import type { Ledger } from '../../ledger/ledger';
+import { findUserDeletion } from '../../ledger/record';
 import {
   getSignedAmount,
   type Transaction,
@@ -42,10 +43,8 @@ export function createStatusLookup(
   const transactions = indexTransactionsById(ledger.transactions);
   const links = new Map(ledger.importLinks.map((link) => [link.row.id, link]));
   const isExportedRow = createExportedRowDetector(ledger, entries);
-  const isDeletedByUser = (id: string) => {
-    const tombstone = ledger.tombstones.get(id);
-    return tombstone !== undefined && !tombstone.isRollback;
-  };
+  const isDeletedByUser = (id: string) =>
+    findUserDeletion(ledger.tombstones, id) !== undefined;
 
   return (entry) => {
     if (transactions.has(entry.id) || isExportedRow(entry)) return 'duplicate';

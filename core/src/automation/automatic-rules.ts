@@ -1,0 +1,20 @@
+import {
+  payAutopayBills,
+  removeReplacedPayments,
+} from '../bills/occurrence-rules';
+import { closeEndedPeriods } from '../goals/close-rules';
+import type { Rule } from '../ledger/change';
+import { reconcileInvoicePayouts } from '../statements/review/invoice-payouts';
+import { rollBackPrematureRecords } from './clock-correction';
+
+/**
+ * Run in this order at launch, and after each change of the ledger or the date.
+ * Each must return an empty change once it has caught up, or it would loop.
+ */
+export const AUTOMATIC_RULES: readonly Rule<undefined>[] = [
+  rollBackPrematureRecords,
+  removeReplacedPayments,
+  payAutopayBills,
+  reconcileInvoicePayouts,
+  closeEndedPeriods,
+];
