@@ -11,7 +11,12 @@ import type { Timestamp } from '../ledger/record';
 import { type Cents, sumAmounts } from '../money';
 import type { Transaction } from '../transactions/transaction';
 import { listEffectiveCloses } from './closes';
-import type { Allocation, GoalTransfer, PeriodClose } from './goal-records';
+import type {
+  Allocation,
+  Goal,
+  GoalTransfer,
+  PeriodClose,
+} from './goal-records';
 
 type GoalEvent = {
   goalId: string;
@@ -82,13 +87,17 @@ function listEvents(ledger: Ledger): GoalEvent[] {
  * Caps money in at the target and money out at what is saved. Rules apply the
  * same caps, but records merged from offline devices can exceed them together.
  */
-function getEffectiveAmount(event: GoalEvent, totals: GoalTotals): Cents {
+function getEffectiveAmount(
+  event: GoalEvent,
+  totals: GoalTotals,
+  minTarget: Cents,
+): Cents {
   switch (event.kind) {
     case 'startingAmount':
     case 'deposit':
     case 'allocation':
       return clamp(
-        event.source.target - totals.progress,
+        Math.max(event.source.target, minTarget) - totals.progress,
         0,
         event.source.amount,
       );
@@ -99,6 +108,17 @@ function getEffectiveAmount(event: GoalEvent, totals: GoalTotals): Cents {
   }
 }
 
+/**
+ * Returns the target under which the starting amount was last edited. That edit
+ * is backdated, and must not displace money added under an earlier, lower target.
+ */
+function getStartingTarget({ goalTransfers }: Ledger, goal: Goal): Cents {
+  const transfer = goalTransfers.find(
+    ({ kind, goalId }) => kind === 'startingAmount' && goalId === goal.id,
+  );
+  return Math.min(goal.target, transfer?.target ?? 0);
+}
+
 /** Returns every movement of every existing goal, oldest first. */
 export const listGoalMovements = memoizeByReference(
   (ledger: Ledger): GoalMovement[] => {
@@ -106,10 +126,17 @@ export const listGoalMovements = memoizeByReference(
     const totalsByGoal = new Map(
       ledger.goals.map(({ id }) => [id, EMPTY_GOAL_TOTALS]),
     );
+    const startingTargets = new Map(
+      ledger.goals.map((goal) => [goal.id, getStartingTarget(ledger, goal)]),
+    );
     return listEvents(ledger).flatMap((event) => {
       const previous = totalsByGoal.get(event.goalId);
       if (!previous) return [];
-      const amount = getEffectiveAmount(event, previous);
+      const amount = getEffectiveAmount(
+        event,
+        previous,
+        startingTargets.get(event.goalId) ?? 0,
+      );
       const keepsProgress =
         event.kind === 'purchase' || event.kind === 'release';
       const totals = {

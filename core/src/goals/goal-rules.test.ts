@@ -63,6 +63,15 @@ test('editing the starting amount replaces it', () => {
   expect(getSaved(builder, id)).toBe(30_00);
 });
 
+test('a starting amount raised past the former target keeps earlier allocations', () => {
+  const id = builder.addGoal(600_00);
+  builder.addIncome(700_00);
+  openAppOn(builder, '2027-03-08');
+  builder.addGoal(5000_00, { id, startingAmount: 2000_00 });
+
+  expect(getSaved(builder, id)).toBe(2600_00);
+});
+
 test('deleting a goal returns a starting amount that was kept elsewhere', () => {
   builder.commit(deleteGoal, builder.addGoal(500_00, OUTSIDE_SAVINGS));
 
