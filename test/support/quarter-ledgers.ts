@@ -38,14 +38,20 @@ export function addTaxPayment(builder, key, federalAmount, overrides = {}) {
   return input.id;
 }
 
-export function releaseReserve(builder, amount) {
+function commitAdjustment(builder, direction, amount) {
   builder.commit(adjustReserve, {
     id: builder.createId(),
     taxYear: 2027,
-    direction: 'release',
+    direction,
     amount,
   });
 }
+
+export const addToReserve = (builder, amount) =>
+  commitAdjustment(builder, 'add', amount);
+
+export const releaseReserve = (builder, amount) =>
+  commitAdjustment(builder, 'release', amount);
 
 export const getSummary = ({ ledger, today }, key) =>
   summarizeQuarter(ledger, key, today);

@@ -81,3 +81,11 @@ export function getEarlierDate(a: CalendarDate, b: CalendarDate): CalendarDate {
 export function getLaterDate(a: CalendarDate, b: CalendarDate): CalendarDate {
   return a > b ? a : b;
 }
+
+/** If the ranges share no day, the result starts after it ends. */
+export function intersectRanges(a: DateRange, b: DateRange): DateRange {
+  return {
+    start: getLaterDate(a.start, b.start),
+    end: getEarlierDate(a.end, b.end),
+  };
+}

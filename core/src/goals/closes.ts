@@ -2,8 +2,8 @@ import { compareStrings, memoizeByReference } from '../collections';
 import {
   addDays,
   type DateRange,
-  getEarlierDate,
   getLaterDate,
+  intersectRanges,
   MAX_DATE,
 } from '../dates';
 import type { PeriodClose } from './goal-records';
@@ -56,9 +56,6 @@ export function listUnclosedRanges(
   range: DateRange,
 ): DateRange[] {
   return listRangesBetweenCloses(closes)
-    .map(({ start, end }) => ({
-      start: getLaterDate(start, range.start),
-      end: getEarlierDate(end, range.end),
-    }))
+    .map((gap) => intersectRanges(gap, range))
     .filter(({ start, end }) => start <= end);
 }

@@ -1,9 +1,9 @@
-import { range } from 'es-toolkit/math';
+import { range, sumBy } from 'es-toolkit/math';
 
 import { sliceByDate } from '../collections';
 import { addDays, type CalendarDate, countDaysBetween } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import type { Cents } from '../money';
+import { type Cents, sumAmounts } from '../money';
 import {
   type DatedAmount,
   type IncomeProjection,
@@ -37,28 +37,28 @@ export interface IncomeEstimate {
   method: IncomeMethod;
   /** Net income per day. Index 0 is today. */
   amounts: Cents[];
+  /** The reserve that is withheld for each unit of `amounts`. */
+  reserveRatio: number;
 }
 
 /**
- * Returns the last year's received income per date, net of the current reserve
- * rate. Income with the usual pay's tag is left out: the schedule states it.
+ * Returns the last year's received incomes, net of the current reserve rate.
+ * Income with the usual pay's tag is left out: the schedule states it.
  */
-function listNetPayDays(
+function listNetIncomes(
   { transactions, settings }: Ledger,
   today: CalendarDate,
-): DatedAmount[] {
+): (DatedAmount & { reserve: Cents })[] {
   const { reserveRate } = settings;
   const scheduledTag = getActiveUsualPay(settings)?.tag;
   const incomes = sliceByDate(listIncomes(transactions), {
     start: addDays(today, 1 - INCOME_HISTORY_DAYS),
     end: today,
   }).filter(({ isExpected, tag }) => !isExpected && tag !== scheduledTag);
-  return sumByDate(
-    incomes.map(({ date, amount, tag }) => ({
-      date,
-      amount: splitIncome({ amount, tag, reserveRate }).net,
-    })),
-  );
+  return incomes.map(({ date, amount, tag }) => {
+    const { net, reserve } = splitIncome({ amount, tag, reserveRate });
+    return { date, amount: net, reserve };
+  });
 }
 
 function repeatPayment(
@@ -93,7 +93,7 @@ function estimateFromHistory(
   projection: IncomeProjection,
   today: CalendarDate,
   dayCount: number,
-): IncomeEstimate {
+): Pick<IncomeEstimate, 'method' | 'amounts'> {
   const { confidence, expectedDate, expectedAmount, gapDays } = projection;
   if (confidence === 'high' && expectedDate >= today) {
     const firstIndex = countDaysBetween(today, expectedDate);
@@ -140,7 +140,8 @@ export function estimateIncome(
   dayCount: number,
 ): IncomeEstimate | null {
   if (!hasEnoughHistory(ledger, today)) return null;
-  const payDays = listNetPayDays(ledger, today);
+  const incomes = listNetIncomes(ledger, today);
+  const payDays = sumByDate(incomes);
   const projection = projectIncome(payDays);
   if (!projection) return null;
 
@@ -168,6 +169,9 @@ export function estimateIncome(
   );
   return {
     method,
+    reserveRatio:
+      sumBy(incomes, ({ reserve }) => reserve) /
+      Math.max(1, sumAmounts(incomes)),
     amounts: knownIncomes.reduce((remainingAmounts, income) => {
       const index = countDaysBetween(today, income.date);
       return subtractInRange(

@@ -1,6 +1,12 @@
 import { listUnpaidOccurrences, type Occurrence } from '../bills/occurrences';
 import { compareStrings, sliceByDate } from '../collections';
-import { type CalendarDate, type DateRange, getLaterDate } from '../dates';
+import {
+  type CalendarDate,
+  type DateRange,
+  getLaterDate,
+  getYearRange,
+  intersectRanges,
+} from '../dates';
 import { getGoalAmount } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
@@ -13,6 +19,8 @@ import {
   type QuarterKey,
 } from '../tax/quarter-dates';
 import { getSignedAmount, type Transaction } from '../transactions/transaction';
+import type { IncomeEstimate } from './income-estimate';
+import { sumProjectedReserve } from './projected-reserve';
 import { listOutstandingPay } from './scheduled-pay';
 
 type KnownItemSource =
@@ -32,7 +40,11 @@ export type KnownItem = KnownItemSource & {
 };
 
 /** In every source, `range.start` is today. */
-type KnownItemLister = (ledger: Ledger, range: DateRange) => KnownItem[];
+type KnownItemLister = (
+  ledger: Ledger,
+  range: DateRange,
+  incomeEstimate: IncomeEstimate | null,
+) => KnownItem[];
 
 const listBillItems: KnownItemLister = (ledger, { start, end }) =>
   listUnpaidOccurrences(ledger, end).map((occurrence) => ({
@@ -74,13 +86,28 @@ const listScheduledPayItems: KnownItemLister = (ledger, range) =>
     amount,
   }));
 
-/** The balance already excludes the reserve, so only the uncovered part lowers it. */
-const listTaxPaymentItems: KnownItemLister = (ledger, { start, end }) => {
+/** The balance and all projected income exclude the reserve, so only the uncovered part counts. */
+const listTaxPaymentItems: KnownItemLister = (
+  ledger,
+  { start, end },
+  incomeEstimate,
+) => {
   const key = getNextUnpaidQuarter(ledger, start);
   const dueDate = getQuarterDueDate(key);
   if (dueDate > end) return [];
-  const { uncoveredAmount } = getQuarterAmounts(ledger, key, start);
-  if (uncoveredAmount === 0) return [];
+  const { uncoveredAmount, safeHarborTopUp } = getQuarterAmounts(
+    ledger,
+    key,
+    start,
+  );
+  const projectedReserve = sumProjectedReserve(
+    ledger,
+    incomeEstimate,
+    intersectRanges({ start, end: dueDate }, getYearRange(key.taxYear)),
+    start,
+  );
+  const amount = uncoveredAmount - Math.min(safeHarborTopUp, projectedReserve);
+  if (amount <= 0) return [];
   return [
     {
       kind: 'taxPayment',
@@ -88,7 +115,7 @@ const listTaxPaymentItems: KnownItemLister = (ledger, { start, end }) => {
       id: `tax-payment:${getQuarterId(key)}`,
       name: `${formatQuarter(key)} estimated tax`,
       date: getLaterDate(dueDate, start),
-      amount: -uncoveredAmount,
+      amount: -amount,
     },
   ];
 };
@@ -105,9 +132,10 @@ export function listKnownItems(
   ledger: Ledger,
   today: CalendarDate,
   end: CalendarDate,
+  incomeEstimate: IncomeEstimate | null = null,
 ): KnownItem[] {
   return KNOWN_ITEM_LISTERS.flatMap((listItems) =>
-    listItems(ledger, { start: today, end }),
+    listItems(ledger, { start: today, end }, incomeEstimate),
   ).sort((a, b) => compareStrings(a.date, b.date));
 }
 

@@ -65,7 +65,7 @@ export function projectOutlook(
   const dayCount = countDaysBetween(today, end) + 1;
   const income = estimateIncome(ledger, today, dayCount);
   const itemsByDate = groupBy(
-    listKnownItems(ledger, today, end),
+    listKnownItems(ledger, today, end, income),
     ({ date }) => date,
   );
 

@@ -35,6 +35,11 @@ test('a business that starts in August is forecast for five months', () => {
   expectWithinTenPercent(getForecast().income, 153 * 200_00);
 });
 
+test('the next year is forecast without the rest of this one', () => {
+  createSteadyLedger({ start: '2025-01-20', today: '2026-09-15' });
+  expectWithinTenPercent(getForecast(2027).income, 73_000_00);
+});
+
 test('one large invoice is counted once', () => {
   createSteadyLedger({ start: '2025-01-20', today: '2026-01-10' });
   builder.addIncome(50_000_00);

@@ -2,6 +2,7 @@ import { sliceByDate } from '../collections';
 import {
   type CalendarDate,
   countDaysBetween,
+  getLaterDate,
   getYear,
   getYearRange,
 } from '../dates';
@@ -36,8 +37,13 @@ function forecastRemainingIncome(
       ({ tag, isExpected }) => tag === 'business' && isExpected,
     ),
   );
+  const priorYearEnd = getYearRange(taxYear - 1).end;
   const extrapolatedIncome = runRate
-    ? runRate.dailyIncome * countDaysBetween(runRate.window.end, yearRange.end)
+    ? runRate.dailyIncome *
+      countDaysBetween(
+        getLaterDate(runRate.window.end, priorYearEnd),
+        yearRange.end,
+      )
     : 0;
   // The run rate already includes the usual invoices, so the two are not added.
   return Math.max(expectedIncome, roundToWholeUnits(extrapolatedIncome));

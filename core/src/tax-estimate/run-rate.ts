@@ -11,6 +11,7 @@ import {
   getLaterDate,
   getYear,
   getYearRange,
+  intersectRanges,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
@@ -82,11 +83,8 @@ function sumRecurringDeductions(
   const years = [...new Set([range.start, range.end].map(getYear))];
   const deductions = sumBy(
     years.map(getYearRange),
-    ({ start, end }) =>
-      getDeductibleProfit(ledger, {
-        start: getLaterDate(start, range.start),
-        end: getEarlierDate(end, range.end),
-      }).deductions,
+    (yearRange) =>
+      getDeductibleProfit(ledger, intersectRanges(yearRange, range)).deductions,
   );
   const purchaseAmounts = sliceByDate(transactions, range)
     .filter(({ kind, isRefund }) => kind === 'expense' && !isRefund)

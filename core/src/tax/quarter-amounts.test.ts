@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/arbitraries';
 import {
   addTaxPayment,
+  addToReserve,
   createEarnerBuilder,
   getSummary,
   Q1,
@@ -16,6 +17,8 @@ import {
   releaseReserve,
 } from '../../../test/support/quarter-ledgers';
 import { findAlertOn, projectOutlook } from '../outlook';
+import { createPaySchedule } from '../periods';
+import { updateSettings } from '../settings';
 import {
   createTaxProfile,
   estimateYearTax,
@@ -62,6 +65,25 @@ test('an overpayment lowers the next quarter, but not below 0', () => {
   builder.addIncome(2000_00);
 
   expect(getSummary(builder, Q2).amountDue).toBe(0);
+});
+
+test('an addition to the reserve raises the next payment and no earlier one', () => {
+  const builder = createEarnerBuilder('2027-04-10');
+  addTaxPayment(builder, Q1, 1000_00);
+  builder.today = '2027-05-01';
+  addToReserve(builder, 300_00);
+
+  const getAmountDue = (key) => getSummary(builder, key).amountDue;
+  expect([Q1, Q2].map(getAmountDue)).toEqual([0, 300_00]);
+});
+
+test('an addition that was released again does not raise the amount', () => {
+  const builder = createEarnerBuilder('2027-04-10');
+  addToReserve(builder, 300_00);
+  builder.today = '2027-04-20';
+  releaseReserve(builder, 300_00);
+
+  expect(getSummary(builder, Q1).amountDue).toBe(1000_00);
 });
 
 test('an unpaid tax year does not join the next one', () => {
@@ -112,6 +134,41 @@ describe('with a tax profile', () => {
     expect(getSummary(createProfileBuilder(6000_00), Q1)).toMatchObject({
       amountDue: 1500_00,
       uncoveredAmount: 500_00,
+    });
+  });
+
+  describe('of a minimum 2,000 above the reserve, the projection omits the reserve of', () => {
+    let builder;
+    const getProjectedPayment = () =>
+      -listProjectedItems(builder).find(({ kind }) => kind === 'taxPayment')
+        .amount;
+
+    beforeEach(() => {
+      builder = createProfileBuilder(12_000_00);
+    });
+
+    test('income that is expected by the due date', () => {
+      builder.addIncome(2000_00, { date: '2027-04-15' });
+      builder.addIncome(2000_00, { date: '2027-04-16' });
+
+      expect(getProjectedPayment()).toBe(1500_00);
+    });
+
+    test('scheduled pay', () => {
+      builder.commit(updateSettings, {
+        payMode: 'schedule',
+        paySchedule: createPaySchedule('weekly', '2027-04-09'),
+        usualPay: { amount: 2000_00, tag: 'business' },
+      });
+
+      expect(getProjectedPayment()).toBe(1500_00);
+    });
+
+    test('estimated income', () => {
+      for (const date of ['2027-02-24', '2027-03-19'])
+        builder.addIncome(4000_00, { date, reserveRate: 0 });
+
+      expect(getProjectedPayment()).toBe(1000_00);
     });
   });
 

@@ -9,11 +9,12 @@ import {
   estimateYearTax,
   type YearEstimate,
 } from '../tax-estimate/year-estimate';
+import { isReceivedIncome, sumReserves } from '../transactions/transaction';
 import {
-  isReceivedIncome,
-  type Transaction,
-} from '../transactions/transaction';
-import { getQuarterRange, type QuarterKey } from './quarter-dates';
+  getQuarterRange,
+  legalDeadline,
+  type QuarterKey,
+} from './quarter-dates';
 import { summarizeReserveYear } from './reserve-year';
 import { getSafeHarbor, type SafeHarbor } from './safe-harbor';
 import { getPaymentTotal, type TaxPayment } from './tax-records';
@@ -27,13 +28,13 @@ interface QuarterIncome {
   reservedToDate: Cents;
 }
 
-/** `reservedToDate` − `paidToDate` − `released` + `paidAhead` + `safeHarborTopUp` = `amountDue`. */
+/** `reservedToDate` + `adjustment` − `paidToDate` + `paidAhead` + `safeHarborTopUp` = `amountDue`. */
 export interface QuarterAmounts extends QuarterIncome {
   /** Federal and state payments. */
   paidToDate: Cents;
-  /** Net releases from the reserve. They count only with a safe harbor as the floor. */
-  released: Cents;
-  /** How far payments and releases exceed `reservedToDate`. */
+  /** Manual additions less releases. A net release counts only with a safe harbor as the floor. */
+  adjustment: Cents;
+  /** How far payments exceed `reservedToDate` plus `adjustment`. */
   paidAhead: Cents;
   /** Null without a tax profile. */
   safeHarbor: SafeHarbor | null;
@@ -49,8 +50,18 @@ export interface QuarterAmounts extends QuarterIncome {
   uncoveredAmount: Cents;
 }
 
-function sumReserve(incomes: readonly Transaction[]): Cents {
-  return sumBy(incomes, ({ reserveAmount }) => reserveAmount);
+/** An addition after the quarter's deadline belongs to a later payment. */
+function getNetAdjustment(
+  { reserveAdjustments }: Ledger,
+  { taxYear, quarter }: QuarterKey,
+): Cents {
+  const adjustments = reserveAdjustments.filter(
+    (adjustment) => adjustment.taxYear === taxYear,
+  );
+  const netByDeadline = sumAmounts(
+    sliceByDate(adjustments, { end: legalDeadline(taxYear, quarter) }),
+  );
+  return Math.min(sumAmounts(adjustments), Math.max(0, netByDeadline));
 }
 
 function getQuarterIncome(ledger: Ledger, key: QuarterKey): QuarterIncome {
@@ -63,8 +74,8 @@ function getQuarterIncome(ledger: Ledger, key: QuarterKey): QuarterIncome {
   return {
     income: sumAmounts(incomes),
     incomeToDate: sumAmounts(incomesToDate),
-    reserved: sumReserve(incomes),
-    reservedToDate: sumReserve(incomesToDate),
+    reserved: sumReserves(incomes),
+    reservedToDate: sumReserves(incomesToDate),
   };
 }
 
@@ -90,14 +101,12 @@ export function getQuarterAmounts(
   const payments = ledger.taxPayments.filter(
     (payment) => payment.taxYear === taxYear && payment.quarter <= quarter,
   );
-  const adjustments = ledger.reserveAdjustments.filter(
-    (adjustment) => adjustment.taxYear === taxYear,
-  );
   const estimate = estimateYearTax(ledger, taxYear, today);
   const safeHarbor = estimate && getSafeHarbor(estimate, quarter, payments);
 
-  const released = safeHarbor ? Math.max(0, -sumAmounts(adjustments)) : 0;
-  const reserve = income.reservedToDate - released;
+  const netAdjustment = getNetAdjustment(ledger, key);
+  const adjustment = safeHarbor ? netAdjustment : Math.max(0, netAdjustment);
+  const reserve = income.reservedToDate + adjustment;
   const paidToDate = sumBy(payments, getPaymentTotal);
   const unpaidReserve = Math.max(0, reserve - paidToDate);
   const minimumPayment = safeHarbor?.minimumPayment ?? 0;
@@ -111,7 +120,7 @@ export function getQuarterAmounts(
   return {
     ...income,
     paidToDate,
-    released,
+    adjustment,
     paidAhead: Math.max(0, paidToDate - reserve),
     safeHarbor,
     isForecastUncertain:

@@ -116,3 +116,7 @@ export function sumSpending(expenses: readonly Transaction[]): Cents {
     0,
   );
 }
+
+export function sumReserves(incomes: readonly Draft<Transaction>[]): Cents {
+  return incomes.reduce((total, income) => total + income.reserveAmount, 0);
+}

@@ -41,7 +41,7 @@ function PriorYearNotice({ firstQuarter }: { firstQuarter: QuarterKey }) {
 export function AmountSection({ summary }: { summary: QuarterSummary }) {
   const money = useMoney();
   const today = useToday();
-  const { reservedToDate, paidToDate, released, paidAhead, safeHarborTopUp } =
+  const { reservedToDate, paidToDate, adjustment, paidAhead, safeHarborTopUp } =
     summary;
   const { end } = getQuarterRange(summary);
   const isAwaiting = isAwaitingPayment(summary.status);
@@ -60,8 +60,11 @@ export function AmountSection({ summary }: { summary: QuarterSummary }) {
           }
           value={money.format(-paidToDate)}
         />
-        {released > 0 && (
-          <ValueLine label="Released by you" value={money.format(-released)} />
+        {adjustment !== 0 && (
+          <ValueLine
+            label={adjustment > 0 ? 'Added by you' : 'Released by you'}
+            value={money.formatSigned(adjustment)}
+          />
         )}
         {paidAhead > 0 && (
           <ValueLine
