@@ -3,6 +3,7 @@ import {
   removeReplacedPayments,
 } from '../bills/occurrence-rules';
 import { closeEndedPeriods } from '../goals/close-rules';
+import { mergeInvoiceDeposits } from '../invoices/invoice-review';
 import type { Rule } from '../ledger/change';
 import { reconcileInvoicePayouts } from '../statements/review/invoice-payouts';
 import { rollBackPrematureRecords } from './clock-correction';
@@ -15,6 +16,7 @@ export const AUTOMATIC_RULES: readonly Rule<undefined>[] = [
   rollBackPrematureRecords,
   removeReplacedPayments,
   payAutopayBills,
+  mergeInvoiceDeposits,
   reconcileInvoicePayouts,
   closeEndedPeriods,
 ];

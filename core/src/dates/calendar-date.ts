@@ -89,3 +89,11 @@ export function intersectRanges(a: DateRange, b: DateRange): DateRange {
     end: getEarlierDate(a.end, b.end),
   };
 }
+
+/** Adds `dayCount` days at each end. A negative count shrinks the range. */
+export function expandRange(
+  { start, end }: DateRange,
+  dayCount: number,
+): DateRange {
+  return { start: addDays(start, -dayCount), end: addDays(end, dayCount) };
+}

@@ -15,7 +15,7 @@ import { type PeriodSummary, summarizePeriod } from '../periods/leftover';
 import { isReceivedIncome } from '../transactions/transaction';
 import { allocateLeftover, type GoalClaim } from './allocation';
 import { listAvailableBalances } from './available-balance';
-import { getClosedIncomeIds } from './closes';
+import { isIncomeClosed } from './closes';
 import type { PeriodClose } from './goal-records';
 import { type GoalState, listGoalStates } from './goal-states';
 
@@ -43,10 +43,9 @@ export interface CloseOptions {
 
 /** The leftover is before any allocation, and omits incomes that another close has used. */
 function getCloseFigures(ledger: Ledger, summary: PeriodSummary): CloseFigures {
-  const closedIncomeIds = getClosedIncomeIds(ledger.periodCloses);
   const [closedIncomes, incomes] = partition(
     summary.incomes.filter(isReceivedIncome),
-    ({ id }) => closedIncomeIds.has(id),
+    ({ id }) => isIncomeClosed(ledger, id),
   );
   const closedNetIncome = sumBy(
     closedIncomes,

@@ -8,7 +8,7 @@ import { getCurrentPeriod, type PayPeriod } from '../periods/periods';
 import { isReceivedIncome } from '../transactions/transaction';
 import { type CloseOptions, type ClosePlan, planClose } from './close-plan';
 import {
-  getClosedIncomeIds,
+  isIncomeClosed,
   listEffectiveCloses,
   listUnclosedRanges,
 } from './closes';
@@ -27,11 +27,11 @@ function listOverlappingCloses(ledger: Ledger, period: PayPeriod) {
  */
 function findOpenRange(ledger: Ledger, period: PayPeriod): DateRange | null {
   if (listOverlappingCloses(ledger, period).length === 0) return period;
-  const closedIncomeIds = getClosedIncomeIds(ledger.periodCloses);
   const openRange = listUnclosedRanges(ledger.periodCloses, period).find(
     (range) =>
       sliceByDate(ledger.transactions, range).some(
-        (income) => isReceivedIncome(income) && !closedIncomeIds.has(income.id),
+        (income) =>
+          isReceivedIncome(income) && !isIncomeClosed(ledger, income.id),
       ),
   );
   return openRange ?? null;

@@ -1,17 +1,17 @@
 import { minBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 
 import { sliceByDate } from '../collections';
-import { addDays, countDaysBetween } from '../dates';
-import type { Change } from '../ledger/change';
+import { countDaysBetween, expandRange } from '../dates';
+import type { Change, Draft } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { listIncomes } from '../periods/income-projection';
+import { POSTING_DELAY_DAYS } from '../statements/review/imported-rows';
 import {
   createTransactionDraft,
+  sumReserves,
   type Transaction,
 } from '../transactions/transaction';
-
-const MATCH_WINDOW_DAYS = 5;
 
 /** Clients pay weeks early or late, and an expected income's date is only a guess. */
 const EXPECTED_MATCH_WINDOW_DAYS = 30;
@@ -31,22 +31,22 @@ export interface InvoiceInbox {
 }
 
 function findMatchingIncome(
-  { transactions }: Ledger,
+  incomes: readonly Transaction[],
   imported: Transaction,
 ): Transaction | undefined {
   const getDistance = ({ date }: Transaction) =>
     Math.abs(countDaysBetween(date, imported.date));
-  const candidates = sliceByDate(transactions, {
-    start: addDays(imported.date, -EXPECTED_MATCH_WINDOW_DAYS),
-    end: addDays(imported.date, EXPECTED_MATCH_WINDOW_DAYS),
-  }).filter(
+  const range = expandRange(
+    { start: imported.date, end: imported.date },
+    EXPECTED_MATCH_WINDOW_DAYS,
+  );
+  const candidates = sliceByDate(incomes, range).filter(
     (income) =>
-      income.kind === 'income' &&
       income.amount === imported.amount &&
       income.externalInvoiceId === null &&
       // Statement import reconciles a payment processor's rows with invoices itself.
       !income.statementOrigin?.processor &&
-      (income.isExpected || getDistance(income) <= MATCH_WINDOW_DAYS),
+      (income.isExpected || getDistance(income) <= POSTING_DELAY_DAYS),
   );
   return minBy(candidates, getDistance);
 }
@@ -57,9 +57,10 @@ export function getInvoiceInbox(ledger: Ledger): InvoiceInbox {
   );
   const matches: InvoiceMatch[] = [];
   const unmatched: Transaction[] = [];
-  for (const imported of ledger.transactions) {
+  const incomes = listIncomes(ledger.transactions);
+  for (const imported of incomes) {
     if (imported.source !== 'invoice' || reviewedIds.has(imported.id)) continue;
-    const existing = findMatchingIncome(ledger, imported);
+    const existing = findMatchingIncome(incomes, imported);
     if (existing) matches.push({ imported, existing });
     else unmatched.push(imported);
   }
@@ -67,7 +68,7 @@ export function getInvoiceInbox(ledger: Ledger): InvoiceInbox {
     matches,
     unmatched,
     unmatchedAmount: sumAmounts(unmatched),
-    unmatchedReserve: sumBy(unmatched, ({ reserveAmount }) => reserveAmount),
+    unmatchedReserve: sumReserves(unmatched),
   };
 }
 
@@ -87,14 +88,14 @@ export function markInvoicesReviewed(
 }
 
 /** Keeps the existing income, with its note and rate, as the invoice's payment. */
-export function mergeInvoiceMatch(
-  _ledger: Ledger,
-  { imported, existing }: InvoiceMatch,
-): Change {
+function createMergedIncome({
+  imported,
+  existing,
+}: InvoiceMatch): Draft<Transaction> {
   const { date, postedAt, isExpected } = existing.isExpected
     ? imported
     : existing;
-  const merged = createTransactionDraft({
+  return createTransactionDraft({
     ...existing,
     date,
     postedAt,
@@ -104,5 +105,54 @@ export function mergeInvoiceMatch(
     source: 'invoice',
     externalInvoiceId: imported.externalInvoiceId,
   });
-  return { put: [merged, createReviewDraft(existing)], remove: [imported] };
+}
+
+export function mergeInvoiceMatch(
+  _ledger: Ledger,
+  match: InvoiceMatch,
+): Change {
+  return {
+    put: [createMergedIncome(match), createReviewDraft(match.existing)],
+    remove: [match.imported],
+  };
+}
+
+function isMergeableDeposit({
+  source,
+  tag,
+  isExpected,
+  statementOrigin,
+}: Transaction): boolean {
+  return (
+    source === 'statement' &&
+    tag === 'business' &&
+    !isExpected &&
+    !statementOrigin?.isSeparate
+  );
+}
+
+/** Merges each invoice into its imported deposit, as importing them in the other order would. */
+export function mergeInvoiceDeposits({
+  transactions,
+  importLinks,
+}: Ledger): Change {
+  const incomes = listIncomes(transactions);
+  const linkedIds = new Set(importLinks.flatMap(({ recordIds }) => recordIds));
+  const invoices = incomes.filter(
+    ({ id, source, statementOrigin }) =>
+      source === 'invoice' && !statementOrigin && !linkedIds.has(id),
+  );
+  let deposits = incomes.filter(isMergeableDeposit);
+  const matches: InvoiceMatch[] = [];
+  for (const imported of invoices) {
+    const existing = findMatchingIncome(deposits, imported);
+    if (!existing) continue;
+    matches.push({ imported, existing });
+    deposits = deposits.filter((deposit) => deposit !== existing);
+  }
+  return {
+    isAutomatic: true,
+    put: matches.map(createMergedIncome),
+    remove: matches.map(({ imported }) => imported),
+  };
 }

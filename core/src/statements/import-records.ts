@@ -17,6 +17,10 @@ export const statementImportSchema = createRecordSchema('statementImport', {
   fileName: z.string(),
   date: calendarDateSchema,
   layoutKey: z.string(),
+  /** The dates of the file's first and last rows. */
+  range: z.object({ start: calendarDateSchema, end: calendarDateSchema }),
+  /** The imports that already held some of the file's rows. */
+  overlappedImportIds: z.array(z.string()),
   rowCount: z.int().nonnegative(),
   billIds: z.array(z.string()),
 });

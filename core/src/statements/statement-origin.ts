@@ -11,4 +11,6 @@ export const statementOriginSchema = z.object({
   alternateDate: calendarDateSchema.nullable(),
   /** Set on a bank's row that a processor's file or an invoice can supersede. */
   processor: z.enum(PROCESSOR_IDS).nullable(),
+  /** True if the user rejected the row's match, so that nothing merges it later. */
+  isSeparate: z.boolean(),
 });

@@ -1,20 +1,12 @@
 import { countBy } from 'es-toolkit/array';
 
-import { memoizeByReference } from '../../collections';
 import type { Ledger } from '../../ledger/ledger';
 import { findUserDeletion } from '../../ledger/record';
-import {
-  getSignedAmount,
-  type Transaction,
-} from '../../transactions/transaction';
+import { getSignedAmount } from '../../transactions/transaction';
 import type { ImportEntry } from './entries';
+import { indexLinksByRowId, indexTransactionsById } from './imported-rows';
 
 export type EntryStatus = 'new' | 'duplicate' | 'deleted';
-
-export const indexTransactionsById = memoizeByReference(
-  (transactions: readonly Transaction[]) =>
-    new Map(transactions.map((transaction) => [transaction.id, transaction])),
-);
 
 /** Returns a test that passes one entry per identical transaction, for Ebbwise's own export. */
 function createExportedRowDetector(
@@ -41,7 +33,7 @@ export function createStatusLookup(
   entries: readonly ImportEntry[],
 ): (entry: ImportEntry) => EntryStatus {
   const transactions = indexTransactionsById(ledger.transactions);
-  const links = new Map(ledger.importLinks.map((link) => [link.row.id, link]));
+  const links = indexLinksByRowId(ledger.importLinks);
   const isExportedRow = createExportedRowDetector(ledger, entries);
   const isDeletedByUser = (id: string) =>
     findUserDeletion(ledger.tombstones, id) !== undefined;

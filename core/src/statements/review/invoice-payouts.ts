@@ -10,6 +10,7 @@ import {
 } from '../../transactions/transaction';
 import { createLink, getFeeId } from '../import-records';
 import { getFeeNote } from './entries';
+import { getPostingRange } from './imported-rows';
 import { type BankRow, toBankRow } from './processor-transfers';
 
 const PAYOUT_DELAY_DAYS = 10;
@@ -44,7 +45,9 @@ export function allocateInvoices(
     ({ processor, amount }) => processor && amount > 0,
   );
   const invoices = listIncomes(transactions).filter(
-    ({ source, isExpected }) => source === 'invoice' && !isExpected,
+    // One that was merged with a row has already reached an account.
+    ({ source, isExpected, statementOrigin }) =>
+      source === 'invoice' && !isExpected && !statementOrigin,
   );
   if (payouts.length === 0 || invoices.length === 0) return allocations;
 
@@ -53,7 +56,11 @@ export function allocateInvoices(
     ...importLinks.flatMap(({ recordIds }) => recordIds),
   ]);
   for (const { id, date, amount } of payouts) {
-    const range = { start: addDays(date, -PAYOUT_DELAY_DAYS), end: date };
+    // An invoice is sometimes marked paid after its payout has arrived.
+    const range = {
+      start: addDays(date, -PAYOUT_DELAY_DAYS),
+      end: getPostingRange(date).end,
+    };
     const paidOutInvoices = findPaidOutInvoices(
       sliceByDate(invoices, range).filter((item) => !claimedIds.has(item.id)),
       amount,

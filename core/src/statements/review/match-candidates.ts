@@ -8,9 +8,9 @@ import {
 import { type BillLink, isGeneratedPayment } from '../../bills/payments';
 import { sliceByDate } from '../../collections';
 import {
-  addDays,
   type CalendarDate,
   type DateRange,
+  expandRange,
   toDayNumber,
 } from '../../dates';
 import type { Draft } from '../../ledger/change';
@@ -23,6 +23,7 @@ import {
 } from '../../transactions/transaction';
 import { hashText } from '../text';
 import { type ImportEntry, isSameIdentity } from './entries';
+import { POSTING_DELAY_DAYS } from './imported-rows';
 
 export type MatchKind =
   | 'entry'
@@ -56,7 +57,13 @@ export interface MatchCandidate {
   acceptsEntry?: (entry: ImportEntry, isNameSimilar: boolean) => boolean;
 }
 
-const POSTING_DELAY_DAYS = 5;
+export interface ReviewedFile {
+  layoutKey: string;
+  range: DateRange;
+  /** The earlier imports that are of another account. */
+  otherImportIds: ReadonlySet<string>;
+}
+
 const TAX_POSTING_DELAY_DAYS = 10;
 const LATE_INCOME_DAYS = 30;
 
@@ -110,11 +117,17 @@ function createImportedRowCandidate(
   { statementImports }: Ledger,
   row: Draft<Transaction>,
   recordId: string,
-  file: { layoutKey: string; range: DateRange },
+  file: ReviewedFile,
 ): MatchCandidate {
-  const { importId, accountKey, alternateDate } = row.statementOrigin ?? {};
+  const {
+    importId = '',
+    accountKey,
+    alternateDate,
+  } = row.statementOrigin ?? {};
   const match = { ...toMatch('earlierImport', row), recordIds: [recordId] };
   const acceptsEntry = (entry: ImportEntry, isNameSimilar: boolean) => {
+    // A processor's file is of another account, yet lists what it drew from the bank.
+    if (file.otherImportIds.has(importId) && !entry.processor) return false;
     const isSameRow =
       isNameSimilar &&
       [entry.date, entry.row.alternateDate].some(
@@ -194,13 +207,10 @@ function listTaxCandidates(ledger: Ledger): MatchCandidate[] {
 /** Yields what a file's new entries can match. `duplicateIds` are its rows imported before. */
 export function* listMatchCandidates(
   ledger: Ledger,
-  file: { layoutKey: string; range: DateRange },
+  file: ReviewedFile,
   duplicateIds: ReadonlySet<string>,
 ): Generator<MatchCandidate> {
-  const range = {
-    start: addDays(file.range.start, -LATE_INCOME_DAYS),
-    end: addDays(file.range.end, LATE_INCOME_DAYS),
-  };
+  const range = expandRange(file.range, LATE_INCOME_DAYS);
   const linkedIds = new Set(
     ledger.importLinks.flatMap((link) => link.recordIds),
   );

@@ -126,6 +126,13 @@ describe('bills', () => {
     expect(listAmounts(builder)).toEqual([-1650_00]);
   });
 
+  test('a bill marked paid after its charge takes the date of the charge', () => {
+    const billId = builder.addBill(1650_00, '2026-11-01');
+    builder.commit(markOccurrencePaid, { billId, cycle: 0 });
+    importLines('2026-11-02,OAK PROPERTY MGMT,-1650.00');
+    expect(builder.ledger.transactions).toMatchObject([{ date: '2026-11-02' }]);
+  });
+
   test('an autopaid bill takes the amount really charged', () => {
     builder.addBill(120_00, '2026-11-10', {
       name: 'Electric',

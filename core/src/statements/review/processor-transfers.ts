@@ -15,7 +15,7 @@ import {
   type ProcessorTransfer,
 } from '../import-records';
 import type { ProcessorId } from '../processors';
-import { indexTransactionsById } from './duplicates';
+import { indexTransactionsById } from './imported-rows';
 import type { ImportEntry } from './entries';
 
 const TRANSFER_DELAY_DAYS = 7;
@@ -39,6 +39,11 @@ export function toBankRow(row: Draft<Transaction>): BankRow {
     amount: getSignedAmount(row),
     processor,
   };
+}
+
+/** Returns the date of the processor's row that `transfer` was derived from. */
+export function getTransferRowDate({ endDate }: PendingTransfer): CalendarDate {
+  return addDays(endDate, -TRANSFER_DELAY_DAYS);
 }
 
 /** Returns what a bank will show of a processor's `entries`, which are sorted by date. */

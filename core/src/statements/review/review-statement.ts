@@ -16,8 +16,13 @@ import { createStatusLookup } from './duplicates';
 import { createEntries, type ImportEntry } from './entries';
 import { filterGroup, groupEntries, type PayeeGroup } from './groups';
 import { allocateInvoices } from './invoice-payouts';
-import { listMatchCandidates, type Match } from './match-candidates';
+import {
+  listMatchCandidates,
+  type Match,
+  type ReviewedFile,
+} from './match-candidates';
 import { matchEntries } from './matching';
+import { assignAccountRowId, findOtherAccountImports } from './other-accounts';
 import {
   allocateTransfers,
   listProcessorTransfers,
@@ -59,7 +64,7 @@ function* findMatches(
   ledger: Ledger,
   entries: readonly ImportEntry[],
   duplicates: readonly ImportEntry[],
-  file: { layoutKey: string; range: DateRange },
+  file: ReviewedFile,
 ): IncrementalTask<Map<string, Match>> {
   if (entries.length === 0) return new Map();
   const transfers = allocateTransfers(
@@ -122,11 +127,22 @@ export function* reviewStatement(
     (row) =>
       !includesForeignRows && isForeignRow(row, ledger.settings.currency),
   );
-  const entries = yield* scaleProgress(0, 0.5, createEntries(rows, processor));
+  const rawEntries = yield* scaleProgress(
+    0,
+    0.5,
+    createEntries(rows, processor),
+  );
   const range = {
-    start: entries[0]?.date ?? today,
-    end: entries.at(-1)?.date ?? today,
+    start: rawEntries[0]?.date ?? today,
+    end: rawEntries.at(-1)?.date ?? today,
   };
+  // A processor's rows have unique ids, and can repeat those of a bank account.
+  const otherImportIds = processor
+    ? new Set<string>()
+    : findOtherAccountImports(ledger, rawEntries, { layoutKey, range });
+  const entries = rawEntries.map((entry) =>
+    assignAccountRowId(ledger, entry, otherImportIds),
+  );
 
   const getStatus = createStatusLookup(ledger, entries);
   const duplicates: ImportEntry[] = [];
@@ -153,7 +169,7 @@ export function* reviewStatement(
       supersededLedger,
       otherEntries.filter(({ id }) => !deletedIds.has(id)),
       duplicates,
-      { layoutKey, range },
+      { layoutKey, range, otherImportIds },
     ),
   );
   const groups = yield* scaleProgress(

@@ -1,14 +1,16 @@
 import { omit } from 'es-toolkit/object';
 
 import { LedgerBuilder } from '../../../../dev/samples/ledger-builder';
+import { openAppOn } from '../../../../test/support/goal-ledgers';
 import {
   createBankCsv,
   createOfx,
+  createStripeCsv,
   importText,
   listAmounts,
 } from '../../../../test/support/statements';
 import { getBalance, recordBalanceCheck } from '../../balance';
-import { TABLE_NAMES, TABLE_SCHEMAS } from '../../ledger';
+import { countUserRecords, TABLE_NAMES, TABLE_SCHEMAS } from '../../ledger';
 import { undoImport } from './undo-import';
 
 const TODAY = '2026-11-20';
@@ -134,6 +136,78 @@ test('undo keeps the rows that a later file in another format also has', () => {
     transactions: [{ amount: 18_00 }],
     taxPayments: [{ federalAmount: 300_00 }],
   });
+});
+
+describe('downloads that overlap', () => {
+  const ROWS = [
+    '2026-09-02,Deli,-18.00',
+    '2026-09-15,IRS,-300.00',
+    '2026-09-16,Books,-30.00',
+    '2026-09-20,Cinema,-15.00',
+    '2026-09-25,Pharmacy,-9.00',
+  ];
+  const importRows = (start, end) =>
+    importText(builder, createBankCsv(...ROWS.slice(start, end))).importId;
+
+  test('undoing the first keeps what the second also held', () => {
+    const firstId = importRows(0, 3);
+    importRows(1, 4);
+    builder.commit(undoImport, firstId);
+    expect(builder.ledger).toMatchObject({
+      transactions: [{ note: 'Books' }, { note: 'Cinema' }],
+      taxPayments: [{ federalAmount: 300_00 }],
+      statementImports: [{ rowCount: 3 }],
+    });
+  });
+
+  test('a row of three downloads stays when two are undone', () => {
+    const ids = [importRows(0, 3), importRows(1, 4), importRows(2, 5)];
+    for (const id of ids.slice(0, 2)) builder.commit(undoImport, id);
+    expect(listAmounts(builder)).toEqual([-30_00, -15_00, -9_00]);
+  });
+
+  test('undoing all of them leaves nothing', () => {
+    const ids = [importRows(0, 3), importRows(1, 4), importRows(2, 5)];
+    for (const id of ids) builder.commit(undoImport, id);
+    expect(countUserRecords(builder.ledger)).toBe(0);
+  });
+
+  test('a payout that both processor files held still covers its bank row', () => {
+    const rows = [
+      'a,2026-09-02,100.00,0,charge',
+      'b,2026-09-04,-100.00,0,payout',
+    ];
+    const { importId } = importText(builder, createStripeCsv(...rows));
+    importText(
+      builder,
+      createStripeCsv(...rows, 'c,2026-09-20,50.00,0,charge'),
+    );
+    builder.commit(undoImport, importId);
+    importText(builder, createBankCsv('2026-09-05,STRIPE TRANSFER,100.00'));
+    expect(listAmounts(builder)).toEqual([50_00, 100_00]);
+  });
+});
+
+test('a row that matched the autopay of an undone bill goes with its own import', () => {
+  const charges = [
+    '2026-10-12,STREAMBOX,-15.49',
+    '2026-11-12,STREAMBOX,-15.49',
+  ];
+  const first = importText(
+    builder,
+    createBankCsv(...charges),
+    ({ billOffers }) => ({
+      acceptedBillIds: new Set([billOffers[0].id]),
+    }),
+  );
+  openAppOn(builder, '2026-12-20');
+  const second = importText(
+    builder,
+    createBankCsv('2026-12-12,STREAMBOX,-15.49'),
+  );
+  for (const { importId } of [first, second])
+    builder.commit(undoImport, importId);
+  expect(listAmounts(builder)).toEqual([]);
 });
 
 describe('the CSV that Ebbwise exports', () => {

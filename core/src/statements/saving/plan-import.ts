@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit/array';
+
 import type { BillLink } from '../../bills/payments';
 import type { CalendarDate } from '../../dates';
 import type { Change, Draft, Rule } from '../../ledger/change';
@@ -16,8 +18,8 @@ import {
   getPaymentQuarter,
   type ImportDecisions,
 } from '../review/decisions';
-import { indexTransactionsById } from '../review/duplicates';
 import type { ImportEntry } from '../review/entries';
+import { findImportId, indexTransactionsById } from '../review/imported-rows';
 import { supersedeBankRows } from '../review/processor-transfers';
 import type { ImportReview } from '../review/review-statement';
 import { hashText } from '../text';
@@ -80,9 +82,7 @@ function createEntryDrafts(
 ): Draft[] {
   const isSeparate = decisions.separateIds.has(entry.id);
   if (review.deletedIds.has(entry.id) && !isSeparate) return [];
-  // Without a processor, no later file or invoice supersedes what the user kept apart.
-  const source = isSeparate ? { ...entry, processor: null } : entry;
-  const row = createRowDraft(source, choice, context);
+  const row = createRowDraft(entry, choice, context);
 
   const match = review.matches.get(entry.id);
   if (match && !isSeparate)
@@ -122,7 +122,12 @@ export function* planImport(
 ): IncrementalTask<ImportPlan> {
   const { fileName, review, decisions } = input;
   const importId = deriveImportId(ledger, review);
-  const context = { ledger, importId, today };
+  const context = {
+    ledger,
+    importId,
+    today,
+    separateIds: decisions.separateIds,
+  };
   const offers = listAvailableBillOffers(review, decisions).filter(({ id }) =>
     decisions.acceptedBillIds.has(id),
   );
@@ -157,6 +162,10 @@ export function* planImport(
     fileName,
     date: today,
     layoutKey: review.statement.layoutKey,
+    range: review.range,
+    overlappedImportIds: uniq(
+      compact(review.duplicates.map(({ id }) => findImportId(ledger, id))),
+    ),
     rowCount,
     billIds: offers.map(({ id }) => id),
   };

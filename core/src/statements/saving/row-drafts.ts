@@ -17,7 +17,7 @@ import {
   getTaxPaymentId,
   type GroupChoice,
 } from '../import-records';
-import { indexTransactionsById } from '../review/duplicates';
+import { indexTransactionsById } from '../review/imported-rows';
 import type { ImportEntry } from '../review/entries';
 import { createPayoutFees } from '../review/invoice-payouts';
 import { getAccountKey, type Match } from '../review/match-candidates';
@@ -29,6 +29,7 @@ export interface DraftContext {
   ledger: Ledger;
   importId: string;
   today: CalendarDate;
+  separateIds: ReadonlySet<string>;
 }
 
 /** Returns the current rate, unless the file states a reserve that it does not give. */
@@ -46,10 +47,11 @@ function getReserveRate(
 export function createRowDraft(
   entry: ImportEntry,
   { treatment, tag, categoryId }: GroupChoice,
-  { ledger, importId, today }: DraftContext,
+  { ledger, importId, today, separateIds }: DraftContext,
 ): Draft<Transaction> {
   const { id, date, amount, note, row } = entry;
   const isRefund = treatment === 'refund';
+  const isSeparate = separateIds.has(id);
   return createTransactionDraft({
     id,
     kind: amount > 0 && !isRefund ? 'income' : 'expense',
@@ -67,7 +69,8 @@ export function createRowDraft(
       importId,
       accountKey: getAccountKey(entry),
       alternateDate: row.alternateDate,
-      processor: entry.processor,
+      processor: isSeparate ? null : entry.processor,
+      isSeparate,
     },
   });
 }
@@ -109,8 +112,10 @@ export function createMatchDrafts(
   // The statement has the real date and amount of what the ledger only planned.
   const target = indexTransactionsById(transactions).get(recordIds[0] ?? '');
   const isReceived = kind === 'expectedIncome' && !row.isExpected;
-  const isRepriced = kind === 'paidBill' && target?.amount !== row.amount;
-  if (!target || !(isReceived || isRepriced)) {
+  const isCorrected =
+    kind === 'paidBill' &&
+    (target?.amount !== row.amount || row.date < target.date);
+  if (!target || !(isReceived || isCorrected)) {
     return [createLink(row, recordIds)];
   }
   const fields = ['amount', 'date', 'isExpected', 'postedAt'] as const;

@@ -9,7 +9,8 @@ import {
   type Transaction,
 } from '../../transactions/transaction';
 import { getTaxPaymentId, type ImportLink } from '../import-records';
-import { indexTransactionsById } from '../review/duplicates';
+import { indexTransactionsById } from '../review/imported-rows';
+import { reassignSharedRows } from './shared-rows';
 
 /** Removes `link` and any tax payment that its row created, and restores what it overwrote. */
 function revertLink(ledger: Ledger, link: ImportLink): Change {
@@ -41,9 +42,9 @@ function restoreLinkedRow(ledger: Ledger, link: ImportLink): Change {
     : undefined;
   if (!parentLink) {
     const original = indexTransactionsById(ledger.transactions).get(recordId);
-    const { id, statementOrigin } = link.row;
+    const { id, source, statementOrigin } = link.row;
     // The original carries the user's tag, category and edits.
-    const row = { ...(original ?? link.row), id, statementOrigin };
+    const row = { ...(original ?? link.row), id, source, statementOrigin };
     return { put: [row], remove: [link] };
   }
 
@@ -61,28 +62,34 @@ function restoreLinkedRow(ledger: Ledger, link: ImportLink): Change {
   };
 }
 
-/** Reverts everything that the import wrote, except the choices that it remembered. */
+/** Reverts everything that the import wrote, except its remembered choices and the rows that a later file also held. */
 export function undoImport(ledger: Ledger, importId: string): Change {
   const record = ledger.statementImports.find(({ id }) => id === importId);
   if (!record) return {};
+  const reassigned = reassignSharedRows(ledger, importId);
+  const reassignedIds = new Set(reassigned.map(({ id }) => id));
   // A row that an invoice was merged into now stands for that invoice, and stays.
-  const isOwnRow = ({ source, statementOrigin }: Draft<Transaction>) =>
-    source === 'statement' && statementOrigin?.importId === importId;
+  const isOwnRow = ({ id, source, statementOrigin }: Draft<Transaction>) =>
+    source === 'statement' &&
+    statementOrigin?.importId === importId &&
+    !reassignedIds.has(id);
   const isOwnBillPayment = (transaction: Transaction) =>
     isGeneratedPayment(transaction) &&
     record.billIds.includes(transaction.billLink?.billId ?? '');
-  const [ownLinks, otherLinks] = partition(ledger.importLinks, ({ row }) =>
-    isOwnRow(row),
+  const [ownLinks, otherLinks] = partition(
+    ledger.importLinks,
+    ({ id, row }) => isOwnRow(row) && !reassignedIds.has(id),
   );
 
   const reversal = mergeChanges([
     {
+      put: reassigned,
       remove: [
         record,
         ...ledger.transactions.filter(isOwnRow),
         ...ledger.transactions.filter(isOwnBillPayment),
         ...ledger.processorTransfers.filter(
-          (item) => item.importId === importId,
+          (item) => item.importId === importId && !reassignedIds.has(item.id),
         ),
       ],
     },
