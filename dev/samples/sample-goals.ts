@@ -41,7 +41,7 @@ export function addGoals(
   builder.commit(recordBalanceCheck, { statedCash: MAX_AMOUNT });
   builder.commit(closeEndedPeriods, undefined);
 
-  const notice = findCloseNotice(builder.ledger);
+  const notice = findCloseNotice(builder.ledger, builder.today);
   if (notice) builder.commit(dismissCloseNotice, notice);
   for (const { goal } of summarizeGoals(builder.ledger).done) {
     builder.commit(dismissCelebration, goal.id);

@@ -50,6 +50,24 @@ test('closes each missed period once', () => {
   expect(closeEndedPeriods(builder.ledger, undefined, builder)).toEqual({});
 });
 
+describe('income that is logged after its period closed', () => {
+  beforeEach(() => openAppOn(builder, '2027-03-16'));
+
+  test('is allocated if the period closed without income', () => {
+    builder.addIncome(400_00, { date: '2027-03-10' });
+    openAppOn(builder, '2027-03-16');
+
+    expect(getSaved(builder, goalId)).toBe(700_00);
+  });
+
+  test('is not allocated if the period closed with other income', () => {
+    builder.addIncome(400_00, { date: '2027-03-03' });
+    openAppOn(builder, '2027-03-16');
+
+    expect(getSaved(builder, goalId)).toBe(500_00);
+  });
+});
+
 describe('in Manual mode', () => {
   beforeEach(() => {
     builder = createManualBuilder();

@@ -19,7 +19,7 @@ beforeEach(() => {
   builder.addIncome(1000_00);
 });
 
-const getNotice = () => findCloseNotice(builder.ledger);
+const getNotice = () => findCloseNotice(builder.ledger, builder.today);
 
 test('sums the closes of one catch-up by goal', () => {
   builder.today = '2027-03-08';
@@ -42,6 +42,13 @@ test('stays dismissed through later closes that move no money', () => {
   openAppOn(builder, '2027-03-08');
   builder.commit(dismissCloseNotice, getNotice());
   openAppOn(builder, '2027-03-15');
+
+  expect(getNotice()).toBeNull();
+});
+
+test('expires a week after the close ran', () => {
+  openAppOn(builder, '2027-03-08');
+  openAppOn(builder, '2027-03-16');
 
   expect(getNotice()).toBeNull();
 });

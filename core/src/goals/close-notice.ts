@@ -1,4 +1,9 @@
-import type { DateRange } from '../dates';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  type DateRange,
+  toCalendarDate,
+} from '../dates';
 import { type Change, mergeChanges } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
@@ -6,6 +11,8 @@ import { updateSettings } from '../settings/settings-rules';
 import { listPaidAllocations } from './close-status';
 import { listEffectiveCloses } from './closes';
 import type { Allocation } from './goal-records';
+
+const MAX_NOTICE_AGE_DAYS = 7;
 
 /** What the latest run of automatic closes put where. */
 export interface CloseNotice {
@@ -16,13 +23,18 @@ export interface CloseNotice {
   total: Cents;
 }
 
-/** Returns null if no automatic close has moved money since the last dismissal. */
-export function findCloseNotice(ledger: Ledger): CloseNotice | null {
+/** Returns null if no recent automatic close has moved money since the last dismissal. */
+export function findCloseNotice(
+  ledger: Ledger,
+  today: CalendarDate,
+): CloseNotice | null {
   const dismissedThrough = ledger.settings.closeNoticeDismissedThrough ?? '';
   const unseenCloses = listEffectiveCloses(ledger.periodCloses).filter(
-    ({ status, end, allocations }) =>
+    ({ status, end, postedAt, allocations }) =>
       status === 'automatic' &&
       end > dismissedThrough &&
+      countDaysBetween(toCalendarDate(postedAt), today) <=
+        MAX_NOTICE_AGE_DAYS &&
       sumAmounts(allocations) > 0,
   );
   const latest = unseenCloses.at(-1);

@@ -1,3 +1,4 @@
+import { compareStrings, sliceByDate } from '../collections';
 import {
   addDays,
   type CalendarDate,
@@ -7,14 +8,16 @@ import {
 } from '../dates';
 import type { Draft, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
+import { listIncomes } from '../periods/income-projection';
 import {
   getActiveSchedule,
   getCurrentPeriod,
   getPeriodAt,
 } from '../periods/periods';
+import { isReceivedIncome } from '../transactions/transaction';
 import { type ClosePlan, planCloses } from './close-plan';
 import { isPeriodClosed, planManualClose } from './close-status';
-import { listUnclosedRanges } from './closes';
+import { getClosedIncomeIds, listUnclosedRanges } from './closes';
 import type { PeriodClose } from './goal-records';
 
 /** The id is derived from the first day, so two devices write one record. */
@@ -58,13 +61,45 @@ function listRangesToClose(ledger: Ledger, today: CalendarDate): DateRange[] {
   });
 }
 
+/**
+ * Returns the days of each automatic close that ran before any of its income was
+ * logged. Without a second run, a user who logs in arrears would never fill a goal.
+ */
+function listBackfilledRanges({
+  periodCloses,
+  transactions,
+}: Ledger): DateRange[] {
+  const closedIncomeIds = getClosedIncomeIds(periodCloses);
+  return (
+    periodCloses
+      .filter(
+        ({ status, incomeIds }) =>
+          status === 'automatic' && incomeIds.length === 0,
+      )
+      .map(({ date, end }) => ({ start: date, end }))
+      .filter((range) =>
+        sliceByDate(listIncomes(transactions), range).some(
+          (income) =>
+            isReceivedIncome(income) && !closedIncomeIds.has(income.id),
+        ),
+      )
+      // Closes from two devices can overlap, and one run must plan each day once.
+      .filter(({ start }, index, ranges) =>
+        ranges.slice(0, index).every(({ end }) => end < start),
+      )
+  );
+}
+
 /** Closes every period that has ended, oldest first, within both limits. */
 export const closeEndedPeriods: Rule<undefined> = (
   ledger,
   _,
   { today, now },
 ) => {
-  const ranges = listRangesToClose(ledger, today);
+  const ranges = [
+    ...listBackfilledRanges(ledger),
+    ...listRangesToClose(ledger, today),
+  ].sort((a, b) => compareStrings(a.start, b.start));
   if (ranges.length === 0) return {};
   return {
     isAutomatic: true,

@@ -28,6 +28,15 @@ test('uses the preview as the pace before the first close', () => {
   });
 });
 
+test('uses the preview as the pace while every close has been empty', () => {
+  const builder = createWeeklyBuilder();
+  builder.addGoal(1000_00, { id: 'goal' });
+  openAppOn(builder, '2027-03-08');
+  builder.addIncome(200_00);
+
+  expect(getForecast(builder).reachDate).toBe('2027-05-16');
+});
+
 test('a period that allocates nothing halves the pace', () => {
   const builder = createSaver();
   openAppOn(builder, '2027-03-15');

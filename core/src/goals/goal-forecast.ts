@@ -30,7 +30,7 @@ export type GoalForecast =
   | { kind: 'behind'; deadline: CalendarDate; neededPerPeriod: Cents }
   | { kind: 'overdue'; deadline: CalendarDate };
 
-/** Returns cents per day from recent closes or, before the first, from the preview. */
+/** Returns cents per day from recent closes or, if they gave nothing, from the preview. */
 function getDailyPace(
   ledger: Ledger,
   { goal, movements }: GoalState,
@@ -42,7 +42,7 @@ function getDailyPace(
     .filter(({ date }) => date >= earliestDate);
   const [first] = recent;
   const last = recent.at(-1);
-  if (first && last) {
+  if (first && last && sumAmounts(recent) > 0) {
     // An early close covers fewer days than the period that it stands for.
     const { end } = getPeriodAt(ledger, last.close.end, today);
     return sumAmounts(recent) / (countDaysBetween(first.close.date, end) + 1);
