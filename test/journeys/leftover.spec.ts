@@ -114,3 +114,49 @@ test('someone paid almost daily is offered weekly periods once', async ({
   await expect(app.getByTestId('period-card')).toContainText('Mar 8 – Mar 14');
   await expect(app.getText('Plan by the week?')).toBeHidden();
 });
+
+test.describe('with usual wages every two weeks', () => {
+  test.beforeEach(({ app }) =>
+    completeOnboarding(app, {
+      cash: '500',
+      schedule: {
+        frequency: 'Every two weeks',
+        nextPayDate: '2027-03-12',
+        usualPay: '2100',
+        tag: 'Personal',
+      },
+    }),
+  );
+
+  test('the first paycheck fills the current period and adds no cash', async ({
+    app,
+  }) => {
+    await app.tap('Add your first paycheck');
+    await app.save();
+
+    await expect(app.getByTestId('leftover')).toHaveText('$2,100.00');
+    await expect(app.getByTestId('balance')).toHaveText('$500.00');
+  });
+
+  test('on pay day Overview logs the pay without a reserve', async ({
+    app,
+  }) => {
+    await app.launch({ today: '2027-03-12' });
+    await app.tap(/^Log today’s pay/);
+    await app.save();
+
+    await expect(app.getByTestId('balance')).toHaveText('$2,600.00');
+    await expect(app.getButton(/^Log today’s pay/)).toBeHidden();
+  });
+
+  test('irregular side income does not displace the next pay day', async ({
+    app,
+  }) => {
+    for (const date of ['2027-02-01', '2027-03-08', '2027-03-09'])
+      await addIncome(app, '300', { date });
+
+    await expect(app.getByTestId('next-income')).toContainText(
+      '$2,100.00On Mar 12',
+    );
+  });
+});

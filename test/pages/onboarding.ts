@@ -4,7 +4,12 @@ import { type App, DEFAULT_TODAY } from './app';
 
 interface Answers {
   today?: string;
-  schedule?: { frequency: string; nextPayDate: string; usualPay?: string };
+  schedule?: {
+    frequency: string;
+    nextPayDate: string;
+    usualPay?: string;
+    tag?: string;
+  };
   reserveRate?: string;
   cash?: string;
 }
@@ -22,6 +27,7 @@ export async function completeOnboarding(
     await app.pickDate('Next pay date', schedule.nextPayDate);
     if (schedule.usualPay)
       await app.getInput('Usual pay').fill(schedule.usualPay);
+    if (schedule.tag) await app.selectOption('This pay is', schedule.tag);
   }
   await app.tap('Continue');
   await expect(app.getInput('Tax reserve')).toBeVisible();

@@ -9,5 +9,5 @@ export type { KnownItem } from './known-items';
 export { type LateScenario, projectLatePayment } from './next-payment';
 export * from './projection';
 export * from './remedies';
-export { listUnloggedPay } from './scheduled-pay';
+export { findScheduledPay, listUnloggedPay } from './scheduled-pay';
 export * from './tight-alert';

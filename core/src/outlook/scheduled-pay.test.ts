@@ -4,7 +4,7 @@ import {
 } from '../../../test/support/outlook-ledgers';
 import { recordBalanceCheck } from '../balance';
 import { createPaySchedule } from '../periods';
-import { listUnloggedPay } from './scheduled-pay';
+import { findScheduledPay, listUnloggedPay } from './scheduled-pay';
 
 /** Pay dates have passed on days 1 and 8 after the balance check. */
 function createAfterTwoPayDates() {
@@ -32,6 +32,15 @@ test('pay that arrived a day early counts as logged', () => {
   builder.addIncome(900_00, { date: getDateIn(0) });
 
   expect(listUnloggedDates(builder)).toEqual([getDateIn(8)]);
+});
+
+test('the current pay is on the last pay date, and the next on the one after', () => {
+  const { ledger, today } = createAfterTwoPayDates();
+
+  expect(findScheduledPay(ledger, today)).toMatchObject({
+    current: { date: getDateIn(8), amount: 900_00 },
+    next: { date: getDateIn(15), amount: 900_00 },
+  });
 });
 
 test('a later balance check already includes the pay', () => {

@@ -12,7 +12,7 @@ import type { Ledger } from '../ledger/ledger';
 import { sumAmounts } from '../money';
 import { type DatedAmount, listIncomes } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
-import { getActiveSchedule } from '../periods/periods';
+import { getActiveSchedule, getCurrentPeriod } from '../periods/periods';
 import type { Settings } from '../settings/settings';
 import { splitIncome } from '../tax/reserve-rate';
 import type { Tag } from '../transactions/classification';
@@ -73,21 +73,25 @@ export function listOutstandingPay(
     .filter(({ amount }) => amount > 0);
 }
 
+export interface ScheduledPay extends DatedAmount {
+  tag: Tag;
+}
+
 /**
- * Returns the usual pay of each past pay date that is in neither the balance
- * check nor a later income. The projection stops counting it after its date.
+ * Returns the usual pay of each pay date through `end` that is in neither the
+ * balance check nor a later income. The projection stops counting it after its date.
  */
 export function listUnloggedPay(
   ledger: Ledger,
-  today: CalendarDate,
-): (DatedAmount & { tag: Tag })[] {
+  end: CalendarDate,
+): ScheduledPay[] {
   const { settings, transactions } = ledger;
   const usualPay = getActiveUsualPay(settings);
   if (!usualPay) return [];
 
   const checkDate =
-    findBalanceCheck(ledger)?.date ?? settings.firstUseDate ?? today;
-  const latestPay = sliceByDate(listIncomes(transactions), { end: today })
+    findBalanceCheck(ledger)?.date ?? settings.firstUseDate ?? end;
+  const latestPay = sliceByDate(listIncomes(transactions), { end })
     .filter(({ tag }) => tag === usualPay.tag)
     .at(-1);
   const loggedThrough = latestPay
@@ -95,6 +99,20 @@ export function listUnloggedPay(
     : checkDate;
   return listScheduledPayDates(settings, {
     start: addDays(loggedThrough, 1),
-    end: addDays(today, -1),
+    end,
   }).map((date) => ({ ...usualPay, date }));
+}
+
+/** Returns the usual pay of the current and the next period, or null if none is set. */
+export function findScheduledPay(
+  ledger: Ledger,
+  today: CalendarDate,
+): { current: ScheduledPay; next: ScheduledPay } | null {
+  const usualPay = getActiveUsualPay(ledger.settings);
+  if (!usualPay) return null;
+  const { start, end } = getCurrentPeriod(ledger, today);
+  return {
+    current: { ...usualPay, date: start },
+    next: { ...usualPay, date: addDays(end, 1) },
+  };
 }

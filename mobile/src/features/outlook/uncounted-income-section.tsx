@@ -1,4 +1,5 @@
 import {
+  addDays,
   formatDate,
   isLateIncome,
   listIncomes,
@@ -19,7 +20,9 @@ import { openNewTransaction, TransactionRow } from '../transactions';
 const selectLateIncomes = createLedgerSelector(({ transactions }, today) =>
   listIncomes(transactions).filter((income) => isLateIncome(income, today)),
 );
-const selectUnloggedPay = createLedgerSelector(listUnloggedPay);
+const selectUnloggedPay = createLedgerSelector((ledger, today) =>
+  listUnloggedPay(ledger, addDays(today, -1)),
+);
 
 export function UncountedIncomeSection() {
   const money = useMoney();

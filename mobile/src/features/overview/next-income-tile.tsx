@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { createLedgerSelector, useAppSelector, useToday } from '../../store';
 import type { Tone } from '../../theme';
+import { selectScheduledPay } from './selectors';
 
 const CONFIDENCE_BADGES: Record<Confidence, { label: string; tone: Tone }> = {
   high: { label: 'High confidence', tone: 'good' },
@@ -29,13 +30,32 @@ export function NextIncomeTile() {
   const money = useMoney();
   const today = useToday();
   const projection = useAppSelector(selectNextIncome);
+  const nextPay = useAppSelector(selectScheduledPay)?.next;
 
   if (!projection) {
     return (
       <Tile testID="next-income" title="Next income">
         <Text variant="heading">Not enough history</Text>
         <Text variant="caption" color="muted">
-          Shows after {MIN_PROJECTION_SAMPLES} pay days
+          {nextPay
+            ? `Next pay day ${formatDate(nextPay.date, today)}`
+            : `Needs ${MIN_PROJECTION_SAMPLES} pay days`}
+        </Text>
+      </Tile>
+    );
+  }
+
+  // Side income skews the projection, which would then contradict the calendar.
+  if (nextPay && projection.confidence !== 'high') {
+    return (
+      <Tile
+        testID="next-income"
+        title="Next income"
+        footer={<Pill label="Usual pay" tone="good" />}
+      >
+        <Figure>{money.format(nextPay.amount)}</Figure>
+        <Text variant="caption" color="muted">
+          On {formatDate(nextPay.date, today)}
         </Text>
       </Tile>
     );

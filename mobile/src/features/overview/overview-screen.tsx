@@ -14,6 +14,7 @@ import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
 import { FirstStepsCard } from './first-steps-card';
 import { NextIncomeTile } from './next-income-tile';
+import { UnloggedPayRow } from './unlogged-pay-row';
 import { WeeklyOffer } from './weekly-offer';
 
 export function OverviewScreen() {
@@ -34,19 +35,20 @@ export function OverviewScreen() {
     >
       <TightBanner />
       <LeftoverCard />
+      <QuarterBanner />
+      <UnloggedPayRow />
       <FirstStepsCard />
-      <WeeklyOffer />
       <TileRow>
         <BalanceTile />
         <NextIncomeTile />
       </TileRow>
-      <QuarterBanner />
+      <OverdueBillsCard />
       <UpcomingQuarterRow />
+      <WeeklyOffer />
       <InvoiceBanner />
       <SyncBanner />
       <SkippedItemsBanner />
       <CloseNoticeCard />
-      <OverdueBillsCard />
       <PermissionOffer />
       <TrendCard />
     </Screen>

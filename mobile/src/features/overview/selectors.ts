@@ -1,0 +1,5 @@
+import { findScheduledPay } from '@ebbwise/core';
+
+import { createLedgerSelector } from '../../store';
+
+export const selectScheduledPay = createLedgerSelector(findScheduledPay);
