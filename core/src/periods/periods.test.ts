@@ -4,7 +4,11 @@ import {
   getPairedPayDay,
   payScheduleSchema,
 } from './pay-schedule';
-import { getCurrentPeriod, listRecentPeriods } from './periods';
+import {
+  getCurrentPeriod,
+  hasRollingPeriodEnd,
+  listRecentPeriods,
+} from './periods';
 
 const TODAY = '2027-03-10';
 
@@ -84,6 +88,17 @@ describe('Manual mode', () => {
     ]);
 
     expect(getCurrentPeriod(ledger, TODAY).end).toBe('2027-03-24');
+  });
+
+  test('the end rolls only once the projected date has passed', () => {
+    const { ledger } = createManualLedger([
+      '2027-02-01',
+      '2027-02-08',
+      '2027-02-15',
+    ]);
+
+    expect(hasRollingPeriodEnd(ledger, '2027-02-22')).toBe(false);
+    expect(hasRollingPeriodEnd(ledger, '2027-02-23')).toBe(true);
   });
 
   test('a late expected income starts no period', () => {

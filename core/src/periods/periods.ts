@@ -66,14 +66,23 @@ function getScheduledPeriod(
   };
 }
 
-function getOpenPeriodEnd(
+function findProjectedEnd(
   payDays: readonly DatedAmount[],
   today: CalendarDate,
-): CalendarDate {
+): CalendarDate | null {
   const expectedDate = projectIncome(payDays)?.expectedDate;
-  return expectedDate && expectedDate >= today
-    ? expectedDate
-    : addDays(today, DEFAULT_OPEN_PERIOD_DAYS);
+  return expectedDate && expectedDate >= today ? expectedDate : null;
+}
+
+/** True if the current period has no expected end, so that its end moves with `today`. */
+export function hasRollingPeriodEnd(
+  ledger: Ledger,
+  today: CalendarDate,
+): boolean {
+  return (
+    !getActiveSchedule(ledger.settings) &&
+    !findProjectedEnd(listPayDays(ledger, today), today)
+  );
 }
 
 function getManualPeriod(
@@ -91,7 +100,8 @@ function getManualPeriod(
     start: payDays[nextIndex - 1]?.date ?? getLedgerStart(ledger, today),
     end: nextPayDay
       ? addDays(nextPayDay.date, -1)
-      : getOpenPeriodEnd(payDays, today),
+      : (findProjectedEnd(payDays, today) ??
+        addDays(today, DEFAULT_OPEN_PERIOD_DAYS)),
   };
 }
 

@@ -1,7 +1,9 @@
 import {
   type CalendarDate,
   countDaysBetween,
+  DEFAULT_OPEN_PERIOD_DAYS,
   formatDateRange,
+  hasRollingPeriodEnd,
   type PayPeriod,
   previewCurrentClose,
 } from '@ebbwise/core';
@@ -32,6 +34,7 @@ import { listDeductions } from './deductions';
 import { openPeriod } from './open-period';
 
 const selectClosePreview = createLedgerSelector(previewCurrentClose);
+const selectHasRollingEnd = createLedgerSelector(hasRollingPeriodEnd);
 
 function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
   return end === today
@@ -72,6 +75,7 @@ function GoalsLabel({ label }: { label: string }) {
 export function LeftoverCard() {
   const money = useMoney();
   const today = useToday();
+  const hasRollingEnd = useAppSelector(selectHasRollingEnd);
   const summary = useAppSelector(selectCurrentPeriodSummary);
   const { period, income, leftover, otherExpenses, leftoverAfterSpending } =
     summary;
@@ -83,7 +87,9 @@ export function LeftoverCard() {
   const captions = compact([
     otherExpenses.length > 0 &&
       `${money.format(leftoverAfterSpending)} after other spending`,
-    describeTimeLeft(period, today),
+    hasRollingEnd
+      ? `looks ${DEFAULT_OPEN_PERIOD_DAYS} days ahead`
+      : describeTimeLeft(period, today),
   ]);
   const lineColors = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
 
