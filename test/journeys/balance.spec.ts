@@ -42,6 +42,15 @@ test('an overdue bill reported as already paid is not subtracted again', async (
   await expect(app.getText('Rent is overdue')).toBeHidden();
 });
 
+test('overdue bills are paid from one list', async ({ app }) => {
+  await addBill(app, 'Rent', '800', '2027-02-01');
+  await app.tap(/^2 bills are overdue/);
+  await app.getCheckbox('Rent, due Feb 1, paid').click();
+  await app.getCheckbox('Rent, due Mar 1, paid').click();
+
+  await expect(app.getByTestId('bill-row')).toContainText('Due Apr 1');
+});
+
 test('back-filled income holds its reserve and adds no cash', async ({
   app,
 }) => {

@@ -11,15 +11,22 @@ import {
   Figure,
   IconButton,
   ListRow,
+  PagedRows,
   RowGroup,
   Screen,
   Section,
   Text,
   useMoney,
 } from '../../components';
-import { selectBillSummaries, useAppSelector, useToday } from '../../store';
+import {
+  selectBillSummaries,
+  selectOverdueOccurrences,
+  useAppSelector,
+  useToday,
+} from '../../store';
 import { findExpenseIcon } from '../categories';
 import { describeOccurrence, RECURRENCE_LABELS } from './bill-labels';
+import { OccurrenceRow } from './occurrence-row';
 
 const openNewBill = () => router.push('/bills/new');
 
@@ -61,9 +68,26 @@ export function BillsScreen() {
           </Figure>
         </Card>
       )}
-      <BillSection title="Coming up" summaries={dueSummaries} />
+      <OverdueSection />
+      <BillSection title="Active bills" summaries={dueSummaries} />
       <BillSection title="Paused or finished" summaries={idleSummaries} />
     </Screen>
+  );
+}
+
+function OverdueSection() {
+  const occurrences = useAppSelector(selectOverdueOccurrences);
+  if (occurrences.length === 0) return null;
+
+  return (
+    <Section title="Overdue">
+      <PagedRows
+        items={occurrences}
+        renderRow={(occurrence) => (
+          <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+        )}
+      />
+    </Section>
   );
 }
 

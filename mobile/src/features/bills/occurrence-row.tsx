@@ -21,6 +21,14 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { name, dueDate, amount, status } = occurrence;
 
+  // Undo matters here: a paid row leaves the list of overdue bills.
+  const setPaid = (isPaid: boolean) =>
+    isPaid
+      ? commit(markOccurrencePaid, occurrence, {
+          undoMessage: `${name} marked paid`,
+        })
+      : commit(markOccurrenceUnpaid, occurrence);
+
   return (
     <>
       <ListRow
@@ -35,12 +43,7 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
           <Checkbox
             label={`${name}, due ${formatDate(dueDate, today)}, paid`}
             isChecked={status === 'paid'}
-            onChange={(isPaid) =>
-              commit(
-                isPaid ? markOccurrencePaid : markOccurrenceUnpaid,
-                occurrence,
-              )
-            }
+            onChange={setPaid}
           />
         }
       />
