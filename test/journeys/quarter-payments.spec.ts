@@ -100,3 +100,14 @@ test('a tax profile adds the least that avoids a penalty, and the outlook sees w
     /Q1 2027 estimated tax.*−\$400\.00/,
   );
 });
+
+test('a quarter with no amount due can be waived from the payment form', async ({
+  app,
+}) => {
+  await completeOnboarding(app, { today: '2027-04-08' });
+  await app.openTab('Taxes');
+  await app.tap('Mark quarter paid');
+  await app.tap(/^Nothing due this quarter/);
+
+  await expect(app.getByTestId('next-payment')).toContainText('Q2 2027');
+});

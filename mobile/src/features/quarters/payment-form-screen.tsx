@@ -5,6 +5,7 @@ import {
   formatQuarter,
   getDefaultPaymentDate,
   getYearRange,
+  isAwaitingPayment,
   type QuarterSummary,
   saveTaxPayment,
   type TaxPayment,
@@ -18,6 +19,7 @@ import {
   DateField,
   Footnote,
   FormScreen,
+  goBack,
   NotFoundScreen,
   RowGroup,
   useSchemaForm,
@@ -26,6 +28,7 @@ import { useToday } from '../../store';
 import { useCommit, useNewId } from '../saving';
 import { PaymentPreview } from './payment-preview';
 import { useRouteQuarter } from './quarter-routes';
+import { WaiveQuarterRow } from './waive-quarter-row';
 
 interface PaymentFormProps {
   summary: QuarterSummary;
@@ -50,6 +53,10 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
     federalAmount: toFieldText(existing?.federalAmount ?? federalDue),
     stateAmount: toFieldText(existing?.stateAmount ?? stateDue),
   });
+  const canWaive =
+    isAwaitingPayment(summary.status) &&
+    summary.amountDue === 0 &&
+    !form.formState.isDirty;
   const deletion = existing && {
     title: 'Delete this payment?',
     message:
@@ -98,6 +105,11 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
         />
       </RowGroup>
       <PaymentPreview />
+      {canWaive && (
+        <RowGroup>
+          <WaiveQuarterRow quarterKey={summary} onWaived={goBack} />
+        </RowGroup>
+      )}
       <Footnote>
         This records a payment you’ve made. Ebbwise doesn’t send money.
       </Footnote>

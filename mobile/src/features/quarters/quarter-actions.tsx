@@ -2,7 +2,6 @@ import {
   addDays,
   findSnoozeDate,
   formatHour,
-  formatQuarter,
   isAwaitingPayment,
   isPaymentUrgent,
   type QuarterSummary,
@@ -11,12 +10,12 @@ import {
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 
 import { ListRow, RowGroup } from '../../components';
 import { useSettings, useToday } from '../../store';
 import { useAreNotificationsOff, useSnooze } from '../notifications';
 import { useCommit } from '../saving';
+import { WaiveQuarterRow } from './waive-quarter-row';
 
 function SnoozeRow({ summary }: { summary: QuarterSummary }) {
   const settings = useSettings();
@@ -72,20 +71,7 @@ export function QuarterActions({ summary }: { summary: QuarterSummary }) {
       {isPaymentUrgent(status) && !areNotificationsOff && (
         <SnoozeRow summary={summary} />
       )}
-      <ListRow
-        icon={BellOff}
-        tone="action"
-        title="Nothing due this quarter"
-        subtitle="Stops its reminders and banner"
-        hasChevron={false}
-        onPress={() =>
-          commit(
-            setQuarterWaived,
-            { key: summary, isWaived: true },
-            { undoMessage: `${formatQuarter(summary)} reminders stopped` },
-          )
-        }
-      />
+      <WaiveQuarterRow quarterKey={summary} />
     </RowGroup>
   );
 }
