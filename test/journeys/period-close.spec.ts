@@ -37,7 +37,7 @@ test('a close by hand passes the balance limit only after showing the result', a
   await addGoal(app, 'Cushion', '5000', '50');
   await openCurrentPeriod(app);
   await expect(app.getByTestId('allocation-row')).toContainText(
-    'Under its $500 share: no more is free in the balance$200.00',
+    'Cut from $500 by a low balance$200.00',
   );
 
   await app.tap('Close period');

@@ -11,10 +11,9 @@ import {
 } from '@ebbwise/core';
 
 const LIMIT_REASONS = {
-  target: 'this reaches the target',
-  leftover: 'higher goals take the rest',
-  spending: 'no more is left after other spending',
-  balance: 'no more is free in the balance',
+  leftover: 'higher goals',
+  spending: 'other spending',
+  balance: 'a low balance',
 };
 
 /** Says which share a goal received, or why it received less. */
@@ -22,8 +21,9 @@ export function describeAllocation(
   { share, shareAmount, limit }: Allocation,
   money: MoneyFormatter,
 ): string {
+  if (limit === 'target') return 'Enough to reach its target';
   return limit
-    ? `Under its ${money.formatShort(shareAmount)} share: ${LIMIT_REASONS[limit]}`
+    ? `Cut from ${money.formatShort(shareAmount)} by ${LIMIT_REASONS[limit]}`
     : `${formatRate(share)} of the leftover`;
 }
 

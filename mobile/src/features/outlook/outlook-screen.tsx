@@ -57,7 +57,7 @@ export function OutlookScreen() {
       <UncountedIncomeSection />
       <RemedySections outlook={outlook} />
       <SpendingLimitTiles outlook={outlook} />
-      <PermissionOffer />
+      {alert && <PermissionOffer />}
       <Section title={alert ? 'What causes the dip' : 'What’s ahead'}>
         <Card>
           <CashFlowRows outlook={outlook} range={{ start: today, end }} />

@@ -41,7 +41,7 @@ function describeRemedy(
 ): RemedyLabels {
   const effect =
     remedy.clearsAlert && remedy.tightDate
-      ? `Puts the tight day off until ${formatDate(remedy.tightDate, today)}`
+      ? `Covers you until ${formatDate(remedy.tightDate, today)}`
       : `Lowest balance becomes ${money.formatShort(remedy.lowestBalance)}`;
   switch (remedy.kind) {
     case 'moveBill':

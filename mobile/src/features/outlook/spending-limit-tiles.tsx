@@ -27,7 +27,7 @@ export function SpendingLimitTiles({ outlook }: { outlook: Outlook }) {
         <Figure>{money.format(safeAmount)}</Figure>
         <Text variant="caption" color="muted">
           {safeAmount > 0
-            ? `With no tight day in the next ${ALERT_WINDOW_DAYS}`
+            ? `Leaves enough for the next ${ALERT_WINDOW_DAYS} days only`
             : `The next ${ALERT_WINDOW_DAYS} days need all you have`}
         </Text>
       </Tile>

@@ -54,6 +54,11 @@ export function SuggestedRateCard({ check }: { check: RateCheck }) {
         tone="tax"
         icon={CircleCheck}
         title={`You’re on the suggested rate, ${rateText}`}
+        message={
+          status === 'onTrack'
+            ? undefined
+            : 'It applies from now on. Earlier income keeps what it set aside.'
+        }
       />
     );
   }

@@ -29,15 +29,17 @@ export function TaxesScreen() {
       <QuarterBanner />
       <NextPaymentCard />
       <QuarterTimeline selectedYear={selectedYear} />
-      <PermissionOffer />
       <SettlementBanner />
+      {year === currentYear && <LastYearOffer />}
       <RowGroup>
         <ReserveRow year={year} />
         <RateCheckRow year={year} />
+      </RowGroup>
+      <BusinessCard year={year} />
+      <PermissionOffer />
+      <RowGroup>
         <MileageRow year={year} />
       </RowGroup>
-      {year === currentYear && <LastYearOffer />}
-      <BusinessCard year={year} />
       <ProfitChartCard year={year} />
       <SummaryActions year={year} />
       <Footnote>
