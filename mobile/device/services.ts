@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../src/ports';
 import { deviceAppLock } from './app-lock';
 import { asyncStorageStore } from './async-storage-store';
-import { createDeviceFiles } from './device-files';
-import { createDeviceNotifier } from './device-notifier';
+import { createDeviceFiles } from './files';
+import { createDeviceNotifier } from './notifier';
 import { qrScanner } from './qr-scanner';
 import { syncServices } from './sync-services';
 

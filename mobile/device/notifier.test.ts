@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createDeviceNotifier } from './device-notifier';
+import { createDeviceNotifier } from './notifier';
 
 // Under jest-expo the package assumes Expo Go, and warns about push on import.
 jest.mock('expo', () => ({

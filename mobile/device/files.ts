@@ -2,7 +2,6 @@ import { debounce } from 'es-toolkit/function';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { Files } from '../src/ports';
 
@@ -41,9 +40,9 @@ export function createDeviceFiles(): Files {
         file.write(content);
         await shareAsync(file.uri, { mimeType, dialogTitle: name });
       } finally {
-        // On Android the receiving app may read the file after the sheet has closed.
-        if (Platform.OS === 'android') scheduleCleanup();
-        else removeTemporaryFiles();
+        // The file can still be needed: on Android by the receiving app, and on
+        // iOS by the sheet, which stays open after one of its targets is canceled.
+        scheduleCleanup();
       }
     },
 
