@@ -57,6 +57,21 @@ const featureZones = featureNames.map((name) => ({
   message: `Import the ${name} feature through its index.ts.`,
 }));
 
+/** Chromium and Node have these, so no test would notice their use. */
+const propertiesMissingOnHermes = [
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['formatRange', 'formatToParts', 'groupBy', 'toSorted'].map(
+    (property) => ({ property }),
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes may not implement it.' }));
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist',
@@ -118,6 +133,22 @@ module.exports = defineConfig([
         { allowWithDecorator: true },
       ],
       'no-console': 'error',
+    },
+  },
+  {
+    files: ['core/**', 'mobile/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'crypto',
+        'document',
+        'localStorage',
+        'location',
+        'window',
+      ],
+      'no-restricted-properties': ['error', ...propertiesMissingOnHermes],
     },
   },
   {
