@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { buildApi } from '../../dev/server/api-process';
 import { App, DEFAULT_TODAY } from '../pages/app';
+import { enforceNativeRules } from './native-rules';
 import { type ScratchServer, startScratchServer } from './scratch-server';
 
 /** Chromium logs each refused or failed request, which these journeys cause on purpose. */
@@ -11,6 +12,7 @@ const REQUEST_FAILURE =
 async function provideDevice({ browser, server }, runTest) {
   const context = await browser.newContext();
   const app = new App(await context.newPage());
+  await enforceNativeRules(app.page);
   await app.launch({ today: DEFAULT_TODAY, api: server.api.url });
   await runTest(app);
   await context.close();
