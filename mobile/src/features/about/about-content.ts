@@ -72,7 +72,7 @@ export const ABOUT_SECTIONS: { title: string; rows: ListRowProps[] }[] = [
         icon: KeyRound,
         title: 'Only you can read what syncs',
         subtitle:
-          'Your entries are locked with your recovery key before they leave this phone. We never have that key.',
+          'Your entries are locked with your recovery key before they sync. We never have that key. Your phone’s own backup also keeps your entries.',
       },
       {
         icon: FileCheck,

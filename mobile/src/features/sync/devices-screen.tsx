@@ -46,8 +46,8 @@ export function DevicesScreen() {
         revokeGrant={revokeDevice}
       />
       <Footnote>
-        Your records are locked before they leave a device. Only your recovery
-        key opens them, so no one else can read them, not even us.
+        Your records are locked before they sync. Only your recovery key opens
+        them, so no one else can read them, not even us.
       </Footnote>
     </Screen>
   );
