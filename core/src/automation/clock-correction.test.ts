@@ -125,15 +125,18 @@ describe('after an income under a wrong date closed a period of years', () => {
   });
 
   test('dismissing its notice hides no later one', () => {
-    builder.commit(dismissCloseNotice, findCloseNotice(builder.ledger));
+    builder.commit(
+      dismissCloseNotice,
+      findCloseNotice(builder.ledger, builder.today),
+    );
 
     useAppThroughMarch16(builder);
 
-    expect(findCloseNotice(builder.ledger)).not.toBeNull();
+    expect(findCloseNotice(builder.ledger, builder.today)).not.toBeNull();
   });
 
   test('undoing it blocks no later close', () => {
-    builder.commit(undoCloses, findCloseNotice(builder.ledger));
+    builder.commit(undoCloses, findCloseNotice(builder.ledger, builder.today));
 
     useAppThroughMarch16(builder);
 
