@@ -1,3 +1,7 @@
+import { memoize } from 'es-toolkit/function';
+
+import type { CalendarDate } from '../dates';
+
 /**
  * Caches `compute` per argument identity. Ledger tables are immutable, so an
  * index over one stays valid until the table is replaced.
@@ -11,4 +15,14 @@ export function memoizeByReference<Key extends object, Value>(
     cache.set(key, value);
     return value;
   };
+}
+
+/** Caches `query` per identity of its first argument, and per date. */
+export function memoizeByDate<Key extends object, Value>(
+  query: (key: Key, date: CalendarDate) => Value,
+): (key: Key, date: CalendarDate) => Value {
+  const getDateQuery = memoizeByReference((key: Key) =>
+    memoize((date: CalendarDate) => query(key, date)),
+  );
+  return (key, date) => getDateQuery(key)(date);
 }

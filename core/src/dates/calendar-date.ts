@@ -1,6 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 
 /** A day with no time zone, as `YYYY-MM-DD`. String order is date order. */
@@ -30,13 +31,14 @@ export function toLocalTimestamp(date: CalendarDate, hour: number): number {
 }
 
 /** Returns days since 1970-01-01. Date-only strings parse as UTC, which has no DST. */
-export function toDayNumber(date: CalendarDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
-}
+export const toDayNumber: (date: CalendarDate) => number = memoize(
+  (date: CalendarDate) => Date.parse(date) / MILLISECONDS_PER_DAY,
+);
 
-export function fromDayNumber(dayNumber: number): CalendarDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
-}
+export const fromDayNumber: (dayNumber: number) => CalendarDate = memoize(
+  (dayNumber: number) =>
+    new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10),
+);
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return fromDayNumber(toDayNumber(date) + dayCount);

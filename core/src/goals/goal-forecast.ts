@@ -8,7 +8,7 @@ import {
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import { roundToUnit } from '../outlook/estimation';
-import { listPayDays, projectIncome } from '../periods/income-projection';
+import { projectReceivedIncome } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
 import {
   DEFAULT_OPEN_PERIOD_DAYS,
@@ -87,7 +87,7 @@ function countClosesUntil(
     ? getPaySequence(schedule)
     : createDaySequence(
         period.start,
-        projectIncome(listPayDays(ledger, today))?.gapDays ??
+        projectReceivedIncome(ledger, today)?.gapDays ??
           DEFAULT_OPEN_PERIOD_DAYS,
       );
   const periodCount =

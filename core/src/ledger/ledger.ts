@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import { compareStrings, mergeSorted } from '../collections';
 import { resolveSettings, type Settings } from '../settings/settings';
 import { isTombstone, type StoredRecord, type Tombstone } from './record';
@@ -25,13 +27,16 @@ function updateTable(
   records: readonly StoredRecord[],
 ): readonly LedgerRecord[] {
   if (records.length === 0) return table;
-  const changedIds = new Set(records.map(({ id }) => id));
   const liveRecords = records.filter(
     (record) => !isTombstone(record),
   ) as LedgerRecord[];
+  liveRecords.sort(compareRecords);
+  if (table.length === 0) return liveRecords;
+
+  const changedIds = new Set(records.map(({ id }) => id));
   return mergeSorted(
     table.filter(({ id }) => !changedIds.has(id)),
-    liveRecords.sort(compareRecords),
+    liveRecords,
     compareRecords,
   );
 }
@@ -60,10 +65,11 @@ export function applyRecords(
   ledger: Partial<Ledger>,
   records: readonly StoredRecord[],
 ): Ledger {
+  const recordsByType = groupBy(records, ({ type }) => type);
   const tables = Object.fromEntries(
     TABLE_NAMES.map((name) => {
       const recordType = TABLE_SCHEMAS[name].shape.type.value;
-      const tableRecords = records.filter(({ type }) => type === recordType);
+      const tableRecords = recordsByType[recordType] ?? [];
       return [name, updateTable(ledger[name] ?? [], tableRecords)];
     }),
   ) as Tables;

@@ -1,6 +1,6 @@
 import { mean, median, sumBy } from 'es-toolkit/math';
 
-import { memoizeByReference, sliceByDate } from '../collections';
+import { memoizeByDate, memoizeByReference, sliceByDate } from '../collections';
 import { addDays, type CalendarDate, toDayNumber } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
@@ -91,6 +91,11 @@ export function listPayDays(
 ): DatedAmount[] {
   return sliceByDate(sumReceivedIncomeByDate(transactions), { end: today });
 }
+
+/** The projection from received income alone, which pay periods follow. */
+export const projectReceivedIncome = memoizeByDate((ledger: Ledger, today) =>
+  projectIncome(listPayDays(ledger, today)),
+);
 
 /** The projection shown on Overview: the only one that also samples upcoming income. */
 export function projectNextIncome(

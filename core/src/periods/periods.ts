@@ -12,11 +12,7 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Settings } from '../settings/settings';
-import {
-  type DatedAmount,
-  listPayDays,
-  projectIncome,
-} from './income-projection';
+import { listPayDays, projectReceivedIncome } from './income-projection';
 import { getPaySequence, type PaySchedule } from './pay-schedule';
 
 export const DEFAULT_OPEN_PERIOD_DAYS = 14;
@@ -67,10 +63,10 @@ function getScheduledPeriod(
 }
 
 function findProjectedEnd(
-  payDays: readonly DatedAmount[],
+  ledger: Ledger,
   today: CalendarDate,
 ): CalendarDate | null {
-  const expectedDate = projectIncome(payDays)?.expectedDate;
+  const expectedDate = projectReceivedIncome(ledger, today)?.expectedDate;
   return expectedDate && expectedDate >= today ? expectedDate : null;
 }
 
@@ -80,8 +76,7 @@ export function hasRollingPeriodEnd(
   today: CalendarDate,
 ): boolean {
   return (
-    !getActiveSchedule(ledger.settings) &&
-    !findProjectedEnd(listPayDays(ledger, today), today)
+    !getActiveSchedule(ledger.settings) && !findProjectedEnd(ledger, today)
   );
 }
 
@@ -100,7 +95,7 @@ function getManualPeriod(
     start: payDays[nextIndex - 1]?.date ?? getLedgerStart(ledger, today),
     end: nextPayDay
       ? addDays(nextPayDay.date, -1)
-      : (findProjectedEnd(payDays, today) ??
+      : (findProjectedEnd(ledger, today) ??
         addDays(today, DEFAULT_OPEN_PERIOD_DAYS)),
   };
 }

@@ -2,7 +2,7 @@ import { addDays, type CalendarDate, getWeekday } from '../dates';
 import type { Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { updateSettings } from '../settings/settings-rules';
-import { listPayDays, projectIncome } from './income-projection';
+import { projectReceivedIncome } from './income-projection';
 import { createPaySchedule } from './pay-schedule';
 
 /** With a shorter median gap, Manual mode's periods are too short to plan in. */
@@ -14,7 +14,7 @@ export function shouldOfferWeeklyPeriods(
 ): boolean {
   const { payMode, hasAnsweredWeeklyOffer } = ledger.settings;
   if (payMode !== 'manual' || hasAnsweredWeeklyOffer) return false;
-  const projection = projectIncome(listPayDays(ledger, today));
+  const projection = projectReceivedIncome(ledger, today);
   return projection !== null && projection.gapDays < MIN_USEFUL_GAP_DAYS;
 }
 

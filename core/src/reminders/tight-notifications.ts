@@ -1,6 +1,4 @@
-import { memoize } from 'es-toolkit/function';
-
-import { memoizeByReference } from '../collections';
+import { memoizeByDate } from '../collections';
 import { addDays, type CalendarDate, formatDate } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { listAlertMornings } from '../outlook/tight-alert';
@@ -33,14 +31,5 @@ function projectTightNotifications(
     }));
 }
 
-const getMemoizedProjection = memoizeByReference((ledger: Ledger) =>
-  memoize((today: CalendarDate) => projectTightNotifications(ledger, today)),
-);
-
 /** Memoized, since planning also runs on each change of app state with the ledger unchanged. */
-export function listTightNotifications(
-  ledger: Ledger,
-  today: CalendarDate,
-): Candidate[] {
-  return getMemoizedProjection(ledger)(today);
-}
+export const listTightNotifications = memoizeByDate(projectTightNotifications);
