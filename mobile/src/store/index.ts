@@ -5,6 +5,7 @@ export * from './delete-all-data';
 export * from './hooks';
 export * from './notifications';
 export * from './open-store';
+export * from './pausable-store';
 export * from './recover-storage';
 export * from './selectors';
 export { dateRead } from './today-slice';

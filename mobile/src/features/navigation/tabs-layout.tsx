@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
 import { MAX_CONTENT_WIDTH, useColors } from '../../theme';
+import { FocusedStoreProvider } from './focused-store-provider';
 
 const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
@@ -63,6 +64,9 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <FocusedStoreProvider>{children}</FocusedStoreProvider>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     />
   );
