@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components';
 import { MAX_CONTENT_WIDTH, useColors } from '../../theme';
 import { FocusedStoreProvider } from './focused-store-provider';
+import { HideWhenCovered } from './hide-when-covered';
 
 const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
@@ -65,7 +66,9 @@ export function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
-        <FocusedStoreProvider>{children}</FocusedStoreProvider>
+        <HideWhenCovered>
+          <FocusedStoreProvider>{children}</FocusedStoreProvider>
+        </HideWhenCovered>
       )}
       tabBar={(props) => <TabBar {...props} />}
     />
