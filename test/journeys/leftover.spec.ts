@@ -115,6 +115,16 @@ test('someone paid almost daily is offered weekly periods once', async ({
   await expect(app.getText('Plan by the week?')).toBeHidden();
 });
 
+test('a late payment is marked received from Overview', async ({ app }) => {
+  await completeOnboarding(app);
+  await addIncome(app, '2000', { date: '2027-03-12', note: 'Acme' });
+  await app.launch({ today: '2027-03-15' });
+  await expect(app.getText('3 days late')).toBeVisible();
+  await app.getCheckbox('Acme, received').click();
+
+  await expect(app.getByTestId('leftover')).toHaveText('$1,500.00');
+});
+
 test.describe('with usual wages every two weeks', () => {
   test.beforeEach(({ app }) =>
     completeOnboarding(app, {

@@ -12,6 +12,7 @@ import { QuarterBanner, UpcomingQuarterRow } from '../quarters';
 import { SkippedItemsBanner, SyncBanner } from '../sync';
 import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
+import { ExpectedIncomeRow } from './expected-income-row';
 import { FirstStepsCard } from './first-steps-card';
 import { NextIncomeTile } from './next-income-tile';
 import { UnloggedPayRow } from './unlogged-pay-row';
@@ -43,6 +44,7 @@ export function OverviewScreen() {
         <NextIncomeTile />
       </TileRow>
       <OverdueBillsCard />
+      <ExpectedIncomeRow />
       <UpcomingQuarterRow />
       <WeeklyOffer />
       <InvoiceBanner />

@@ -1,12 +1,7 @@
-import {
-  type Occurrence,
-  setIncomeReceived,
-  type Transaction,
-} from '@ebbwise/core';
+import { type Occurrence, type Transaction } from '@ebbwise/core';
 import { router } from 'expo-router';
 
 import {
-  Checkbox,
   Footnote,
   LinkButton,
   PagedRows,
@@ -14,41 +9,8 @@ import {
   Section,
 } from '../../components';
 import { OccurrenceRow } from '../bills';
-import { useCommit } from '../saving';
-import {
-  getTransactionTitle,
-  openNewTransaction,
-  TransactionRow,
-} from '../transactions';
-
-function PaycheckRow({ income }: { income: Transaction }) {
-  const commit = useCommit();
-  const title = getTransactionTitle(income);
-  // Undo matters here: toggling back would date the income today.
-  const setReceived = (isReceived: boolean) =>
-    commit(
-      setIncomeReceived,
-      { id: income.id, isReceived },
-      {
-        undoMessage: `${title} ${isReceived ? 'received today' : 'marked as expected'}`,
-      },
-    );
-
-  return (
-    <TransactionRow
-      transaction={income}
-      showsDate
-      icon={undefined}
-      leading={
-        <Checkbox
-          label={`${title}, received`}
-          isChecked={!income.isExpected}
-          onChange={setReceived}
-        />
-      }
-    />
-  );
-}
+import { openNewTransaction, TransactionRow } from '../transactions';
+import { PaycheckRow } from './paycheck-row';
 
 export function PaychecksSection({ incomes }: { incomes: Transaction[] }) {
   return (
