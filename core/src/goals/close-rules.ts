@@ -1,4 +1,4 @@
-import { compareStrings, sliceByDate } from '../collections';
+import { compareStrings } from '../collections';
 import {
   addDays,
   type CalendarDate,
@@ -8,16 +8,18 @@ import {
 } from '../dates';
 import type { Draft, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import { listIncomes } from '../periods/income-projection';
 import {
   getActiveSchedule,
   getCurrentPeriod,
   getPeriodAt,
 } from '../periods/periods';
-import { isReceivedIncome } from '../transactions/transaction';
 import { type ClosePlan, planCloses } from './close-plan';
-import { isPeriodClosed, planManualClose } from './close-status';
-import { getClosedIncomeIds, listUnclosedRanges } from './closes';
+import {
+  hasUnclosedIncome,
+  isPeriodClosed,
+  planManualClose,
+} from './close-status';
+import { listUnclosedRanges } from './closes';
 import type { PeriodClose } from './goal-records';
 
 /** The id is derived from the first day, so two devices write one record. */
@@ -65,28 +67,17 @@ function listRangesToClose(ledger: Ledger, today: CalendarDate): DateRange[] {
  * Returns the days of each automatic close that ran before any of its income was
  * logged. Without a second run, a user who logs in arrears would never fill a goal.
  */
-function listBackfilledRanges({
-  periodCloses,
-  transactions,
-}: Ledger): DateRange[] {
-  const closedIncomeIds = getClosedIncomeIds(periodCloses);
-  return (
-    periodCloses
-      .filter(
-        ({ status, incomeIds }) =>
-          status === 'automatic' && incomeIds.length === 0,
-      )
-      .map(({ date, end }) => ({ start: date, end }))
-      .filter((range) =>
-        sliceByDate(listIncomes(transactions), range).some(
-          (income) =>
-            isReceivedIncome(income) && !closedIncomeIds.has(income.id),
-        ),
-      )
-      // Closes from two devices can overlap, and one run must plan each day once.
-      .filter(({ start }, index, ranges) =>
-        ranges.slice(0, index).every(({ end }) => end < start),
-      )
+function listBackfilledRanges(ledger: Ledger): DateRange[] {
+  const ranges = ledger.periodCloses
+    .filter(
+      ({ status, incomeIds }) =>
+        status === 'automatic' && incomeIds.length === 0,
+    )
+    .map(({ date, end }) => ({ start: date, end }))
+    .filter((range) => hasUnclosedIncome(ledger, range));
+  // Closes from two devices can overlap, and one run must plan each day once.
+  return ranges.filter(({ start }, index) =>
+    ranges.slice(0, index).every(({ end }) => end < start),
   );
 }
 

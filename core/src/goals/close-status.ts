@@ -21,6 +21,12 @@ function listOverlappingCloses(ledger: Ledger, period: PayPeriod) {
   );
 }
 
+export function hasUnclosedIncome(ledger: Ledger, range: DateRange): boolean {
+  return sliceByDate(ledger.transactions, range).some(
+    (income) => isReceivedIncome(income) && !isIncomeClosed(ledger, income.id),
+  );
+}
+
 /**
  * Returns the days of `period` that await a close, or null if it is closed. A
  * partly closed period is open only if its other days have unallocated income.
@@ -28,11 +34,7 @@ function listOverlappingCloses(ledger: Ledger, period: PayPeriod) {
 function findOpenRange(ledger: Ledger, period: PayPeriod): DateRange | null {
   if (listOverlappingCloses(ledger, period).length === 0) return period;
   const openRange = listUnclosedRanges(ledger.periodCloses, period).find(
-    (range) =>
-      sliceByDate(ledger.transactions, range).some(
-        (income) =>
-          isReceivedIncome(income) && !isIncomeClosed(ledger, income.id),
-      ),
+    (range) => hasUnclosedIncome(ledger, range),
   );
   return openRange ?? null;
 }

@@ -34,7 +34,7 @@ export const listEffectiveCloses = memoizeByReference(
   },
 );
 
-export const getClosedIncomeIds = memoizeByReference(
+const getClosedIncomeIds = memoizeByReference(
   (closes: readonly PeriodClose[]): ReadonlySet<string> =>
     new Set(listEffectiveCloses(closes).flatMap(({ incomeIds }) => incomeIds)),
 );
