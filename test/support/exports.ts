@@ -7,7 +7,7 @@ import {
 } from '@ebbwise/core';
 
 /** Returns the export file of a LedgerBuilder. */
-export function exportText({ today, records }) {
+export function createExportText({ today, records }) {
   return runToCompletion(
     serializeExport({ exportedOn: today, records: [...records.values()] }),
   );

@@ -14,13 +14,13 @@ import {
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-const integerColumn = (name: string) =>
+const defineIntegerColumn = (name: string) =>
   bigint(name, { mode: 'number' }).notNull();
 
-const createdAtColumn = () =>
+const defineCreatedAtColumn = () =>
   timestamp('created_at', { withTimezone: true }).notNull().defaultNow();
 
-const accountIdColumn = () =>
+const defineAccountIdColumn = () =>
   uuid('account_id')
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' });
@@ -28,9 +28,9 @@ const accountIdColumn = () =>
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
   proofHash: bytea('proof_hash').notNull().unique(),
-  lastRecordPosition: integerColumn('last_record_position').default(0),
-  lastInvoicePosition: integerColumn('last_invoice_position').default(0),
-  storedBytes: integerColumn('stored_bytes').default(0),
+  lastRecordPosition: defineIntegerColumn('last_record_position').default(0),
+  lastInvoicePosition: defineIntegerColumn('last_invoice_position').default(0),
+  storedBytes: defineIntegerColumn('stored_bytes').default(0),
 });
 
 export type Account = typeof accounts.$inferSelect;
@@ -39,11 +39,11 @@ export const devices = pgTable(
   'devices',
   {
     id: uuid().primaryKey().defaultRandom(),
-    accountId: accountIdColumn(),
+    accountId: defineAccountIdColumn(),
     tokenHash: bytea('token_hash').notNull().unique(),
     label: text(),
-    checkpoint: integerColumn('checkpoint').default(0),
-    createdAt: createdAtColumn(),
+    checkpoint: defineIntegerColumn('checkpoint').default(0),
+    createdAt: defineCreatedAtColumn(),
     lastSeenAt: timestamp('last_seen_at', { withTimezone: true }),
   },
   (table) => [index().on(table.accountId)],
@@ -58,11 +58,11 @@ export const retiredTokens = pgTable('retired_tokens', {
 export const records = pgTable(
   'records',
   {
-    accountId: accountIdColumn(),
+    accountId: defineAccountIdColumn(),
     id: text().notNull(),
-    position: integerColumn('position'),
+    position: defineIntegerColumn('position'),
     /** Milliseconds since the Unix epoch, by the editing device's clock. */
-    updatedAt: integerColumn('updated_at'),
+    updatedAt: defineIntegerColumn('updated_at'),
     deleted: boolean().notNull(),
     payload: bytea().notNull(),
   },
@@ -80,10 +80,10 @@ export const companionKeys = pgTable(
   'companion_keys',
   {
     id: uuid().primaryKey().defaultRandom(),
-    accountId: accountIdColumn(),
+    accountId: defineAccountIdColumn(),
     keyHash: bytea('key_hash').notNull().unique(),
     label: text(),
-    createdAt: createdAtColumn(),
+    createdAt: defineCreatedAtColumn(),
   },
   (table) => [index().on(table.accountId)],
 );
@@ -91,9 +91,9 @@ export const companionKeys = pgTable(
 export const invoices = pgTable(
   'invoices',
   {
-    accountId: accountIdColumn(),
+    accountId: defineAccountIdColumn(),
     externalInvoiceId: text('external_invoice_id').notNull(),
-    position: integerColumn('position'),
+    position: defineIntegerColumn('position'),
     amount: text().notNull(),
     paidOn: date('paid_on').notNull(),
   },

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
-import { exportText, readExportText } from '../../../test/support/exports';
+import {
+  createExportText,
+  readExportText,
+} from '../../../test/support/exports';
 import { deleteTransaction } from '../transactions';
 import { assertExportSize } from './read-export';
 
@@ -9,7 +12,7 @@ const builder = new LedgerBuilder('2026-09-03', { reserveRate: 30_00 });
 builder.addIncome(2000_00, { id: 'income', note: 'Café “Señor”' });
 builder.commit(deleteTransaction, builder.addExpense(5_00, { id: 'deleted' }));
 builder.addBill(800_00, '2026-10-01', { id: 'bill' });
-const TEXT = exportText(builder);
+const TEXT = createExportText(builder);
 
 function editExport(edit) {
   const json = JSON.parse(TEXT);

@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit/object';
 import { createSampleRecords } from '../../../dev/samples';
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
 import {
-  exportText,
+  createExportText,
   readExportText,
   restoreText,
 } from '../../../test/support/exports';
@@ -31,7 +31,7 @@ describe('planRestore', () => {
     (name) => {
       const { today } = builder;
       const records = createSampleRecords(name, { today });
-      const dataExport = readExportText(exportText({ today, records }));
+      const dataExport = readExportText(createExportText({ today, records }));
       const restored = planRestore([], dataExport, { today, now: 1 });
       const omitUpdatedAt = (record) => omit(record, ['updatedAt']);
       expect(restored.map(omitUpdatedAt)).toEqual(records.map(omitUpdatedAt));
@@ -51,14 +51,14 @@ describe('planRestore', () => {
       changes: { dueDate: '2027-04-09' },
     });
     const target = new LedgerBuilder('2027-02-21');
-    restoreText(target, exportText(builder));
+    restoreText(target, createExportText(builder));
     expect(listUnpaidOccurrences(target.ledger, '2027-04-30')).toMatchObject([
       { dueDate: '2027-04-09' },
     ]);
   });
 
   test('removes a record that was added after the export', () => {
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.addIncome(100_00);
     restoreText(builder, text);
     expect(builder.ledger.transactions).toEqual([]);
@@ -66,14 +66,14 @@ describe('planRestore', () => {
 
   test('recreates a record that was deleted after the export', () => {
     const id = builder.addIncome(100_00);
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.commit(deleteTransaction, id);
     restoreText(builder, text);
     expect(listAmounts(builder.ledger)).toEqual([100_00]);
   });
 
   test('resets a setting that was at its default in the export', () => {
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.commit(updateSettings, { reserveRate: 40_00 });
     restoreText(builder, text);
     expect(builder.ledger.settings.reserveRate).toBe(25_00);
@@ -81,7 +81,7 @@ describe('planRestore', () => {
 
   test('stamps above the stored version when the clock is behind', () => {
     const id = builder.addExpense(1800_00);
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.addExpense(1500_00, { id });
     const { updatedAt } = builder.records.get(id);
     restoreText(builder, text, 0);
@@ -90,7 +90,7 @@ describe('planRestore', () => {
 
   test('lets autopay regenerate a payment made after the export', () => {
     builder.addBill(800_00, '2027-03-01', { isAutopay: true });
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.today = '2027-03-05';
     builder.commit(payAutopayBills);
     restoreText(builder, text);
@@ -106,7 +106,7 @@ describe('previewRestore', () => {
   test('separates removed, overwritten and unchanged records', () => {
     builder.addIncome(1_00);
     const id = builder.addIncome(2_00);
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.addIncome(3_00, { id });
     builder.addIncome(4_00);
 
@@ -119,14 +119,14 @@ describe('previewRestore', () => {
   test('counts a record that the export holds as a tombstone as removed', () => {
     const id = builder.addIncome(1_00);
     builder.commit(deleteTransaction, id);
-    const text = exportText(builder);
+    const text = createExportText(builder);
     builder.addIncome(1_00, { id });
     expect(listAmounts(getPreview(text).removed)).toEqual([1_00]);
   });
 
   test('ignores the new timestamps of an earlier restore', () => {
     builder.addIncome(1_00);
-    const text = exportText(builder);
+    const text = createExportText(builder);
     restoreText(builder, text);
     expect(getPreview(text).overwritten.transactions).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
-import { exportText, restoreText } from '../../../test/support/exports';
+import { createExportText, restoreText } from '../../../test/support/exports';
 import { getBalance } from '../balance';
 import { deleteTransaction } from '../transactions';
 import { importPaidInvoices } from './invoice-import';
@@ -48,7 +48,7 @@ test('a deleted invoice is not imported again', () => {
 });
 
 test('an invoice that a restore removed can be delivered again', () => {
-  const text = exportText(builder);
+  const text = createExportText(builder);
   builder.commit(importPaidInvoices, [INVOICE]);
   restoreText(builder, text);
 

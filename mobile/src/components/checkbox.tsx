@@ -45,7 +45,7 @@ export function Checkbox({
   color = 'good',
   onChange,
 }: CheckboxProps) {
-  const toggle = () => {
+  const toggleCheck = () => {
     playHaptic();
     onChange(!isChecked);
   };
@@ -54,7 +54,7 @@ export function Checkbox({
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      onPress={toggle}
+      onPress={toggleCheck}
       style={styles.touchArea}
     >
       <CheckMark isChecked={isChecked} color={color} />

@@ -20,7 +20,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
     thumbColor: colors.onDeep,
     activeThumbColor: colors.onDeep,
   };
-  const toggle = () => {
+  const toggleSwitch = () => {
     playHaptic();
     onChange(!isOn);
   };
@@ -30,12 +30,12 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
       role="none"
       tabIndex={-1}
       hasChevron={false}
-      onPress={toggle}
+      onPress={toggleSwitch}
       trailing={
         <Switch
           aria-label={rowProps.title}
           value={isOn}
-          onValueChange={toggle}
+          onValueChange={toggleSwitch}
           trackColor={{ false: colors.outline, true: colors.action }}
           {...thumbProps}
         />

@@ -44,11 +44,11 @@ export function FormScreen<Values extends FieldValues, Output>(
     else setBlockedAction(data.action);
   });
 
-  const finish = (navigate = goBack) => {
+  const closeForm = (navigate = goBack) => {
     isFinished.current = true;
     navigate();
   };
-  const submit = useSubmit(props, finish);
+  const submit = useSubmit(props, closeForm);
 
   return (
     <Screen
@@ -82,7 +82,7 @@ export function FormScreen<Values extends FieldValues, Output>(
           message={deletion.message}
           confirmLabel="Delete"
           onConfirm={async () => {
-            if (await deletion.onConfirm()) finish(deletion.onDeleted);
+            if (await deletion.onConfirm()) closeForm(deletion.onDeleted);
           }}
           onClose={() => setIsConfirmingDelete(false)}
         />

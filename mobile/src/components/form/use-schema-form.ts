@@ -35,11 +35,11 @@ export function useSubmit<Values extends FieldValues, Output>(
   onSaved?: () => void,
 ) {
   const isLocked = useRef(false);
-  const save = async (output: Output) => {
+  const saveOutput = async (output: Output) => {
     if (isLocked.current) return;
     isLocked.current = true;
     if (await onSubmit(output)) onSaved?.();
     else isLocked.current = false;
   };
-  return () => form.handleSubmit(save)();
+  return () => form.handleSubmit(saveOutput)();
 }

@@ -23,14 +23,18 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
 }: ConfirmSheetProps) {
-  const confirm = () => {
+  const confirmAction = () => {
     onClose();
     onConfirm();
   };
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="muted">{message}</Text>
-      <Button label={confirmLabel} variant={confirmVariant} onPress={confirm} />
+      <Button
+        label={confirmLabel}
+        variant={confirmVariant}
+        onPress={confirmAction}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} />
     </Sheet>
   );

@@ -48,11 +48,11 @@ export function DateSheet({
   const isAllowed = (date: CalendarDate) =>
     isInRange(date, { start: minDate, end: maxDate });
 
-  const select = (date: CalendarDate) => {
+  const selectDate = (date: CalendarDate) => {
     onClose();
     onSelect(date);
   };
-  const clear = () => {
+  const clearDate = () => {
     onClose();
     onClear?.();
   };
@@ -61,7 +61,7 @@ export function DateSheet({
     <Touchable
       aria-label={formatFullDate(date) + (date === value ? ', selected' : '')}
       disabled={!isAllowed(date)}
-      onPress={() => select(date)}
+      onPress={() => selectDate(date)}
       style={[
         styles.day,
         date === today && { backgroundColor: colors.actionTint },
@@ -110,11 +110,11 @@ export function DateSheet({
         <Button
           label="Today"
           variant="secondary"
-          onPress={() => select(today)}
+          onPress={() => selectDate(today)}
         />
       )}
       {onClear && (
-        <Button label="No date" variant="secondary" onPress={clear} />
+        <Button label="No date" variant="secondary" onPress={clearDate} />
       )}
     </Sheet>
   );

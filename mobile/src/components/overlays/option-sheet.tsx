@@ -17,7 +17,7 @@ export function OptionSheet<Value>({
   onSelect,
   onClose,
 }: OptionSheetProps<Value>) {
-  const select = (selected: Value) => {
+  const selectOption = (selected: Value) => {
     onClose();
     onSelect(selected);
   };
@@ -27,7 +27,7 @@ export function OptionSheet<Value>({
         label={title}
         options={options}
         value={value}
-        onChange={select}
+        onChange={selectOption}
       />
     </Sheet>
   );

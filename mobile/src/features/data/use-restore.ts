@@ -2,7 +2,7 @@ import { assertExportSize, type DataExport, readExport } from '@ebbwise/core';
 import { delay } from 'es-toolkit/promise';
 import { useState } from 'react';
 
-import { useToast } from '../../components';
+import { useErrorToast, useToast } from '../../components';
 import { runInSlices } from '../../lib/run-in-slices';
 import {
   restoreDataExport,
@@ -24,6 +24,9 @@ export function useRestore(onRestored: () => void) {
   const dispatch = useAppDispatch();
   const syncEngine = useSyncEngine();
   const showToast = useToast();
+  const showError = useErrorToast(
+    'Nothing was restored or changed. Check that your phone has free space, then try again.',
+  );
   const [state, setState] = useState<RestoreState>({ step: 'choosing' });
 
   const chooseFile = async () => {
@@ -51,13 +54,8 @@ export function useRestore(onRestored: () => void) {
     try {
       await dispatch(restoreDataExport(dataExport));
     } catch (error) {
-      console.warn('Failed to restore an export', error);
       setState({ step: 'reviewing', dataExport });
-      showToast({
-        isError: true,
-        message:
-          'Nothing was restored or changed. Check that your phone has free space, then try again.',
-      });
+      showError(error);
       return;
     }
     showToast({ message: 'Your data is restored' });

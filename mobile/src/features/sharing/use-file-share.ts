@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useToast } from '../../components';
+import { useErrorToast } from '../../components';
 import type { SharedFile } from '../../ports';
 import { useServices } from '../../store';
 
@@ -14,7 +14,9 @@ export type FileBuilder = (
  */
 export function useFileShare(buildFile: FileBuilder) {
   const { files } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast(
+    'The file couldn’t be made. Check that your phone has free space, then try again.',
+  );
   const isLocked = useRef(false);
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -28,12 +30,7 @@ export function useFileShare(buildFile: FileBuilder) {
       );
       await files.share(file);
     } catch (error) {
-      console.warn('Failed to build or share a file', error);
-      showToast({
-        isError: true,
-        message:
-          'The file couldn’t be made. Check that your phone has free space, then try again.',
-      });
+      showError(error);
     } finally {
       isLocked.current = false;
     }

@@ -1,4 +1,5 @@
 import { BackendError, type BackendErrorCode } from '../../lib/sync';
+import { SAVE_FAILED_TOAST } from '../saving';
 
 const MESSAGES: Partial<Record<BackendErrorCode, string>> = {
   limit_reached: 'You have as many keys as you can. Revoke one first.',
@@ -6,9 +7,7 @@ const MESSAGES: Partial<Record<BackendErrorCode, string>> = {
 };
 
 export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof BackendError)) {
-    return 'That wasn’t saved. Check that your phone has free space, then try again.';
-  }
+  if (!(error instanceof BackendError)) return SAVE_FAILED_TOAST.message;
   return (
     MESSAGES[error.code] ??
     'Ebbwise couldn’t connect. Check your internet, then try again.'

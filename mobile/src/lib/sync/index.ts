@@ -1,4 +1,3 @@
-export type { Account } from './account';
 export * from './account-access';
 export * from './backend-error';
 export {
@@ -9,11 +8,10 @@ export {
 export { SyncScheduler } from './scheduler';
 export { MAX_NAME_LENGTH, type Session } from './session';
 export { SyncEngine } from './sync-engine';
-export type { Suspension } from './sync-state';
+export { resetSyncPosition } from './sync-state';
 export {
   createSyncStatus,
   type SyncFailure,
   type SyncProgress,
   type SyncStatus,
 } from './sync-status';
-export { resetSyncPosition } from './sync-state';
