@@ -1,8 +1,11 @@
 import { createContext, type PropsWithChildren, use } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 
 /** Sheets are native modals that no view can cover, so the app lock hides them through this. */
-export const SheetVisibilityContext = createContext(true);
+export const SheetVisibilityContext = createContext({
+  isPresented: true,
+  isTransparent: false,
+});
 
 const IsInModalContext = createContext(false);
 
@@ -18,10 +21,11 @@ interface SheetModalProps extends PropsWithChildren {
  * during another, which leaves a modal that blocks every touch.
  */
 export function SheetModal({ label, onClose, children }: SheetModalProps) {
+  const { isPresented, isTransparent } = use(SheetVisibilityContext);
   if (use(IsInModalContext)) return children;
   return (
     <Modal
-      visible={use(SheetVisibilityContext)}
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,7 +33,17 @@ export function SheetModal({ label, onClose, children }: SheetModalProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <IsInModalContext value>{children}</IsInModalContext>
+      <View
+        collapsable={false}
+        style={[styles.content, isTransparent && styles.transparent]}
+      >
+        <IsInModalContext value>{children}</IsInModalContext>
+      </View>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  transparent: { opacity: 0 },
+});

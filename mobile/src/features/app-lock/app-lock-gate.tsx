@@ -33,7 +33,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const services = useServices();
   const { appLock } = services;
   const isEnabled = useAppSelector(selectIsAppLockEnabled);
-  const { status, unlock } = useLockState(isEnabled, services);
+  const { status, isInactive, unlock } = useLockState(isEnabled, services);
   const isCovered = status !== 'unlocked';
 
   useEffect(() => {
@@ -46,7 +46,9 @@ export function AppLockGate({ children }: PropsWithChildren) {
     <>
       {/* If flattened while unlocked, locking would reparent the native navigation stack. */}
       <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
-        <SheetVisibilityContext value={!isCovered}>
+        <SheetVisibilityContext
+          value={{ isPresented: !isCovered, isTransparent: isInactive }}
+        >
           {children}
         </SheetVisibilityContext>
       </View>

@@ -18,7 +18,7 @@ async function renderAfterUnlockAttempt(outcome) {
     now += duration;
     act(() => emitAppState('active'));
   };
-  return { result, leaveAppFor };
+  return { result, emitAppState, leaveAppFor };
 }
 
 test.each([
@@ -44,3 +44,13 @@ test.each([
     expect(result.current.status).toBe(expected);
   },
 );
+
+test('opening the app switcher is reported without locking', async () => {
+  const { result, emitAppState } = await renderAfterUnlockAttempt('accepted');
+  act(() => emitAppState('inactive'));
+
+  expect(result.current).toMatchObject({
+    status: 'unlocked',
+    isInactive: true,
+  });
+});

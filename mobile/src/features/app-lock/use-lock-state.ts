@@ -18,6 +18,8 @@ export function useLockState(
   const [state, setState] = useState<LockState>({
     status: isEnabled ? 'locked' : 'unlocked',
   });
+  // iOS shows an inactive app in the app switcher, and its blur lies under any modal.
+  const [isInactive, setIsInactive] = useState(false);
 
   const unlock = useCallback(async () => {
     // Removing the phone's passcode takes that passcode, and must not lock its owner out.
@@ -26,6 +28,7 @@ export function useLockState(
   }, [appLock]);
 
   const handleAppState = useEffectEvent((appState: AppStateStatus) => {
+    setIsInactive(isEnabled && appState !== 'active');
     if (appState === 'background' && isEnabled && state.status === 'unlocked') {
       Keyboard.dismiss();
       setState({ status: 'suspended', since: clock.now() });
@@ -45,5 +48,5 @@ export function useLockState(
     return () => subscription.remove();
   }, []);
 
-  return { status: state.status, unlock };
+  return { status: state.status, isInactive, unlock };
 }
