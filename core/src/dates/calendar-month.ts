@@ -2,6 +2,7 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 
 import {
@@ -22,18 +23,30 @@ export function getMonth(date: CalendarDate): CalendarMonth {
   return date.slice(0, 7);
 }
 
+// Memoized because every due date and pay date passes through these, and parsing is slow.
+const EPOCH = parseISO('1970-01');
+const toMonthNumber = memoize((month: CalendarMonth) =>
+  differenceInCalendarMonths(parseISO(month), EPOCH),
+);
+const fromMonthNumber = memoize((monthNumber: number) =>
+  getMonth(toCalendarDate(addMonthsToDate(EPOCH, monthNumber))),
+);
+const getMonthLength = memoize((month: CalendarMonth) =>
+  getDaysInMonth(parseISO(month)),
+);
+
 export function addMonths(
   month: CalendarMonth,
   monthCount: number,
 ): CalendarMonth {
-  return getMonth(toCalendarDate(addMonthsToDate(parseISO(month), monthCount)));
+  return fromMonthNumber(toMonthNumber(month) + monthCount);
 }
 
 export function countMonthsBetween(
   from: CalendarMonth,
   to: CalendarMonth,
 ): number {
-  return differenceInCalendarMonths(parseISO(to), parseISO(from));
+  return toMonthNumber(to) - toMonthNumber(from);
 }
 
 /** A `dayOfMonth` beyond the length of `month` clamps to its last day. */
@@ -41,7 +54,7 @@ export function getDateInMonth(
   month: CalendarMonth,
   dayOfMonth: number,
 ): CalendarDate {
-  const day = Math.min(dayOfMonth, getDaysInMonth(parseISO(month)));
+  const day = Math.min(dayOfMonth, getMonthLength(month));
   return `${month}-${String(day).padStart(2, '0')}`;
 }
 
