@@ -5,6 +5,7 @@ import {
   listRecentPeriods,
   summarizePeriod,
 } from '@ebbwise/core';
+import { useDeferredValue, useMemo } from 'react';
 
 import {
   Card,
@@ -15,17 +16,24 @@ import {
   Text,
   useMoney,
 } from '../../components';
-import { createLedgerSelector, useAppSelector, useToday } from '../../store';
+import { useLedger, useToday } from '../../store';
 import { type Colors, useColors } from '../../theme';
 import { openPeriod } from './open-period';
 
 const TREND_PERIOD_COUNT = 12;
 
-const selectTrend = createLedgerSelector((ledger, today) =>
-  listRecentPeriods(ledger, today, TREND_PERIOD_COUNT).map((period) =>
-    summarizePeriod(ledger, period),
-  ),
-);
+/** Deferred, so that a save shows its figures before twelve periods are summed again. */
+function useTrend() {
+  const ledger = useDeferredValue(useLedger());
+  const today = useToday();
+  return useMemo(
+    () =>
+      listRecentPeriods(ledger, today, TREND_PERIOD_COUNT).map((period) =>
+        summarizePeriod(ledger, period),
+      ),
+    [ledger, today],
+  );
+}
 
 function createTrendShapes(
   leftovers: readonly Cents[],
@@ -73,7 +81,7 @@ export function TrendCard() {
   const colors = useColors();
   const money = useMoney();
   const today = useToday();
-  const trend = useAppSelector(selectTrend);
+  const trend = useTrend();
 
   if (trend.length < 2) {
     return (

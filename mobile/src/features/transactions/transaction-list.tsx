@@ -6,7 +6,14 @@ import {
   type Transaction,
 } from '@ebbwise/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type Ref, use, useMemo } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type Ref,
+  use,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -21,6 +28,10 @@ import { useCommit } from '../saving';
 import { getTransactionTitle } from './transaction-labels';
 import { TransactionRow } from './transaction-row';
 import { SelectionContext } from './use-selection';
+
+/** FlashList lays out every item that it is given, so it gets them in growing pages. */
+const INITIAL_ROW_LIMIT = 200;
+const DRAW_DISTANCE = 250;
 
 /** A date is the heading of the transactions that follow it. */
 type ListItem = CalendarDate | Transaction;
@@ -121,7 +132,14 @@ export function TransactionList({
   emptyState,
   ref,
 }: TransactionListProps) {
-  const items = useMemo(() => insertDayHeadings(transactions), [transactions]);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const items = useMemo(
+    () => insertDayHeadings(transactions.slice(0, rowLimit)),
+    [transactions, rowLimit],
+  );
+  const extendList = () => {
+    if (rowLimit < transactions.length) setRowLimit(rowLimit * 2);
+  };
   return (
     <FlashList
       ref={ref}
@@ -139,6 +157,9 @@ export function TransactionList({
           />
         )
       }
+      drawDistance={DRAW_DISTANCE}
+      onEndReached={extendList}
+      onEndReachedThreshold={4}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       // Anchoring would scroll a new top row, or a new filter's results, out of view.
