@@ -8,6 +8,7 @@ import { eq } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service';
 import { devices, retiredTokens } from '../database/schema';
 import { ApiError } from '../http/api-error';
+import { type DeviceQuery, prepareDeviceQuery } from './device-query';
 import type { AuthenticatedRequest } from './principal';
 import { hashBearerToken } from './secrets';
 
@@ -22,15 +23,16 @@ const REFUSAL_MESSAGES = {
 
 @Injectable()
 export class DeviceGuard implements CanActivate {
-  constructor(private readonly database: DatabaseService) {}
+  private readonly deviceQuery: DeviceQuery;
+
+  constructor(private readonly database: DatabaseService) {
+    this.deviceQuery = prepareDeviceQuery(database.executor);
+  }
 
   async canActivate(context: ExecutionContext) {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const tokenHash = hashBearerToken(request);
-    const [device] = await this.database.executor
-      .select()
-      .from(devices)
-      .where(eq(devices.tokenHash, tokenHash));
+    const [device] = await this.deviceQuery.execute({ tokenHash });
     if (!device) throw await this.createRefusal(tokenHash);
 
     const lastSeenAt = device.lastSeenAt?.getTime() ?? 0;

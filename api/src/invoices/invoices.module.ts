@@ -6,6 +6,5 @@ import { InvoicesService } from './invoices.service';
 @Module({
   controllers: [InvoicesController],
   providers: [InvoicesService],
-  exports: [InvoicesService],
 })
 export class InvoicesModule {}

@@ -45,15 +45,6 @@ export class InvoicesService {
     );
   }
 
-  async hasInvoices(accountId: string): Promise<boolean> {
-    const rows = await this.database.executor
-      .select({ position: invoices.position })
-      .from(invoices)
-      .where(eq(invoices.accountId, accountId))
-      .limit(1);
-    return rows.length > 0;
-  }
-
   async listInvoices(accountId: string, since?: Cursor): Promise<InvoicePage> {
     const sincePosition = parseCursor(since);
     const rows = await this.database.executor

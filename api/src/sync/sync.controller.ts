@@ -16,7 +16,8 @@ import {
 } from '@nestjs/common';
 
 import { DeviceGuard } from '../auth/device.guard';
-import { Caller, type Principal } from '../auth/principal';
+import type { DevicePrincipal } from '../auth/device-query';
+import { Caller } from '../auth/principal';
 import { BatchSizeGuard } from './batch-size.guard';
 import { type SyncQuery, SyncService } from './sync.service';
 
@@ -29,7 +30,7 @@ export class SyncController {
   @UseGuards(BatchSizeGuard)
   @HttpCode(HttpStatus.OK)
   pushRecords(
-    @Caller() device: Principal,
+    @Caller() device: DevicePrincipal,
     @Body({ schema: zRecordBatch }) { records }: RecordBatch,
     @Query({ schema: zPushRecordsQuery }) query: SyncQuery,
   ) {
@@ -38,7 +39,7 @@ export class SyncController {
 
   @Get('pull')
   pullRecords(
-    @Caller() device: Principal,
+    @Caller() device: DevicePrincipal,
     @Query({ schema: zPullRecordsQuery }) query: SyncQuery,
   ) {
     return this.sync.pullRecords(device, query);

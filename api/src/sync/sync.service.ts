@@ -7,14 +7,13 @@ import type {
 import { Inject, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
-import type { Principal } from '../auth/principal';
+import type { DevicePrincipal } from '../auth/device-query';
 import { CONFIG, type Config } from '../config/config';
 import { formatCursor, getNextPosition, parseCursor } from '../database/cursor';
 import { DatabaseService } from '../database/database.service';
 import { accounts } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { InvoicesService } from '../invoices/invoices.service';
-import { exchangeCheckpoint } from './checkpoint';
+import { advanceCheckpoint, verifyCheckpoint } from './checkpoint';
 import {
   countRecordsAfter,
   selectRecordPage,
@@ -27,23 +26,19 @@ export type SyncQuery = NonNullable<PullRecordsData['query']>;
 export class SyncService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly invoices: InvoicesService,
     @Inject(CONFIG) private readonly config: Config,
   ) {}
 
   pushRecords(
-    device: Principal,
+    device: DevicePrincipal,
     batch: EncryptedRecord[],
     query: SyncQuery,
   ): Promise<PushReceipt> {
+    verifyCheckpoint(device.checkpoint, query.checkpoint);
     return this.database.withAccountLock(
       device.accountId,
       async (transaction, account) => {
-        const checkpoint = await exchangeCheckpoint(transaction, {
-          deviceId: device.id,
-          presented: query.checkpoint,
-          shouldAdvance: true,
-        });
+        const checkpoint = await advanceCheckpoint(transaction, device.id);
         const firstPosition = getNextPosition(account.lastRecordPosition);
         const { addedBytes } = await upsertRecords(
           transaction,
@@ -73,23 +68,25 @@ export class SyncService {
     );
   }
 
-  async pullRecords(device: Principal, query: SyncQuery): Promise<RecordPage> {
+  async pullRecords(
+    device: DevicePrincipal,
+    query: SyncQuery,
+  ): Promise<RecordPage> {
+    verifyCheckpoint(device.checkpoint, query.checkpoint);
     const { executor } = this.database;
     const sincePosition = parseCursor(query.since);
-    const [rows, hasInvoices] = await Promise.all([
-      selectRecordPage(executor, device.accountId, sincePosition),
-      this.invoices.hasInvoices(device.accountId),
-    ]);
+    const rows =
+      device.lastRecordPosition > sincePosition
+        ? await selectRecordPage(executor, device.accountId, sincePosition)
+        : [];
     const lastRow = rows.at(-1);
     const remainingCount = lastRow
       ? await countRecordsAfter(executor, device.accountId, lastRow.position)
       : 0;
     // After the read, so that a backup with this checkpoint also has these rows.
-    const checkpoint = await exchangeCheckpoint(executor, {
-      deviceId: device.id,
-      presented: query.checkpoint,
-      shouldAdvance: rows.length > 0,
-    });
+    const checkpoint = lastRow
+      ? await advanceCheckpoint(executor, device.id)
+      : String(device.checkpoint);
     return {
       records: rows.map(({ id, updatedAt, deleted, payload }) => ({
         id,
@@ -101,7 +98,7 @@ export class SyncService {
       more: remainingCount > 0,
       remainingCount,
       checkpoint,
-      hasInvoices,
+      hasInvoices: device.hasInvoices,
     };
   }
 }
