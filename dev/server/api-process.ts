@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 const API_DIRECTORY = join(__dirname, '../../api');
 
 export interface ApiProcess {
+  pid: number | undefined;
   port: string;
   url: string;
   /** Everything written to stdout and stderr so far. */
@@ -44,7 +45,13 @@ export function spawnApi(
         onLogLine?.(line);
         const port = /"event":"listening","url":".+?:(\d+)"/.exec(line)?.[1];
         if (port)
-          resolve({ port, url: `http://127.0.0.1:${port}`, logLines, stop });
+          resolve({
+            pid: child.pid,
+            port,
+            url: `http://127.0.0.1:${port}`,
+            logLines,
+            stop,
+          });
       });
     }
     void closed.then(() => reject(new Error(logLines.at(-1))));

@@ -8,7 +8,7 @@ export const PAID_INVOICE = {
 
 export const createProof = () => randomBytes(32).toString('base64url');
 
-export function createRecord(id, payloadByteCount = 48) {
+export function createRecord(id: string, payloadByteCount = 48) {
   return {
     id,
     updatedAt: '2026-01-01T00:00:00.000Z',
@@ -17,7 +17,7 @@ export function createRecord(id, payloadByteCount = 48) {
   };
 }
 
-export function createRecords(count, prefix = 'record') {
+export function createRecords(count: number, prefix = 'record') {
   return Array.from({ length: count }, (_, index) =>
     createRecord(`${prefix}-${index}`),
   );
