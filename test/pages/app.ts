@@ -37,6 +37,14 @@ export class App {
     await expect(this.page.getByRole('heading').first()).toBeVisible();
   }
 
+  /** Shows `path` in the running app, without a reload. */
+  async navigateTo(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+  }
+
   getButton(name: Name) {
     return this.page.getByRole('button', { name, exact: true }).last();
   }
