@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, type Tone, TONES, useColors } from '../theme';
+import { radius, type Tone, TONES, useColors, useWidthClass } from '../theme';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { type PressHandler, Touchable } from './touchable';
@@ -33,17 +33,21 @@ export function Banner({
 }: BannerProps) {
   const { foreground, background } = TONES[tone];
   const style = [styles.banner, { backgroundColor: useColors()[background] }];
+  const isStacked = useWidthClass() === 'stacked';
   const content = (
     <>
-      <Icon source={icon} color={foreground} size={22} />
+      <View style={styles.icon}>
+        <Icon source={icon} color={foreground} size={22} />
+      </View>
       <View style={styles.text}>
         <Text variant="heading" color={foreground} style={styles.title}>
           {title}
         </Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
         {actions && <View style={styles.actions}>{actions}</View>}
+        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
 
@@ -68,7 +72,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  // Centered on the first two lines, however long the message is.
+  icon: { alignSelf: 'stretch', maxHeight: 40, justifyContent: 'center' },
   text: { flex: 1 },
   title: { fontSize: 15 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 20, marginTop: 6 },
+  stackedTrailing: { alignItems: 'flex-start' },
 });

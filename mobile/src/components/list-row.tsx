@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName, Tone } from '../theme';
+import { type ColorName, type Tone, useWidthClass } from '../theme';
+import { CheckMark } from './checkbox';
 import { Icon, type IconSource, IconTile } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -20,11 +21,15 @@ export interface ListRowProps extends Omit<
   valueColor?: ColorName;
   /** Decoration inside the pressable area, such as a Pill. */
   accessory?: ReactNode;
+  /** Replaces the chevron, for a row that acts instead of navigating. */
+  actionIcon?: IconSource;
+  /** Shows a check mark, for a row whose role is `radio` or `checkbox`. */
+  isChecked?: boolean;
   /** A separate control before the row, such as a Checkbox. */
   leading?: ReactNode;
   /** A separate control after the row, such as a switch. */
   trailing?: ReactNode;
-  /** Defaults to true for a pressable row without a value. */
+  /** Defaults to true for a pressable row that ends in nothing else. */
   hasChevron?: boolean;
 }
 
@@ -37,19 +42,32 @@ export function ListRow({
   value,
   valueColor,
   accessory,
+  actionIcon,
+  isChecked,
   leading,
   trailing,
   onPress,
-  hasChevron = onPress !== undefined && value === undefined,
+  hasChevron = onPress !== undefined &&
+    (value ?? actionIcon ?? isChecked) === undefined,
   testID,
   ...touchableProps
 }: ListRowProps) {
+  const widthClass = useWidthClass();
+  const isStacked = widthClass === 'stacked';
+  const endsInValue = value !== undefined && !hasChevron;
+  const hasRoomForIcon =
+    widthClass === 'regular' || (!isStacked && !endsInValue);
+
   const content = (
     <>
-      {icon && <IconTile source={icon} tone={tone} />}
+      {icon && hasRoomForIcon && (
+        <View style={styles.icon}>
+          <IconTile source={icon} tone={tone} />
+        </View>
+      )}
       <View style={styles.body}>
-        <View style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+        <View style={isStacked ? styles.stackedLabels : styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={isStacked ? 4 : 2}>
             {title}
           </Text>
           {subtitle !== undefined && (
@@ -65,6 +83,8 @@ export function ListRow({
         )}
         {accessory}
       </View>
+      {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+      {actionIcon && <Icon source={actionIcon} color="action" size={18} />}
       {hasChevron && <Icon source={ChevronRight} size={18} />}
     </>
   );
@@ -73,7 +93,12 @@ export function ListRow({
     <View style={styles.row} testID={testID}>
       {leading}
       {onPress ? (
-        <Touchable style={styles.content} onPress={onPress} {...touchableProps}>
+        <Touchable
+          aria-checked={isChecked}
+          style={styles.content}
+          onPress={onPress}
+          {...touchableProps}
+        >
           {content}
         </Touchable>
       ) : (
@@ -94,14 +119,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  icon: { alignSelf: 'flex-start' },
   // Wrapping moves a long value under the labels instead of squeezing them.
   body: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    columnGap: 12,
     rowGap: 2,
   },
-  labels: { flexGrow: 1, flexBasis: 96 },
+  labels: { flexGrow: 1, flexBasis: 104 },
+  stackedLabels: { width: '100%' },
 });

@@ -60,9 +60,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 4,
   },
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: {
+    flexShrink: 1,
+    maxWidth: 280,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   chip: {
-    maxWidth: 240,
     paddingHorizontal: 11,
     paddingVertical: 7,
     borderWidth: 1,

@@ -1,5 +1,4 @@
 import { RowGroup } from './card';
-import { CheckMark } from './checkbox';
 import type { IconSource } from './icon';
 import { ListRow } from './list-row';
 import type { Option } from './options';
@@ -30,13 +29,11 @@ export function RadioList<Value>({
           <ListRow
             key={option.label}
             role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             title={option.label}
             subtitle={option.description}
             icon={option.icon}
             tone={isSelected ? 'action' : 'neutral'}
-            accessory={<CheckMark isChecked={isSelected} />}
-            hasChevron={false}
             onPress={() => onChange(option.value)}
           />
         );

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '../theme';
+import { MIN_TOUCH_SIZE, spacing, useWidthClass } from '../theme';
 import { IconButton } from './button';
 import { Text } from './text';
 
@@ -27,6 +27,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps) {
   const isTab = kind === 'tab';
+  const tabVariant = useWidthClass() === 'regular' ? 'title' : 'figure';
   return (
     <View style={styles.header}>
       {kind === 'detail' && (
@@ -37,10 +38,11 @@ export function ScreenHeader({
       )}
       <Text
         role="heading"
-        variant={isTab ? 'title' : 'heading'}
+        variant={isTab ? tabVariant : 'heading'}
         align={isTab ? undefined : 'center'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        numberOfLines={isTab ? 1 : 2}
+        adjustsFontSizeToFit={isTab}
+        maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
         {title}

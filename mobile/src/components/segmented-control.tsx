@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, useColors } from '../theme';
+import { MIN_TOUCH_SIZE, radius, useColors, useWidthClass } from '../theme';
 import { playHaptic } from './haptics';
 import type { Option } from './options';
 import { Text } from './text';
@@ -20,6 +20,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const isStacked = useWidthClass() === 'stacked';
   return (
     <View
       role="radiogroup"
@@ -38,7 +39,7 @@ export function SegmentedControl<Value>({
               playHaptic();
               onChange(option.value);
             }}
-            style={styles.touchArea}
+            style={[styles.touchArea, !isStacked && styles.equalWidth]}
           >
             <View
               style={[
@@ -67,10 +68,12 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.card,
     paddingHorizontal: 4,
   },
-  touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE + 2, paddingVertical: 4 },
+  touchArea: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE + 2, paddingVertical: 4 },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

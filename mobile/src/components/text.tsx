@@ -19,9 +19,15 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-/** Text that is already large grows less, as it does in the system's own apps. */
+/** Text that is already large grows less, but stays larger than body text. */
+const LARGE_TEXT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  lead: 1.3,
+  title: 1.4,
+  figure: 1.6,
+};
+
 export function getMaxFontScale(variant: TextVariant): number {
-  return typography[variant].fontSize > 20 ? 1.3 : 2;
+  return LARGE_TEXT_MAX_SCALES[variant] ?? 2;
 }
 
 export function Text({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../theme';
+import { type ColorName, useWidthClass } from '../theme';
 import { Text } from './text';
 
 interface ValueLineProps {
@@ -25,9 +25,10 @@ export function ValueLine({
   valueColor,
   testID,
 }: ValueLineProps) {
+  const isStacked = useWidthClass() === 'stacked';
   return (
     <View accessible style={styles.line}>
-      <View style={styles.labelGroup}>
+      <View style={[styles.labelGroup, isStacked && styles.stackedLabelGroup]}>
         {leading}
         <Text
           variant={isTotal ? 'heading' : 'body'}
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 9,
   },
+  // The value moves down before the label has to wrap.
+  stackedLabelGroup: { flexBasis: 'auto', maxWidth: '100%' },
   label: { flexShrink: 1 },
   value: { marginLeft: 'auto' },
 });

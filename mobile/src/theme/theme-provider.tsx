@@ -1,15 +1,28 @@
 import { createContext, type PropsWithChildren, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
+import { getWidthClass, type WidthClass } from './width-class';
 
 const ColorsContext = createContext(lightColors);
+const WidthClassContext = createContext<WidthClass>('regular');
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
-  return <ColorsContext value={colors}>{children}</ColorsContext>;
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <ColorsContext value={colors}>
+      <WidthClassContext value={getWidthClass(width, fontScale)}>
+        {children}
+      </WidthClassContext>
+    </ColorsContext>
+  );
 }
 
 export function useColors(): Colors {
   return use(ColorsContext);
+}
+
+export function useWidthClass(): WidthClass {
+  return use(WidthClassContext);
 }

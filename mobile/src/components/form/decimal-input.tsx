@@ -12,6 +12,8 @@ import { typography } from '../../theme';
 import { Text } from '../text';
 import { TextInput, type TextInputProps } from '../text-input';
 
+const CARET_WIDTH = 3;
+
 interface DecimalInputProps extends Omit<TextInputProps, 'style'> {
   value: string;
   placeholder: string;
@@ -76,8 +78,7 @@ export function DecimalInput({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  inputFrame: { flexShrink: 1 },
-  // The right padding leaves room for the caret.
-  sizer: { opacity: 0, paddingRight: 3, paddingVertical: 12 },
+  inputFrame: { flexShrink: 1, marginRight: -CARET_WIDTH },
+  sizer: { opacity: 0, paddingRight: CARET_WIDTH, paddingVertical: 12 },
   input: { width: '100%' },
 });

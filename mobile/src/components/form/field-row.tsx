@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWidthClass } from '../../theme';
 import { Icon } from '../icon';
 import { Text, type TextProps } from '../text';
 
@@ -21,13 +22,19 @@ interface FieldRowProps extends PropsWithChildren {
 
 /** The layout of a field in a RowGroup: label, control, then its error or hint. */
 export function FieldRow({ label, hint, error, children }: FieldRowProps) {
+  const isStacked = useWidthClass() === 'stacked';
   return (
     <View>
-      <View style={styles.row}>
-        <Text color="muted" style={styles.label}>
+      <View style={!isStacked && styles.row}>
+        <Text
+          color="muted"
+          style={isStacked ? styles.stackedLabel : styles.label}
+        >
           {label}
         </Text>
-        <View style={styles.control}>{children}</View>
+        <View style={[styles.control, !isStacked && styles.besideLabel]}>
+          {children}
+        </View>
       </View>
       <FieldError style={styles.note}>{error}</FieldError>
       {hint !== undefined && error === undefined && (
@@ -65,8 +72,9 @@ export function PickedValue({
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { maxWidth: '60%', paddingVertical: 8 },
+  stackedLabel: { paddingTop: 10 },
+  besideLabel: { flex: 1 },
   control: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

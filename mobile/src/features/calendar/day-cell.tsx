@@ -65,6 +65,7 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps) {
     <Touchable
       testID={`day-${date}`}
       aria-label={label}
+      hitSlop={2}
       onPress={onPress}
       style={[
         styles.cell,

@@ -3,7 +3,7 @@ import truncate from 'es-toolkit/compat/truncate';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import { Icon, ListRow, playHaptic, RowGroup } from '../../components';
+import { ListRow, playHaptic, RowGroup } from '../../components';
 import { useLedger } from '../../store';
 import { useCommit } from '../saving';
 
@@ -32,8 +32,7 @@ export function RepeatTripRow() {
         tone="action"
         title="Repeat last trip"
         subtitle={`${miles} · ${purpose}`}
-        accessory={<Icon source={Plus} color="action" />}
-        hasChevron={false}
+        actionIcon={Plus}
         onPress={repeatTrip}
       />
     </RowGroup>

@@ -7,7 +7,12 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
-import { MAX_CONTENT_WIDTH, useColors } from '../../theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  useColors,
+  useWidthClass,
+} from '../../theme';
 import { FocusedStoreProvider } from './focused-store-provider';
 import { HideWhenCovered } from './hide-when-covered';
 
@@ -21,6 +26,8 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  // In less room, the longest label is wider than an equal share of the bar.
+  const hasEqualTabs = useWidthClass() === 'regular';
   const activeName = state.routes[state.index]?.name;
   return (
     <View
@@ -42,14 +49,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={name === activeName}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, hasEqualTabs && styles.equalWidth]}
             >
               <Icon source={icon} color={color} size={24} />
               <Text
                 variant="smallStrong"
                 color={color}
                 maxFontSizeMultiplier={1.1}
-                style={styles.label}
               >
                 {label}
               </Text>
@@ -79,11 +85,11 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 3,
     paddingVertical: 9,
   },
-  // On the narrowest phones the longest label is wider than its tab.
-  label: { marginHorizontal: -8 },
+  equalWidth: { flexBasis: 0 },
 });

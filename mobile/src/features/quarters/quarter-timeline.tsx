@@ -14,7 +14,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable, useMoney } from '../../components';
 import { useAppSelector, useLedger, useToday } from '../../store';
-import { radius, TONES, useColors } from '../../theme';
+import { radius, TONES, useColors, useWidthClass } from '../../theme';
 import {
   describeTimeLeft,
   isApproaching,
@@ -55,6 +55,8 @@ function TimelineStep({ summary }: { summary: QuarterSummary }) {
   const today = useToday();
   const { width, fontScale } = useWindowDimensions();
   const isTitleInline = width / fontScale >= MIN_INLINE_TITLE_WIDTH;
+  const widthClass = useWidthClass();
+  const isOneRow = widthClass !== 'stacked';
   const { quarter, status, dueDate } = summary;
   const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground, background } = TONES[tone];
@@ -65,15 +67,15 @@ function TimelineStep({ summary }: { summary: QuarterSummary }) {
     <Touchable
       testID={`timeline-q${quarter}`}
       aria-label={`${formatQuarter(summary)}, due ${dueDay}: ${status === 'paid' ? `Paid ${detail}` : detail}`}
-      style={styles.step}
+      style={{ width: isOneRow ? '25%' : '50%' }}
       onPress={() => openQuarter(summary)}
     >
       <View style={styles.track}>
-        <Connector isVisible={quarter > 1} />
+        <Connector isVisible={isOneRow && quarter > 1} />
         <View style={[styles.marker, { backgroundColor: colors[background] }]}>
           <Icon source={icon} color={foreground} size={16} strokeWidth={2.4} />
         </View>
-        <Connector isVisible={quarter < 4} />
+        <Connector isVisible={isOneRow && quarter < 4} />
       </View>
       <View style={[styles.title, isTitleInline && styles.inlineTitle]}>
         <Text variant="captionStrong">Q{quarter}</Text>
@@ -126,8 +128,7 @@ export function QuarterTimeline({
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 4, paddingVertical: 12 },
   caption: { paddingHorizontal: 12 },
-  steps: { flexDirection: 'row' },
-  step: { flex: 1 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
   track: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -143,5 +144,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   title: { alignItems: 'center', justifyContent: 'center' },
+  oneLineTitle: { flexDirection: 'row', gap: 4 },
   inlineTitle: { flexDirection: 'row', gap: 4 },
 });

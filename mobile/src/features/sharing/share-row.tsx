@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 
-import { Icon, ListRow, type ListRowProps } from '../../components';
+import { ListRow, type ListRowProps } from '../../components';
 import { type FileBuilder, useFileShare } from './use-file-share';
 
 /** A row that builds a file, shows its progress, and opens the share sheet. */
@@ -13,8 +13,7 @@ export function ShareRow({
   return (
     <ListRow
       subtitle={progressLabel ?? subtitle}
-      accessory={<Icon source={Share} color="action" size={18} />}
-      hasChevron={false}
+      actionIcon={Share}
       aria-busy={progressLabel !== null}
       onPress={share}
       {...props}

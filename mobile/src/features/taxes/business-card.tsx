@@ -19,9 +19,10 @@ import {
   Text,
   Touchable,
   useMoney,
+  ValueLine,
 } from '../../components';
 import { useLedger, useToday } from '../../store';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, useWidthClass } from '../../theme';
 
 /** Without `categoryId`, opens the year's business income. */
 function openTransactions(year: number, categoryId?: CategoryId): void {
@@ -39,18 +40,24 @@ interface TotalProps {
 }
 
 function Total({ label, amount, isLoss, testID }: TotalProps) {
+  const value = useMoney().formatShort(amount);
+  const color = isLoss ? 'danger' : 'text';
+  if (useWidthClass() !== 'regular')
+    return (
+      <ValueLine
+        label={label}
+        value={value}
+        valueColor={color}
+        testID={testID}
+      />
+    );
   return (
     <View accessible>
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text
-        variant="figure"
-        color={isLoss ? 'danger' : 'text'}
-        testID={testID}
-        style={styles.total}
-      >
-        {useMoney().formatShort(amount)}
+      <Text variant="figure" color={color} testID={testID} style={styles.total}>
+        {value}
       </Text>
     </View>
   );
@@ -75,10 +82,13 @@ function CategoryRow({
       style={styles.category}
     >
       <View style={styles.categoryLine}>
-        <Text style={styles.categoryLabel}>{label}</Text>
-        <Text variant="bodyStrong" isTabular>
-          {useMoney().format(amount)}
-        </Text>
+        <View style={styles.categoryTotal}>
+          <ValueLine
+            label={label}
+            labelColor="text"
+            value={useMoney().format(amount)}
+          />
+        </View>
         <Icon source={ChevronRight} size={16} />
       </View>
       <View aria-hidden>
@@ -95,12 +105,13 @@ export function BusinessCard({ year }: { year: number }) {
     () => summarizeBusiness(ledger, getYearToDate(year, today)),
     [ledger, year, today],
   );
+  const hasColumns = useWidthClass() === 'regular';
   const maxAmount = Math.max(1, ...categories.map(({ amount }) => amount));
 
   return (
     <Card>
-      <View style={styles.totals}>
-        <Touchable onPress={() => openTransactions(year)}>
+      <View style={[styles.totals, hasColumns && styles.columns]}>
+        <Touchable hitSlop={12} onPress={() => openTransactions(year)}>
           <Total label="Business income" amount={income} testID="tax-income" />
         </Touchable>
         <Total label="Expenses" amount={expenses} testID="tax-expenses" />
@@ -133,15 +144,14 @@ export function BusinessCard({ year }: { year: number }) {
 }
 
 const styles = StyleSheet.create({
-  totals: {
+  totals: { gap: 8 },
+  columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 8,
-    rowGap: 4,
   },
   total: { fontSize: 18 },
   category: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6, gap: 4 },
   categoryLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  categoryLabel: { flex: 1 },
+  categoryTotal: { flex: 1 },
 });

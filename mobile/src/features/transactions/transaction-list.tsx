@@ -16,12 +16,7 @@ import {
 } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  CheckMark,
-  type ListRowProps,
-  SwipeableCardRow,
-  Text,
-} from '../../components';
+import { type ListRowProps, SwipeableCardRow, Text } from '../../components';
 import { useToday } from '../../store';
 import { spacing } from '../../theme';
 import { useCommit } from '../saving';
@@ -74,11 +69,9 @@ function useSelectionProps(id: string): Partial<ListRowProps> {
   if (!selection) return {};
   const toggleRow = () => selection.toggleId(id);
   if (!selection.selectedIds) return { onLongPress: toggleRow };
-  const isSelected = selection.selectedIds.has(id);
   return {
     role: 'checkbox',
-    'aria-checked': isSelected,
-    accessory: <CheckMark isChecked={isSelected} />,
+    isChecked: selection.selectedIds.has(id),
     onPress: toggleRow,
     // Without a handler, releasing the long press that began the selection would count as a press.
     onLongPress: toggleRow,

@@ -4,7 +4,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Card, Icon, Pill, Text, Touchable } from '../../../components';
-import { MIN_TOUCH_SIZE } from '../../../theme';
+import { MIN_TOUCH_SIZE, useWidthClass } from '../../../theme';
 import { useCommit } from '../../saving';
 import { GoalProgress } from '../goal-progress';
 import { openGoal } from '../open-goal';
@@ -21,6 +21,7 @@ interface GoalCardProps {
 
 export function GoalCard({ state, isSortable }: GoalCardProps) {
   const commit = useCommit();
+  const isStacked = useWidthClass() === 'stacked';
   const { id, name, share } = state.goal;
   const runMoveAction = ({ nativeEvent }: AccessibilityActionEvent) => {
     const offset = nativeEvent.actionName === 'moveUp' ? -1 : 1;
@@ -36,7 +37,11 @@ export function GoalCard({ state, isSortable }: GoalCardProps) {
       >
         <Card>
           <View style={[styles.header, isSortable && styles.besideHandle]}>
-            <Text variant="heading" numberOfLines={3} style={styles.name}>
+            <Text
+              variant="heading"
+              numberOfLines={3}
+              style={isStacked ? styles.stackedName : styles.name}
+            >
               {name}
             </Text>
             {state.status === 'paused' ? (
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
   },
   besideHandle: { paddingRight: 28 },
   name: { flexGrow: 1, flexBasis: 110, minWidth: 110, paddingTop: 1 },
+  stackedName: { width: '100%' },
   handlePosition: { position: 'absolute', top: 7, right: 3 },
   handle: {
     width: MIN_TOUCH_SIZE,
