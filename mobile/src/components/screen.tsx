@@ -8,6 +8,7 @@ import {
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing, useColors } from '../theme';
+import { ToastOutlet } from './overlays/toast';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
 const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
@@ -49,6 +50,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        <ToastOutlet />
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>

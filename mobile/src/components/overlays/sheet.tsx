@@ -69,9 +69,9 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
           >
             {children}
           </ScrollView>
+          <ErrorToastOutlet />
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
-        <ErrorToastOutlet />
       </KeyboardAvoidingView>
     </SheetModal>
   );

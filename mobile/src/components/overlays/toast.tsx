@@ -7,22 +7,12 @@ import {
   useState,
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  MAX_OVERLAY_WIDTH,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-  useColors,
-} from '../../theme';
+import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
 import { Text } from '../text';
 import { type PressHandler, Touchable } from '../touchable';
 
 const DURATION_MS = 7000;
-
-/** Clears the tab bar and a form's footer. */
-const BOTTOM_OFFSET = 72;
 
 export interface Toast {
   message: string;
@@ -50,15 +40,18 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <SetToastContext value={setToast}>
-      <CurrentToastContext value={toast}>
-        {children}
-        {toast && <ToastView toast={toast} />}
-      </CurrentToastContext>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </SetToastContext>
   );
 }
 
-/** Repeats an error toast inside a modal, which covers the provider's own. */
+/** Each Screen lays the toast out above its footer, so that it covers no control. */
+export function ToastOutlet() {
+  const toast = use(CurrentToastContext);
+  return toast && <ToastView toast={toast} />;
+}
+
+/** Repeats an error toast inside a sheet, which covers the screen's own. */
 export function ErrorToastOutlet() {
   const toast = use(CurrentToastContext);
   return toast?.isError ? <ToastView toast={toast} /> : null;
@@ -66,49 +59,36 @@ export function ErrorToastOutlet() {
 
 function ToastView({ toast: { message, isError, action } }: { toast: Toast }) {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   const setToast = use(SetToastContext);
-  // An error goes at the top, where an open keyboard cannot hide it.
-  const position = isError
-    ? { top: insets.top + 8 }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const runAction = () => {
     setToast(null);
     action?.onPress();
   };
 
   return (
-    <View style={[styles.container, position]}>
-      <View
-        role={isError ? 'alert' : 'status'}
-        style={[
-          styles.toast,
-          { backgroundColor: isError ? colors.danger : colors.text },
-        ]}
-      >
-        <Text variant="captionStrong" color="onSolid" style={styles.message}>
-          {message}
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        { backgroundColor: isError ? colors.danger : colors.text },
+      ]}
+    >
+      <Text variant="captionStrong" color="onSolid" style={styles.message}>
+        {message}
+      </Text>
+      <Touchable onPress={runAction} style={styles.action}>
+        <Text variant="heading" color="onSolid" style={styles.actionLabel}>
+          {action?.label ?? 'OK'}
         </Text>
-        <Touchable onPress={runAction} style={styles.action}>
-          <Text variant="heading" color="onSolid" style={styles.actionLabel}>
-            {action?.label ?? 'OK'}
-          </Text>
-        </Touchable>
-      </View>
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    width: '100%',
-    maxWidth: MAX_OVERLAY_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.margin,
-    pointerEvents: 'box-none',
-  },
   toast: {
+    marginHorizontal: spacing.margin,
+    marginVertical: 8,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.card,
