@@ -110,7 +110,7 @@ test('deleting all data offline erases the account later, and the other device c
   await setOffline(phone, true);
   await phone.tap('Settings');
   await phone.tap(/^Delete all data/);
-  await phone.getInput('Type DELETE').fill('DELETE');
+  await phone.getInput('Confirm').fill('DELETE');
   await phone.tap('Delete everything');
   await expect(phone.getButton('Get started')).toBeVisible();
 

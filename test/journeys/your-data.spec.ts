@@ -94,7 +94,7 @@ test.describe('with one income', () => {
   }) => {
     await app.tap('Settings');
     await app.tap(/^Delete all data/);
-    await app.getInput('Type DELETE').fill('yes');
+    await app.getInput('Confirm').fill('yes');
     await app.tap('Delete everything');
     await expect(app.getText('Type the word DELETE to confirm')).toBeVisible();
 

@@ -16,7 +16,7 @@ export async function exportAllData(app: App) {
 export async function deleteAllData(app: App) {
   await app.tap('Settings');
   await app.tap(/^Delete all data/);
-  await app.getInput('Type DELETE').fill('DELETE');
+  await app.getInput('Confirm').fill('DELETE');
   await app.tap('Delete everything');
   await expect(app.getButton('Get started')).toBeVisible();
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme';
+import { Card } from './card';
 import { type IconSource, IconTile } from './icon';
 import { Text } from './text';
 
@@ -37,6 +38,17 @@ export function EmptyState({
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
+  );
+}
+
+/** Takes the place of a section's rows while it has none. */
+export function EmptyCard({ children }: PropsWithChildren) {
+  return (
+    <Card>
+      <Text variant="caption" color="muted">
+        {children}
+      </Text>
+    </Card>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from './text';
 
@@ -22,7 +22,13 @@ export function LegendItem({
   );
 }
 
+/** A small square of color. */
+export function Swatch({ style }: Pick<ViewProps, 'style'>) {
+  return <View style={[styles.swatch, style]} />;
+}
+
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 6 },
   item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -6,10 +6,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 
 import {
   Button,
-  Card,
+  DeepCard,
   EmptyState,
-  Figure,
   IconButton,
+  LeadAmount,
   ListRow,
   PagedRows,
   RowGroup,
@@ -31,7 +31,6 @@ import { OccurrenceRow } from './occurrence-row';
 const openNewBill = () => router.push('/bills/new');
 
 export function BillsScreen() {
-  const money = useMoney();
   const summaries = useAppSelector(selectBillSummaries);
   const [dueSummaries, idleSummaries] = partition(
     summaries,
@@ -59,14 +58,12 @@ export function BillsScreen() {
           <Button label="Add a bill" onPress={openNewBill} />
         </EmptyState>
       ) : (
-        <Card>
-          <Text variant="caption" color="muted">
+        <DeepCard>
+          <Text variant="caption" color="onDeepMuted">
             Repeating bills in an average month
           </Text>
-          <Figure maxLength={16}>
-            {money.format(getMonthlyBillCost(summaries))}
-          </Figure>
-        </Card>
+          <LeadAmount amount={getMonthlyBillCost(summaries)} />
+        </DeepCard>
       )}
       <OverdueSection />
       <BillSection title="Active bills" summaries={dueSummaries} />

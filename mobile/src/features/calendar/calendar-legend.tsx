@@ -1,7 +1,7 @@
 import type { DayStatus } from '@ebbwise/core';
 import { StyleSheet, View } from 'react-native';
 
-import { Legend, LegendItem } from '../../components';
+import { Legend, LegendItem, Swatch } from '../../components';
 import { useSettings } from '../../store';
 import { TONES, useColors } from '../../theme';
 import { getStatusFill, STATUS_TONES, useStatusLabels } from './day-status';
@@ -13,7 +13,7 @@ function StatusItem({ status }: { status: DayStatus }) {
   const borderColor = colors[TONES[STATUS_TONES[status]].foreground];
   return (
     <LegendItem label={useStatusLabels()[status]}>
-      <View style={[styles.swatch, { backgroundColor, borderColor }]} />
+      <Swatch style={{ backgroundColor, borderColor, borderWidth: 1 }} />
     </LegendItem>
   );
 }
@@ -40,5 +40,4 @@ export function CalendarLegend() {
 
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: 6, paddingVertical: 4 },
-  swatch: { width: 11, height: 11, borderRadius: 3, borderWidth: 1 },
 });

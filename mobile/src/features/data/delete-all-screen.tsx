@@ -93,8 +93,8 @@ export function DeleteAllScreen() {
         <TextField
           control={form.control}
           name="confirmation"
-          label={`Type ${CONFIRMATION_WORD}`}
-          placeholder="to confirm"
+          label="Confirm"
+          placeholder={`Type ${CONFIRMATION_WORD} here`}
           autoCapitalize="characters"
           autoCorrect={false}
         />

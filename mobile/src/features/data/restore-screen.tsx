@@ -3,9 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, Screen } from '../../components';
+import { Button, EmptyState, ProgressCard, Screen } from '../../components';
 import { useSettings } from '../../store';
-import { ProgressCard } from './progress-card';
 import { RestoreActions, type RestoreActionsProps } from './restore-actions';
 import { RestoreReview } from './restore-review';
 import { useRestore } from './use-restore';

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Intro,
   type PressHandler,
   ProgressBar,
   Screen,
-  Text,
 } from '../../components';
 
 const STEP_COUNT = 3;
@@ -36,17 +35,8 @@ export function StepScreen({
       }
     >
       <ProgressBar label="Setup progress" fraction={stepNumber / STEP_COUNT} />
-      <View style={styles.intro}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {question}
-        </Text>
-        <Text color="muted">{reason}</Text>
-      </View>
+      <Intro title={question} message={reason} />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: { gap: 6, marginTop: 10, marginBottom: 4 },
-});

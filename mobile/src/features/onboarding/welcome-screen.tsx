@@ -8,6 +8,7 @@ import {
   Button,
   DeepCard,
   LinkButton,
+  LinkRow,
   ListRow,
   RowGroup,
   Screen,
@@ -15,37 +16,39 @@ import {
   Wordmark,
 } from '../../components';
 import { useServices } from '../../store';
-import { spacing } from '../../theme';
+import { spacing, useWidthClass } from '../../theme';
 import { WaveIllustration } from './wave-illustration';
 
 export function WelcomeScreen() {
   const hasServer = useServices().backend !== null;
-  return (
-    <Screen
-      footer={
-        <>
-          <Button
-            label="Get started"
-            onPress={() => router.push('/onboarding/pay')}
+  // In less room, pinned actions would take a third of the screen.
+  const hasFooter = useWidthClass() === 'regular';
+  const actions = (
+    <>
+      <Button
+        label="Get started"
+        onPress={() => router.push('/onboarding/pay')}
+      />
+      <Text variant="caption" color="muted" align="center">
+        Three quick questions. No sign-up, no bank login.
+      </Text>
+      <LinkRow>
+        {hasServer && (
+          <LinkButton
+            label="Join your other device"
+            onPress={() => router.push('/onboarding/join')}
           />
-          <Text variant="caption" color="muted" align="center">
-            Three quick questions. No sign-up, no bank login.
-          </Text>
-          <View style={styles.links}>
-            {hasServer && (
-              <LinkButton
-                label="Join your other device"
-                onPress={() => router.push('/onboarding/join')}
-              />
-            )}
-            <LinkButton
-              label="Restore from an export"
-              onPress={() => router.push('/onboarding/restore')}
-            />
-          </View>
-        </>
-      }
-    >
+        )}
+        <LinkButton
+          label="Restore from an export"
+          onPress={() => router.push('/onboarding/restore')}
+        />
+      </LinkRow>
+    </>
+  );
+
+  return (
+    <Screen footer={hasFooter && actions}>
       <DeepCard style={styles.hero}>
         <Wordmark style={styles.wordmark} />
         <View style={styles.pitch}>
@@ -61,6 +64,7 @@ export function WelcomeScreen() {
         </View>
         <WaveIllustration />
       </DeepCard>
+      {!hasFooter && actions}
       <RowGroup>
         <ListRow
           icon={Wallet}
@@ -86,13 +90,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: 26,
-    paddingVertical: 10,
-  },
   hero: {
     flexGrow: 1,
     marginTop: spacing.margin,

@@ -18,6 +18,7 @@ import {
   Icon,
   LeadAmount,
   StackedBar,
+  Swatch,
   Text,
   Touchable,
   useMoney,
@@ -29,7 +30,7 @@ import {
   useAppSelector,
   useToday,
 } from '../../store';
-import { type ColorName, useColors } from '../../theme';
+import { useColors } from '../../theme';
 import { listDeductions } from './deductions';
 import { openPeriod } from './open-period';
 
@@ -40,20 +41,6 @@ function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
   return end === today
     ? 'last day'
     : `${formatCount(countDaysBetween(today, end), 'day')} to go`;
-}
-
-function Swatch({ color }: { color?: ColorName }) {
-  const colors = useColors();
-  return (
-    <View
-      style={[
-        styles.swatch,
-        color
-          ? { backgroundColor: colors[color] }
-          : { borderWidth: 1, borderColor: colors.onDeep },
-      ]}
-    />
-  );
 }
 
 function GoalsLabel({ label }: { label: string }) {
@@ -73,6 +60,7 @@ function GoalsLabel({ label }: { label: string }) {
 
 /** The current period's leftover and its parts. Pressing it opens the period. */
 export function LeftoverCard() {
+  const colors = useColors();
   const money = useMoney();
   const today = useToday();
   const hasRollingEnd = useAppSelector(selectHasRollingEnd);
@@ -115,7 +103,9 @@ export function LeftoverCard() {
         />
         <View style={styles.lines}>
           <ValueLine
-            leading={<Swatch />}
+            leading={
+              <Swatch style={{ borderWidth: 1, borderColor: colors.onDeep }} />
+            }
             label="Income"
             value={money.format(income)}
             testID="period-income"
@@ -124,7 +114,7 @@ export function LeftoverCard() {
           {deductions.map(({ key, label, amount, color }) => (
             <ValueLine
               key={key}
-              leading={<Swatch color={color} />}
+              leading={<Swatch style={{ backgroundColor: colors[color] }} />}
               label={key === 'goals' ? <GoalsLabel label={label} /> : label}
               value={money.format(-amount)}
               testID={`period-${key}`}
@@ -142,5 +132,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   caption: { marginBottom: 12 },
   lines: { marginTop: 14, gap: 6 },
-  swatch: { width: 9, height: 9, borderRadius: 3 },
 });

@@ -2,7 +2,7 @@ import { type Occurrence, type Transaction } from '@ebbwise/core';
 import { router } from 'expo-router';
 
 import {
-  Footnote,
+  EmptyCard,
   LinkButton,
   PagedRows,
   RowGroup,
@@ -19,7 +19,7 @@ export function PaychecksSection({ incomes }: { incomes: Transaction[] }) {
       action={<LinkButton label="Add income" onPress={openNewTransaction} />}
     >
       {incomes.length === 0 ? (
-        <Footnote>No income in this period.</Footnote>
+        <EmptyCard>No income in this period.</EmptyCard>
       ) : (
         <RowGroup>
           {incomes.map((income) => (
@@ -43,7 +43,7 @@ export function BillsSection({ occurrences }: { occurrences: Occurrence[] }) {
       }
     >
       {occurrences.length === 0 ? (
-        <Footnote>No bills fall due in this period.</Footnote>
+        <EmptyCard>No bills fall due in this period.</EmptyCard>
       ) : (
         <RowGroup>
           {occurrences.map((occurrence) => (

@@ -10,7 +10,7 @@ import {
 } from '@ebbwise/core';
 import { upperFirst } from 'es-toolkit/string';
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable, useMoney } from '../../components';
 import { useAppSelector, useLedger, useToday } from '../../store';
@@ -24,9 +24,6 @@ import { openQuarter } from './quarter-routes';
 import { selectNextTaxPayment } from './selectors';
 
 const MARKER_SIZE = 32;
-
-/** Under this window width, at a font scale of 1, each date goes below its quarter. */
-const MIN_INLINE_TITLE_WIDTH = 360;
 
 /** A larger amount does not fit a quarter of the card's width. */
 const MAX_UNABBREVIATED_AMOUNT = 999_999_00;
@@ -53,8 +50,6 @@ function Connector({ isVisible }: { isVisible: boolean }) {
 function TimelineStep({ summary }: { summary: QuarterSummary }) {
   const colors = useColors();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const isTitleInline = width / fontScale >= MIN_INLINE_TITLE_WIDTH;
   const widthClass = useWidthClass();
   const isOneRow = widthClass !== 'stacked';
   const { quarter, status, dueDate } = summary;
@@ -77,7 +72,9 @@ function TimelineStep({ summary }: { summary: QuarterSummary }) {
         </View>
         <Connector isVisible={isOneRow && quarter < 4} />
       </View>
-      <View style={[styles.title, isTitleInline && styles.inlineTitle]}>
+      <View
+        style={[styles.title, widthClass === 'regular' && styles.inlineTitle]}
+      >
         <Text variant="captionStrong">Q{quarter}</Text>
         <Text variant="caption">{dueDay}</Text>
       </View>
@@ -144,6 +141,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   title: { alignItems: 'center', justifyContent: 'center' },
-  oneLineTitle: { flexDirection: 'row', gap: 4 },
   inlineTitle: { flexDirection: 'row', gap: 4 },
 });

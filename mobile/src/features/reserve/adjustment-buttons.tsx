@@ -7,18 +7,17 @@ import {
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import {
   AmountField,
   Button,
+  ButtonRow,
   FormSheet,
   useMoney,
   useSchemaForm,
 } from '../../components';
 import { selectBalance, useAppSelector } from '../../store';
-import { spacing } from '../../theme';
 import { useCommit, useNewId } from '../saving';
 
 type Direction = ReserveAdjustmentInput['direction'];
@@ -95,23 +94,23 @@ function AdjustmentSheet({
 export function AdjustmentButtons(props: AdjustmentProps) {
   const [direction, setDirection] = useState<Direction | null>(null);
   return (
-    <View style={styles.row}>
-      <Button
-        label="Add"
-        icon={Plus}
-        variant="secondary"
-        onPress={() => setDirection('add')}
-        style={styles.button}
-      />
-      {props.held > 0 && (
+    <>
+      <ButtonRow>
         <Button
-          label="Release"
-          icon={Minus}
+          label="Add"
+          icon={Plus}
           variant="secondary"
-          onPress={() => setDirection('release')}
-          style={styles.button}
+          onPress={() => setDirection('add')}
         />
-      )}
+        {props.held > 0 && (
+          <Button
+            label="Release"
+            icon={Minus}
+            variant="secondary"
+            onPress={() => setDirection('release')}
+          />
+        )}
+      </ButtonRow>
       {direction && (
         <AdjustmentSheet
           {...props}
@@ -119,11 +118,6 @@ export function AdjustmentButtons(props: AdjustmentProps) {
           onClose={() => setDirection(null)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  button: { flexGrow: 1, minWidth: 130 },
-});

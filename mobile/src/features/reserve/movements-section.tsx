@@ -16,13 +16,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import {
-  Card,
   ConfirmSheet,
+  EmptyCard,
   type IconSource,
   ListRow,
   PagedRows,
   Section,
-  Text,
   useMoney,
 } from '../../components';
 import { openPaymentForm } from '../quarters';
@@ -112,12 +111,10 @@ export function MovementsSection({
   return (
     <Section title="History">
       {movements.length === 0 ? (
-        <Card>
-          <Text variant="caption" color="muted">
-            Nothing here yet. What each business payment sets aside, and each
-            tax payment, shows up here.
-          </Text>
-        </Card>
+        <EmptyCard>
+          Nothing here yet. What each business payment sets aside, and each tax
+          payment, shows up here.
+        </EmptyCard>
       ) : (
         <PagedRows
           items={[...movements].reverse()}

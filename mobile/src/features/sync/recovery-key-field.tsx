@@ -20,7 +20,7 @@ export function RecoveryKeyField({
   });
   return (
     <Card style={styles.card}>
-      <Text color="muted">{LABEL}</Text>
+      <Text variant="captionStrong">{LABEL}</Text>
       <TextInput
         ref={registerInput}
         aria-label={LABEL}

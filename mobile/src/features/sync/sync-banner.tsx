@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren } from 'react';
 
-import { Banner, LinkButton } from '../../components';
+import { Banner, LinkButton, ProgressCard } from '../../components';
 import type { SyncFailure } from '../../lib/sync';
 import { useServices, useSyncStatus } from '../../store';
 import { ErasedAccountBanner } from './erased-account-banner';
 import { SyncNowButton } from './sync-now-button';
-import { SyncProgressCard } from './sync-progress-card';
 import { useLastSyncLabel } from './use-last-sync-label';
 import { useSyncAction } from './use-sync-action';
 
@@ -61,7 +60,13 @@ export function SyncBanner() {
       </NotSyncedBanner>
     );
   }
-  if (progress) return <SyncProgressCard progress={progress} />;
+  if (progress)
+    return (
+      <ProgressCard
+        label="Syncing your records"
+        fraction={progress.completedCount / progress.totalCount}
+      />
+    );
   return (
     failure && (
       <NotSyncedBanner message={FAILURE_MESSAGES[failure]}>

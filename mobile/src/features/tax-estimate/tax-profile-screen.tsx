@@ -8,9 +8,16 @@ import {
   type TaxProfile,
   taxProfileInputSchema,
 } from '@ebbwise/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
-import { Button, Footnote, FormScreen, useSchemaForm } from '../../components';
+import {
+  Footnote,
+  FormScreen,
+  ListRow,
+  RowGroup,
+  useSchemaForm,
+} from '../../components';
 import { useLedger } from '../../store';
 import { useCommit } from '../saving';
 import { useYearParam } from '../tax-year';
@@ -81,11 +88,14 @@ export function TaxProfileScreen() {
       {isExpanded ? (
         <DeductionFields />
       ) : (
-        <Button
-          label="More"
-          variant="secondary"
-          onPress={() => setIsExpanded(true)}
-        />
+        <RowGroup>
+          <ListRow
+            title="More"
+            subtitle="Health premiums and retirement savings"
+            actionIcon={ChevronDown}
+            onPress={() => setIsExpanded(true)}
+          />
+        </RowGroup>
       )}
     </FormScreen>
   );

@@ -6,6 +6,7 @@ import {
   Legend,
   LegendItem,
   Pill,
+  Swatch,
   Text,
   useMoney,
   ValueLine,
@@ -56,12 +57,12 @@ function ComparisonBars({ check }: { check: RateCheck }) {
           <LegendItem
             label={`${money.formatRounded(coveredToDate)} paid or held`}
           >
-            <View style={[styles.swatch, coveredStyle]} />
+            <Swatch style={coveredStyle} />
           </LegendItem>
           <LegendItem
             label={`${money.formatRounded(remainingReserve)} to come at ${formatRate(reserveRate)}`}
           >
-            <View style={[styles.swatch, remainingStyle]} />
+            <Swatch style={remainingStyle} />
           </LegendItem>
         </Legend>
       )}
@@ -122,5 +123,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   remaining: { opacity: 0.45 },
-  swatch: { width: 9, height: 9, borderRadius: 3 },
 });

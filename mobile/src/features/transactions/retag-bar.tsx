@@ -4,9 +4,8 @@ import {
   type Transaction,
 } from '@ebbwise/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, formatCount, OptionSheet } from '../../components';
+import { Button, ButtonRow, formatCount, OptionSheet } from '../../components';
 import { CATEGORY_OPTIONS } from '../categories';
 import { useCommit } from '../saving';
 
@@ -36,21 +35,24 @@ export function RetagBar({ transactions, onSaved }: RetagBarProps) {
       ? setIsChoosingCategory(true)
       : applyClassification({ tag: 'business', categoryId: null });
 
-  const buttonProps = {
-    disabled: transactions.length === 0,
-    style: styles.button,
-  };
+  const isEmpty = transactions.length === 0;
   return (
-    <View style={styles.bar}>
-      <Button label="Tag business" onPress={tagAsBusiness} {...buttonProps} />
-      <Button
-        label="Tag personal"
-        variant="secondary"
-        onPress={() =>
-          applyClassification({ tag: 'personal', categoryId: null })
-        }
-        {...buttonProps}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          label="Tag business"
+          onPress={tagAsBusiness}
+          disabled={isEmpty}
+        />
+        <Button
+          label="Tag personal"
+          variant="secondary"
+          onPress={() =>
+            applyClassification({ tag: 'personal', categoryId: null })
+          }
+          disabled={isEmpty}
+        />
+      </ButtonRow>
       {isChoosingCategory && (
         <OptionSheet
           title="Category for these expenses"
@@ -62,11 +64,6 @@ export function RetagBar({ transactions, onSaved }: RetagBarProps) {
           onClose={() => setIsChoosingCategory(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
-});

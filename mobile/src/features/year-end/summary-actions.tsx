@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, LinkButton } from '../../components';
+import { Button, LinkButton, LinkRow } from '../../components';
 import { useSettings } from '../../store';
 import { useFileShare } from '../sharing';
 import { BusinessNameSheet } from './business-name-sheet';
@@ -24,31 +24,19 @@ export function SummaryActions({ year }: { year: number }) {
         aria-busy={pdf.progressLabel !== null}
         onPress={pdf.share}
       />
-      <View style={styles.links}>
+      <LinkRow>
         <LinkButton
           label={csv.progressLabel ?? 'Share as CSV'}
           onPress={csv.share}
-          style={styles.link}
         />
         <LinkButton
           label={businessName ? 'Edit business name' : 'Add business name'}
           onPress={() => setIsEditingName(true)}
-          style={styles.link}
         />
-      </View>
+      </LinkRow>
       {isEditingName && (
         <BusinessNameSheet onClose={() => setIsEditingName(false)} />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    columnGap: 24,
-  },
-  link: { marginVertical: 0 },
-});

@@ -4,9 +4,16 @@ import {
   formatDateRange,
   undoCloses,
 } from '@ebbwise/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, HeadingRow, Text, useMoney } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  HeadingRow,
+  Text,
+  useMoney,
+} from '../../../components';
 import { createLedgerSelector, useAppSelector, useToday } from '../../../store';
 import { useCommit } from '../../saving';
 import { openGoal } from '../open-goal';
@@ -36,11 +43,10 @@ export function CloseNoticeCard() {
           onOpenGoal={openGoal}
         />
       ))}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Undo"
           variant="plain"
-          style={styles.button}
           onPress={() =>
             commit(undoCloses, notice, {
               undoMessage: `${total} is back in your balance`,
@@ -50,16 +56,13 @@ export function CloseNoticeCard() {
         <Button
           label="Got it"
           variant="secondary"
-          style={styles.button}
           onPress={() => commit(dismissCloseNotice, notice)}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  buttons: { flexDirection: 'row', gap: 8, marginTop: 4 },
-  button: { flex: 1 },
 });

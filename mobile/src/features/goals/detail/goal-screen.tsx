@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  ButtonRow,
   Card,
   IconButton,
   NotFoundScreen,
@@ -49,19 +50,17 @@ function MoneyButtons({ state }: { state: GoalState }) {
   return (
     <>
       {(status !== 'done' || saved > 0) && (
-        <View style={styles.row}>
+        <ButtonRow>
           {status === 'done' ? (
             <Button
               label="Spend it"
               icon={ShoppingBag}
-              style={styles.button}
               onPress={openPurchase}
             />
           ) : (
             <Button
               label="Add money"
               icon={Plus}
-              style={styles.button}
               onPress={() => setDirection('deposit')}
             />
           )}
@@ -70,10 +69,9 @@ function MoneyButtons({ state }: { state: GoalState }) {
             icon={Minus}
             variant="secondary"
             disabled={saved === 0}
-            style={styles.button}
             onPress={() => setDirection('withdrawal')}
           />
-        </View>
+        </ButtonRow>
       )}
       {direction && (
         <TransferSheet
@@ -105,7 +103,7 @@ export function GoalScreen() {
     >
       {isCelebrationDue(state) && <Celebration goal={goal} />}
       <Card>
-        <View style={styles.row}>
+        <View style={styles.pills}>
           <Pill {...STATUS_PILLS[status]} />
           {goal.deadline && status !== 'done' && (
             <Pill label={`By ${formatFullDate(goal.deadline)}`} />
@@ -121,6 +119,5 @@ export function GoalScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 130 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -11,6 +11,7 @@ import { useMemo, useState } from 'react';
 import {
   Button,
   Footnote,
+  Intro,
   type Option,
   RowGroup,
   Screen,
@@ -19,7 +20,6 @@ import {
   toOptions,
 } from '../../../components';
 import { DatedRow } from '../dated-row';
-import { StepHeading } from '../step-heading';
 import { readPreview } from './read-preview';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -101,7 +101,7 @@ export function ColumnsStep({
         />
       }
     >
-      <StepHeading
+      <Intro
         title="Which column is which?"
         message="Choose the date, and either one amount or money out and money in. It’s remembered for files like this one."
       />

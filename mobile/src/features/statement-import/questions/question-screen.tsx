@@ -5,12 +5,12 @@ import {
   Button,
   Card,
   CheckMark,
+  Intro,
   Screen,
   Text,
   Touchable,
 } from '../../../components';
 import { spacing, useColors } from '../../../theme';
-import { StepHeading } from '../step-heading';
 
 export interface Answer<Value> {
   value: Value;
@@ -47,7 +47,7 @@ export function QuestionScreen<Value>({
         />
       }
     >
-      <StepHeading title={title} message={message} />
+      <Intro title={title} message={message} />
       <View role="radiogroup" aria-label={title} style={styles.answers}>
         {answers.map(({ value, label, preview }) => (
           <Touchable

@@ -2,16 +2,16 @@ import { formatDate, listAvailableBillOffers } from '@ebbwise/core';
 import Repeat from 'lucide-react-native/icons/repeat';
 
 import {
-  HeadingRow,
-  LinkButton,
   formatCount,
+  HeadingRow,
+  Intro,
+  LinkButton,
   RowGroup,
   SwitchRow,
   useMoney,
 } from '../../../components';
 import { useToday } from '../../../store';
 import { RECURRENCE_LABELS } from '../../bills';
-import { StepHeading } from '../step-heading';
 import { type ReviewListProps, setMembership } from './decision-props';
 import { ReviewList } from './review-list';
 
@@ -55,7 +55,7 @@ export function BillOfferList({
       )}
     >
       {header}
-      <StepHeading
+      <Intro
         title="Track these as bills?"
         message="These charges repeat. As bills on autopay, they show on your calendar and count against your leftover before they’re due."
       />

@@ -10,13 +10,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Icon,
+  Intro,
   SegmentedControl,
   Text,
   useMoney,
 } from '../../../components';
 import { useToday } from '../../../store';
 import { DatedRow } from '../dated-row';
-import { StepHeading } from '../step-heading';
 import {
   type DecisionProps,
   type ReviewListProps,
@@ -103,7 +103,7 @@ export function MatchList({
       )}
     >
       {header}
-      <StepHeading
+      <Intro
         title="Seen these before?"
         message="Each looks like something you already have, so it counts once. Change any that are different."
       />

@@ -10,12 +10,12 @@ import { StyleSheet, View } from 'react-native';
 import {
   Footnote,
   HeadingRow,
+  Intro,
   LinkButton,
   SearchBox,
   toOptions,
 } from '../../../components';
 import { TAG_OPTIONS } from '../../categories';
-import { StepHeading } from '../step-heading';
 import type { DecisionProps, ReviewListProps } from './decision-props';
 import { hasTag, PayeeCard } from './payee-card';
 import { PayeeSheet } from './payee-sheet';
@@ -116,7 +116,7 @@ export function PayeeList({
         ListEmptyComponent={<Footnote>No payee has that name.</Footnote>}
       >
         {header}
-        <StepHeading
+        <Intro
           title="Business or personal?"
           message="One choice covers a payee, and is remembered next time. Tap a name for its rows."
         />

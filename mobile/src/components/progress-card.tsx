@@ -1,7 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 
-import { Card, HeadingRow, ProgressBar } from '../../components';
-import { useColors } from '../../theme';
+import { useColors } from '../theme';
+import { Card } from './card';
+import { ProgressBar } from './progress-bar';
+import { HeadingRow } from './section';
 
 interface ProgressCardProps {
   label: string;
