@@ -42,6 +42,7 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -64,6 +64,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
             <IconButton label="Close" icon={X} onPress={onClose} />
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
