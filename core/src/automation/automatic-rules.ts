@@ -1,7 +1,5 @@
-import {
-  payAutopayBills,
-  removeReplacedPayments,
-} from '../bills/occurrence-rules';
+import { removeObsoletePayments } from '../bills/obsolete-payments';
+import { payAutopayBills } from '../bills/occurrence-rules';
 import { closeEndedPeriods } from '../goals/close-rules';
 import { mergeInvoiceDeposits } from '../invoices/invoice-review';
 import type { Rule } from '../ledger/change';
@@ -14,7 +12,7 @@ import { rollBackPrematureRecords } from './clock-correction';
  */
 export const AUTOMATIC_RULES: readonly Rule<undefined>[] = [
   rollBackPrematureRecords,
-  removeReplacedPayments,
+  removeObsoletePayments,
   payAutopayBills,
   mergeInvoiceDeposits,
   reconcileInvoicePayouts,

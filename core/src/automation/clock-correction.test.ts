@@ -184,6 +184,16 @@ describe('a date that moves back', () => {
     expect(listPaymentDates(builder)).toEqual(paymentDates);
   });
 
+  test('keeps the payments of a bill that is deleted meanwhile', () => {
+    const paymentDates = listPaymentDates(builder);
+    openAppOn(builder, WRONG_PAST_DATE);
+    builder.commit(deleteBill, 'rent');
+
+    openAppOn(builder, '2029-03-05');
+
+    expect(listPaymentDates(builder)).toEqual(paymentDates);
+  });
+
   test('keeps an autopay payment that the user edited', () => {
     const { id } = builder.ledger.transactions.at(-1);
     builder.addExpense(320_00, { id });

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { type CalendarDate, calendarDateSchema } from '../dates';
-import type { Change, Rule } from '../ledger/change';
+import { type Change, isAutomaticRecord, type Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { amountInputSchema } from '../money';
 import { getCurrentPeriod } from '../periods/periods';
@@ -11,6 +11,7 @@ import {
   MISSING_CATEGORY_ISSUE,
   normalizeClassification,
 } from '../transactions/classification';
+import type { Transaction } from '../transactions/transaction';
 import { type Bill, billSchema, type BillTerms, billTermsSchema } from './bill';
 import {
   findCycleFrom,
@@ -127,6 +128,24 @@ function findRescheduledCycle(
   return isPaid ? firstCycle + 1 : firstCycle;
 }
 
+/**
+ * Returns the autopay payments that an edit or deletion of `bill` could
+ * contradict. Writing them with it keeps them from `removeObsoletePayments`.
+ */
+function listPaymentsToKeep(
+  ledger: Ledger,
+  bill: Bill,
+  today: CalendarDate,
+): Transaction[] {
+  const firstCycle = findFirstEditableCycle(ledger, bill, today);
+  return ledger.transactions.filter(
+    (payment) =>
+      payment.billLink?.billId === bill.id &&
+      (payment.billLink.cycle >= firstCycle || payment.date > today) &&
+      isAutomaticRecord(payment),
+  );
+}
+
 /** Creates the bill with `input.id`, or updates it if it exists. */
 export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
   const { id, name } = input;
@@ -145,13 +164,17 @@ export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
     input,
   );
   const cycle = findRescheduledCycle(ledger, bill, input, today);
-  if (cycle === null) return { put: [{ ...draft, terms }] };
+  const payments = listPaymentsToKeep(ledger, bill, today);
+  if (cycle === null) return { put: [{ ...draft, terms }, ...payments] };
 
   const earlierTerms = terms.filter(({ firstCycle }) => firstCycle < cycle);
   const isSameRecurrence =
     input.recurrence === getTermsFrom(bill, cycle).recurrence;
   return {
-    put: [{ ...draft, terms: [...earlierTerms, createTerms(input, cycle)] }],
+    put: [
+      { ...draft, terms: [...earlierTerms, createTerms(input, cycle)] },
+      ...payments,
+    ],
     // Under another recurrence, later cycle numbers mean unrelated dates.
     remove: ledger.occurrenceOverrides.filter(
       (override) =>
@@ -161,10 +184,19 @@ export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
   };
 };
 
-/** Payments are kept, and past periods still count them through their `billLink`. */
-export function deleteBill(ledger: Ledger, id: string): Change {
+export function removeBillRecords(ledger: Ledger, id: string): Change {
   const overrides = ledger.occurrenceOverrides.filter(
     ({ billId }) => billId === id,
   );
   return { remove: [{ type: 'bill', id }, ...overrides] };
 }
+
+/** Payments are kept, and past periods still count them through their `billLink`. */
+export const deleteBill: Rule<string> = (ledger, id, { today }) => {
+  const bill = findBill(ledger, id);
+  if (!bill) return {};
+  return {
+    ...removeBillRecords(ledger, id),
+    put: listPaymentsToKeep(ledger, bill, today),
+  };
+};

@@ -20,7 +20,6 @@ import {
 import {
   getGeneratedPaymentKey,
   isGeneratedPayment,
-  listPaymentGroups,
   toBillLink,
 } from './payments';
 
@@ -98,8 +97,14 @@ export const payAutopayBills: Rule<undefined> = (ledger, _, { today, now }) => {
     const deletion = findUserDeletion(ledger.tombstones, id);
     return deletion !== undefined && deletion.deletedOn >= occurrence.dueDate;
   };
+  const latestBillEdit = Math.max(
+    0,
+    ...ledger.bills.map(({ updatedAt }) => updatedAt),
+  );
   return {
     isAutomatic: true,
+    // The device with the newer bills wins. In seconds, the stamp is below any user edit.
+    automaticStamp: Math.floor(latestBillEdit / 1000),
     put: listUnpaidOccurrences(ledger, today)
       .filter(
         (occurrence) => occurrence.isAutopay && !isReversedByUser(occurrence),
@@ -116,14 +121,3 @@ export const payAutopayBills: Rule<undefined> = (ledger, _, { today, now }) => {
       ),
   };
 };
-
-/** Removes each generated payment whose occurrence another device paid with a linked expense. */
-export function removeReplacedPayments({ transactions }: Ledger): Change {
-  return {
-    isAutomatic: true,
-    isRollback: true,
-    remove: listPaymentGroups(transactions)
-      .filter(({ payments }) => payments.length > 1)
-      .flatMap(({ payments }) => payments.filter(isGeneratedPayment)),
-  };
-}

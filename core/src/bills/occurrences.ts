@@ -31,15 +31,17 @@ export interface Occurrence extends OccurrenceKey, Classification {
   payments: readonly Transaction[];
 }
 
+type BillTables = Pick<Ledger, 'bills' | 'occurrenceOverrides'>;
+
 export function findBill(
-  { bills }: Ledger,
+  { bills }: BillTables,
   id: string | null,
 ): Bill | undefined {
   return bills.find((bill) => bill.id === id);
 }
 
 export function findOverride(
-  { occurrenceOverrides }: Ledger,
+  { occurrenceOverrides }: BillTables,
   { billId, cycle }: OccurrenceKey,
 ) {
   return occurrenceOverrides.find(
@@ -66,7 +68,7 @@ function createPaidOccurrence(
 }
 
 function createPlannedOccurrence(
-  ledger: Ledger,
+  ledger: BillTables,
   bill: Bill,
   cycle: number,
 ): Occurrence | undefined {
@@ -90,7 +92,7 @@ function createPlannedOccurrence(
 
 /** Returns the occurrence as its bill and override define it, ignoring any payment. */
 export function findPlannedOccurrence(
-  ledger: Ledger,
+  ledger: BillTables,
   { billId, cycle }: OccurrenceKey,
 ): Occurrence | undefined {
   const bill = findBill(ledger, billId);

@@ -43,6 +43,14 @@ export type Rule<Input> = (
   context: RuleContext,
 ) => Change;
 
+/** As a time this is in 1973, so every user edit is stamped above it. */
+const MAX_AUTOMATIC_STAMP = 1e11;
+
+/** True if an automatic rule wrote `record`, and no user action has since. */
+export function isAutomaticRecord({ updatedAt }: StoredRecord): boolean {
+  return updatedAt <= MAX_AUTOMATIC_STAMP;
+}
+
 export type RecordLookup = (id: string) => StoredRecord | undefined;
 
 export function mergeChanges(changes: readonly Change[]): Change {

@@ -4,7 +4,7 @@ import {
   importText,
   reviewText,
 } from '../../../../test/support/statements';
-import { listOccurrences } from '../../bills';
+import { deleteBill, listOccurrences } from '../../bills';
 
 const createCharges = (name, ...charges) =>
   charges.map((charge) => `2026-${charge.replace(' ', `,${name},-`)}`);
@@ -61,6 +61,21 @@ test('a charge that stopped before the statement ends is not offered', () => {
 
 test('a charge that already has a bill is not offered', () => {
   builder.addBill(15_49, '2026-12-12', { name: 'Streambox' });
+  expect(listOffers(STREAMING)).toEqual([]);
+});
+
+test('a charge whose bill was accepted and then deleted is not offered again', () => {
+  const earlierCharges = createCharges(
+    'STREAMBOX',
+    '06-12 15.49',
+    '07-12 15.49',
+  );
+  builder.today = '2026-07-20';
+  importText(builder, createBankCsv(...earlierCharges), ({ billOffers }) => ({
+    acceptedBillIds: new Set([billOffers[0].id]),
+  }));
+  builder.commit(deleteBill, builder.ledger.bills[0].id);
+  builder.today = '2026-11-20';
   expect(listOffers(STREAMING)).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 
 import type { Bill, BillTerms, Recurrence } from '../../bills/bill';
 import { getScheduledDate } from '../../bills/bill-schedule';
-import type { BillLink } from '../../bills/payments';
+import { type BillLink, indexPayments } from '../../bills/payments';
 import {
   type CalendarDate,
   countDaysBetween,
@@ -137,7 +137,7 @@ function isBillForGroup({ name }: Bill, group: PayeeGroup): boolean {
 
 /** Returns the recurring charges of `group` that no existing bill stands for. */
 export function listBillOffers(
-  { bills }: Ledger,
+  { bills, transactions }: Ledger,
   group: PayeeGroup,
   context: OfferContext,
 ): BillOffer[] {
@@ -151,6 +151,8 @@ export function listBillOffers(
         .flatMap((charges) => createOffer(group, charges, context) ?? []);
   return offers.filter(
     ({ id }) =>
+      // The payments of a deleted bill would share their cycles with the new ones.
+      !indexPayments(transactions).has(id) &&
       !bills.some((bill) => bill.id === id || isBillForGroup(bill, group)),
   );
 }

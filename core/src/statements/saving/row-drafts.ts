@@ -116,7 +116,9 @@ export function createMatchDrafts(
     kind === 'paidBill' &&
     (target?.amount !== row.amount || row.date < target.date);
   if (!target || !(isReceived || isCorrected)) {
-    return [createLink(row, recordIds)];
+    // Restamped, an autopay payment is kept whatever later happens to its bill.
+    const confirmedPayments = target && kind === 'paidBill' ? [target] : [];
+    return [createLink(row, recordIds), ...confirmedPayments];
   }
   const fields = ['amount', 'date', 'isExpected', 'postedAt'] as const;
   return [

@@ -1,6 +1,6 @@
 import { partition, uniqBy } from 'es-toolkit/array';
 
-import { deleteBill } from '../../bills/bill-rules';
+import { removeBillRecords } from '../../bills/bill-rules';
 import { isGeneratedPayment } from '../../bills/payments';
 import { type Change, type Draft, mergeChanges } from '../../ledger/change';
 import type { Ledger } from '../../ledger/ledger';
@@ -93,7 +93,7 @@ export function undoImport(ledger: Ledger, importId: string): Change {
         ),
       ],
     },
-    ...record.billIds.map((id) => deleteBill(ledger, id)),
+    ...record.billIds.map((id) => removeBillRecords(ledger, id)),
     ...ownLinks.map((link) => revertLink(ledger, link)),
   ]);
   const removedIds = new Set(reversal.remove?.map(({ id }) => id));
