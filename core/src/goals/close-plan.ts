@@ -15,7 +15,7 @@ import { type PeriodSummary, summarizePeriod } from '../periods/leftover';
 import { isReceivedIncome } from '../transactions/transaction';
 import { allocateLeftover, type GoalClaim } from './allocation';
 import { listAvailableBalances } from './available-balance';
-import { isIncomeClosed } from './closes';
+import { isUnclosedIncome } from './closed-incomes';
 import type { PeriodClose } from './goal-records';
 import { type GoalState, listGoalStates } from './goal-states';
 
@@ -43,9 +43,9 @@ export interface CloseOptions {
 
 /** The leftover is before any allocation, and omits incomes that another close has used. */
 function getCloseFigures(ledger: Ledger, summary: PeriodSummary): CloseFigures {
-  const [closedIncomes, incomes] = partition(
+  const [incomes, closedIncomes] = partition(
     summary.incomes.filter(isReceivedIncome),
-    ({ id }) => isIncomeClosed(ledger, id),
+    (income) => isUnclosedIncome(ledger, income),
   );
   const closedNetIncome = sumBy(
     closedIncomes,

@@ -5,13 +5,9 @@ import { sliceByDate } from '../collections';
 import { type CalendarDate, type DateRange, isInRange } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { getCurrentPeriod, type PayPeriod } from '../periods/periods';
-import { isReceivedIncome } from '../transactions/transaction';
 import { type CloseOptions, type ClosePlan, planClose } from './close-plan';
-import {
-  isIncomeClosed,
-  listEffectiveCloses,
-  listUnclosedRanges,
-} from './closes';
+import { isUnclosedIncome } from './closed-incomes';
+import { listEffectiveCloses, listUnclosedRanges } from './closes';
 import { listGoalMovements } from './goal-movements';
 import type { Allocation, PeriodClose } from './goal-records';
 
@@ -22,8 +18,8 @@ function listOverlappingCloses(ledger: Ledger, period: PayPeriod) {
 }
 
 export function hasUnclosedIncome(ledger: Ledger, range: DateRange): boolean {
-  return sliceByDate(ledger.transactions, range).some(
-    (income) => isReceivedIncome(income) && !isIncomeClosed(ledger, income.id),
+  return sliceByDate(ledger.transactions, range).some((income) =>
+    isUnclosedIncome(ledger, income),
   );
 }
 

@@ -6,7 +6,6 @@ import {
   intersectRanges,
   MAX_DATE,
 } from '../dates';
-import type { Ledger } from '../ledger/ledger';
 import type { PeriodClose } from './goal-records';
 
 const MIN_DATE = '0000-01-01';
@@ -33,29 +32,6 @@ export const listEffectiveCloses = memoizeByReference(
     return closes.filter((close) => !discarded.has(close));
   },
 );
-
-const getClosedIncomeIds = memoizeByReference(
-  (closes: readonly PeriodClose[]): ReadonlySet<string> =>
-    new Set(listEffectiveCloses(closes).flatMap(({ incomeIds }) => incomeIds)),
-);
-
-/** Returns the ids of the records, such as invoices, that replaced a closed statement row. */
-const getReplacementIds = memoizeByReference(
-  ({ periodCloses, importLinks }: Ledger): ReadonlySet<string> =>
-    new Set(
-      importLinks
-        .filter(({ row }) => getClosedIncomeIds(periodCloses).has(row.id))
-        .flatMap(({ recordIds }) => recordIds),
-    ),
-);
-
-/** True if a close has used the income with `id`. */
-export function isIncomeClosed(ledger: Ledger, id: string): boolean {
-  return (
-    getClosedIncomeIds(ledger.periodCloses).has(id) ||
-    getReplacementIds(ledger).has(id)
-  );
-}
 
 const listRangesBetweenCloses = memoizeByReference(
   (closes: readonly PeriodClose[]): DateRange[] => {

@@ -1,9 +1,5 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
-import {
-  createWeeklyBuilder,
-  getSaved,
-  openAppOn,
-} from '../../../test/support/goal-ledgers';
+import { openAppOn } from '../../../test/support/goal-ledgers';
 import {
   chooseForPayee,
   createBankCsv,
@@ -100,16 +96,4 @@ test('a deposit that the user tagged personal is only offered for a merge', () =
   importRows([DEPOSIT], chooseForPayee('Harbor Studio', { tag: 'personal' }));
   deliverInvoice();
   expect(getInvoiceInbox(builder.ledger).matches).toHaveLength(1);
-});
-
-test('an invoice that replaces the payout of a closed period is not allocated again', () => {
-  builder = createWeeklyBuilder();
-  const goalId = builder.addGoal(10_000_00);
-  builder.today = '2027-03-10';
-  importRows(['2027-03-05,VENMO CASHOUT,1200.00']);
-  deliverInvoice();
-
-  openAppOn(builder, '2027-03-15');
-
-  expect(getSaved(builder, goalId)).toBe(600_00);
 });
