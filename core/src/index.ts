@@ -14,6 +14,7 @@ export * from './periods';
 export * from './reminders';
 export * from './settings';
 export * from './statements';
+export * from './tasks';
 export * from './tax';
 export * from './tax-estimate';
 export * from './transactions';

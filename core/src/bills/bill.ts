@@ -5,7 +5,7 @@ import { createRecordSchema } from '../ledger/record';
 import { positiveCentsSchema } from '../money';
 import { classificationSchema } from '../transactions/classification';
 
-export const MAX_BILL_NAME_LENGTH = 60;
+const MAX_BILL_NAME_LENGTH = 60;
 
 export const recurrenceSchema = z.enum([
   'weekly',

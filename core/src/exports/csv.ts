@@ -1,10 +1,7 @@
 import Papa from 'papaparse';
 
 import type { Cents } from '../money';
-import {
-  type IncrementalTask,
-  visitInBatches,
-} from '../statements/incremental-task';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 
 /** Excel decodes a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';

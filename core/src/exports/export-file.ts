@@ -1,9 +1,6 @@
 import type { CalendarDate } from '../dates';
 import type { StoredRecord } from '../ledger/record';
-import {
-  type IncrementalTask,
-  visitInBatches,
-} from '../statements/incremental-task';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 
 export const EXPORT_FORMAT = 'ebbwise-export';
 export const EXPORT_FORMAT_VERSION = 1;

@@ -3,10 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../dates';
 import { createLedger } from '../ledger/ledger';
 import type { StoredRecord } from '../ledger/record';
-import {
-  type IncrementalTask,
-  visitInBatches,
-} from '../statements/incremental-task';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 import {
   type DataExport,
   EXPORT_FORMAT,

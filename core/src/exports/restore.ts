@@ -8,10 +8,7 @@ import {
   type Tombstone,
 } from '../ledger/record';
 import { type LedgerRecord, TABLE_NAMES } from '../ledger/tables';
-import {
-  type IncrementalTask,
-  visitInBatches,
-} from '../statements/incremental-task';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 import type { DataExport } from './export-file';
 
 export interface RestorePreview {

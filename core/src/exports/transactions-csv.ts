@@ -1,6 +1,6 @@
 import { capitalize } from 'es-toolkit/string';
 
-import type { IncrementalTask } from '../statements/incremental-task';
+import type { IncrementalTask } from '../tasks';
 import { CATEGORY_LABELS, TAG_LABELS } from '../transactions/classification';
 import { getSignedAmount, type Transaction } from '../transactions/transaction';
 import { escapeFormula, formatCsvAmount, serializeCsv } from './csv';

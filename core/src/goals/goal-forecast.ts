@@ -6,8 +6,7 @@ import {
   getLaterDate,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { type Cents, sumAmounts } from '../money';
-import { roundToUnit } from '../outlook/estimation';
+import { type Cents, sumAmounts, roundToWholeUnits } from '../money';
 import { projectReceivedIncome } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
 import {
@@ -113,7 +112,7 @@ export function forecastGoal(
   const closeCount = countClosesUntil(ledger, deadline, today);
   const neededPerPeriod = Math.min(
     state.remaining,
-    roundToUnit(state.remaining / closeCount, Math.ceil),
+    roundToWholeUnits(state.remaining / closeCount, Math.ceil),
   );
   return { kind: 'behind', deadline, neededPerPeriod };
 }

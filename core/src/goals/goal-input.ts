@@ -2,14 +2,13 @@ import { z } from 'zod';
 
 import type { Ledger } from '../ledger/ledger';
 import {
-  allowBlank,
+  amountOrZeroInputSchema,
   amountInputSchema,
   type BasisPoints,
   type Cents,
   createRateInputSchema,
   formatRate,
   FULL_RATE,
-  nonNegativeAmountInputSchema,
 } from '../money';
 import { goalSchema, type GoalTransfer } from './goal-records';
 import { findGoalState, getAvailableShare } from './goal-states';
@@ -22,9 +21,7 @@ const goalFieldsSchema = goalSchema
     target: amountInputSchema,
     share: shareInputSchema,
     isActive: z.boolean(),
-    startingAmount: allowBlank(nonNegativeAmountInputSchema).transform(
-      (amount) => amount ?? 0,
-    ),
+    startingAmount: amountOrZeroInputSchema,
     /** False if the starting amount is kept in an account that the balance omits. */
     isStartingAmountInBalance: z.boolean(),
   });

@@ -19,8 +19,8 @@ export function applyRate(amount: Cents, rate: BasisPoints): Cents {
 }
 
 /** Rounds `amount` to whole units of the currency. */
-export function roundToWholeUnits(amount: Cents): Cents {
-  return Math.round(amount / 100) * 100;
+export function roundToWholeUnits(amount: number, round = Math.round): Cents {
+  return round(amount / 100) * 100;
 }
 
 export function sumAmounts(items: readonly { amount: Cents }[]): Cents {

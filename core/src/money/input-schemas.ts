@@ -62,3 +62,8 @@ export function allowBlank<Output>(schema: z.ZodType<Output, string>) {
     .transform((text) => (text.trim() === '' ? null : text))
     .pipe(schema.nullable());
 }
+
+/** Parses blank text to 0. */
+export const amountOrZeroInputSchema = allowBlank(
+  nonNegativeAmountInputSchema,
+).transform((amount) => amount ?? 0);

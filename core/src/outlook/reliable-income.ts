@@ -1,9 +1,8 @@
 import { range } from 'es-toolkit/math';
 
 import { type CalendarDate, countDaysBetween } from '../dates';
-import type { Cents } from '../money';
+import { type Cents, roundToWholeUnits } from '../money';
 import type { DatedAmount } from '../periods/income-projection';
-import { roundToUnit } from './estimation';
 
 /** Reliable income is what seven of ten comparable stretches reached. */
 const RELIABLE_QUANTILE = 0.3;
@@ -89,7 +88,7 @@ export function estimateReliableIncome(
         (followingIncome[(startIndex + offset) % followingIncome.length] ?? 0),
     );
     const quantile = new Float64Array(stretchTotals).sort()[quantileIndex] ?? 0;
-    const amount = roundToUnit(quantile, Math.floor) - previousTotal;
+    const amount = roundToWholeUnits(quantile, Math.floor) - previousTotal;
     previousTotal += amount;
     return amount;
   });

@@ -8,12 +8,11 @@ import { listGoalStates } from '../goals/goal-states';
 import { transferGoalMoney } from '../goals/transfer-rules';
 import type { Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import { type Cents, FULL_RATE, MAX_AMOUNT } from '../money';
+import { type Cents, FULL_RATE, MAX_AMOUNT, roundToWholeUnits } from '../money';
 import { splitIncome } from '../tax/reserve-rate';
 import { planExtraIncome } from '../transactions/extra-income';
 import { findLowestDay, offsetBalances } from './daily-balances';
 import { findRecoveryDate, getDipShortfall, sliceDip } from './dip';
-import { roundToUnit } from './estimation';
 import type { DailyBalance, Outlook } from './projection';
 import {
   findAlertOn,
@@ -121,7 +120,7 @@ function listIncomeRemedies({
   alert,
 }: RemedyContext): Remedy[] {
   const { reserveRate } = ledger.settings;
-  const amount = roundToUnit(
+  const amount = roundToWholeUnits(
     (getDipShortfall(outlook) * FULL_RATE) / (FULL_RATE - reserveRate),
     Math.ceil,
   );

@@ -4,9 +4,14 @@ import type { Bill } from '../bills/bill';
 import { sliceByDate } from '../collections';
 import { addDays, type CalendarDate, countDaysBetween } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { applyRate, type BasisPoints, type Cents } from '../money';
+import {
+  applyRate,
+  type BasisPoints,
+  type Cents,
+  roundToWholeUnits,
+} from '../money';
 import { sumSpending, type Transaction } from '../transactions/transaction';
-import { hasEnoughHistory, MIN_HISTORY_DAYS, roundToUnit } from './estimation';
+import { hasEnoughHistory, MIN_HISTORY_DAYS } from './estimation';
 
 const SPENDING_HISTORY_DAYS = 90;
 
@@ -63,5 +68,5 @@ export function estimateDailySpending(
   );
   const total = Math.max(0, sumSpending(removeOutliers(expenses)));
   const margin = applyRate(total, SPENDING_MARGIN);
-  return roundToUnit((total + margin) / dayCount, Math.ceil);
+  return roundToWholeUnits((total + margin) / dayCount, Math.ceil);
 }

@@ -7,6 +7,7 @@ import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import {
   isReceivedIncome,
+  sumReserves,
   sumSpending,
   type Transaction,
 } from '../transactions/transaction';
@@ -47,7 +48,7 @@ export function summarizePeriod(
   const bills = sumAmounts(
     occurrences.filter(({ status }) => status !== 'skipped'),
   );
-  const reserve = sumBy(receivedIncomes, ({ reserveAmount }) => reserveAmount);
+  const reserve = sumReserves(receivedIncomes);
   const sumGoalAmounts = (records: readonly { id: string }[]) =>
     sumBy(records, (record) => getGoalAmount(ledger, record));
   const goals = sumGoalAmounts(sliceByDate(ledger.periodCloses, period));

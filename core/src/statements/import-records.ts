@@ -25,8 +25,6 @@ export const statementImportSchema = createRecordSchema('statementImport', {
   billIds: z.array(z.string()),
 });
 
-export type StatementImport = z.infer<typeof statementImportSchema>;
-
 /** Stands for a row that has no transaction of its own, because other records count it. */
 export const importLinkSchema = createRecordSchema('importLink', {
   /** The transaction that the row becomes if the import of those records is undone. */
@@ -40,9 +38,8 @@ export const importLinkSchema = createRecordSchema('importLink', {
 
 export type ImportLink = z.infer<typeof importLinkSchema>;
 
-export function getLinkId(rowId: string): string {
-  return `link:${rowId}`;
-}
+/** Precedes any balance check of the same day, whose cash already includes the row. */
+export const STATEMENT_POSTED_AT = 0;
 
 export function getFeeId(rowId: string): string {
   return `${rowId}:fee`;
@@ -57,7 +54,7 @@ export function createLink(
   recordIds: string[],
   previousValues: ImportLink['previousValues'] = null,
 ): Draft<ImportLink> {
-  const id = getLinkId(row.id);
+  const id = `link:${row.id}`;
   return { type: 'importLink', id, row, recordIds, previousValues };
 }
 

@@ -1,10 +1,5 @@
 export type { GroupChoice, Treatment } from './import-records';
 export {
-  type IncrementalTask,
-  runToCompletion,
-  scaleProgress,
-} from './incremental-task';
-export {
   type AssignableField,
   isAssignmentComplete,
   type ReadOptions,

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array';
 import type { CalendarDate } from '../dates';
 import { type Change, stampChange } from '../ledger/change';
 import { applyRecords, type Ledger } from '../ledger/ledger';
-import { type IncrementalTask, visitInBatches } from './incremental-task';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 
 /** Each application copies the tables that it touches, so it takes many records at once. */
 const RECORDS_PER_STEP = 5000;

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit/array';
 import { clamp, sum, sumBy } from 'es-toolkit/math';
 
 import { sliceByDate } from '../collections';
@@ -14,7 +13,8 @@ import {
   intersectRanges,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { type Cents, sumAmounts } from '../money';
+import type { Cents } from '../money';
+import { sumByDate } from '../periods/income-projection';
 import {
   findFirstBusinessIncome,
   listBusinessTransactions,
@@ -102,14 +102,13 @@ export function measureRunRate(
     start: historyStart,
     end: today,
   });
-  const incomesByDate = groupBy(
+  const dailyIncomes = sumByDate(
     transactions.filter(({ kind }) => kind === 'income'),
-    ({ date }) => date,
   );
-  const paydays = Object.keys(incomesByDate);
+  const paydays = dailyIncomes.map(({ date }) => date);
   if (paydays.length === 0) return null;
 
-  const amounts = Object.values(incomesByDate).map(sumAmounts);
+  const amounts = dailyIncomes.map(({ amount }) => amount);
   const outlierExcess = paydays.length > 1 ? getOutlierExcess(amounts) : 0;
   const income = sum(amounts) - outlierExcess;
   const paydayWindow = getPaydayWindow(paydays, today);

@@ -6,6 +6,7 @@ import type { Ledger } from '../ledger/ledger';
 import { createRecordSchema } from '../ledger/record';
 import {
   allowBlank,
+  amountOrZeroInputSchema,
   type BasisPoints,
   createRateInputSchema,
   nonNegativeAmountInputSchema,
@@ -51,22 +52,19 @@ export const taxProfileRecordSchema = createRecordSchema(
 );
 
 const optionalAmountSchema = allowBlank(nonNegativeAmountInputSchema);
-const amountOrZeroSchema = optionalAmountSchema.transform(
-  (amount) => amount ?? 0,
-);
 
 export const taxProfileInputSchema = taxProfileSchema.extend({
-  ownWages: amountOrZeroSchema,
+  ownWages: amountOrZeroInputSchema,
   ownWithholding: optionalAmountSchema,
-  spouseWages: amountOrZeroSchema,
+  spouseWages: amountOrZeroInputSchema,
   spouseWithholding: optionalAmountSchema,
   stateRate: allowBlank(createRateInputSchema(MAX_STATE_RATE)).transform(
     (rate) => rate ?? 0,
   ),
   priorYearTax: optionalAmountSchema,
   priorYearAgi: optionalAmountSchema,
-  healthPremiums: amountOrZeroSchema,
-  retirementContributions: amountOrZeroSchema,
+  healthPremiums: amountOrZeroInputSchema,
+  retirementContributions: amountOrZeroInputSchema,
 });
 
 /** These describe one year only, so they are never carried forward. */

@@ -35,7 +35,7 @@ export const taxPaymentInputSchema = taxPaymentSchema
 
 export type TaxPaymentInput = z.output<typeof taxPaymentInputSchema>;
 
-export function findTaxPayment(
+function findTaxPayment(
   { taxPayments }: Ledger,
   id: string,
 ): TaxPayment | undefined {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema } from '../dates';
 import type { Change, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import { allowBlank, type Cents, nonNegativeAmountInputSchema } from '../money';
+import { amountOrZeroInputSchema, type Cents } from '../money';
 import { getFilingDeadline, listReserveMovements } from './reserve';
 import { findTaxSettlement, summarizeReserveYear } from './reserve-year';
 
@@ -49,9 +49,7 @@ export function deleteReserveAdjustment(ledger: Ledger, id: string): Change {
 export const settlementInputSchema = z.object({
   taxYear: z.int(),
   outcome: z.enum(['payment', 'refund']),
-  amount: allowBlank(nonNegativeAmountInputSchema).transform(
-    (amount) => amount ?? 0,
-  ),
+  amount: amountOrZeroInputSchema,
   date: calendarDateSchema,
 });
 

@@ -27,7 +27,7 @@ export type TaxPayment = z.infer<typeof taxPaymentSchema>;
 export function getPaymentTotal({
   federalAmount,
   stateAmount,
-}: TaxPayment): Cents {
+}: Pick<TaxPayment, 'federalAmount' | 'stateAmount'>): Cents {
   return federalAmount + stateAmount;
 }
 

@@ -5,7 +5,7 @@ import {
   VEHICLE_METHODS,
 } from '../mileage';
 import type { Cents } from '../money';
-import type { IncrementalTask } from '../statements/incremental-task';
+import type { IncrementalTask } from '../tasks';
 import { formatQuarter } from '../tax/quarter-dates';
 import { GROSS_RECEIPTS_LINE, NET_PROFIT_LINE } from './schedule-c';
 import type { YearEndSummary } from './summary';

@@ -5,7 +5,7 @@ import {
   type IncrementalTask,
   scaleProgress,
   visitInBatches,
-} from '../incremental-task';
+} from '../../tasks';
 import { MAX_STATEMENT_ROWS } from './statement';
 
 /** Leaves room for title rows. It bounds blank and non-blank records separately. */

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit/array';
 
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../../tasks';
 import {
   isAmountCell,
   isDateCell,

@@ -5,7 +5,7 @@ import {
   type IncrementalTask,
   scaleProgress,
   visitInBatches,
-} from '../incremental-task';
+} from '../../tasks';
 import { cleanText, hashText, normalizeWords } from '../text';
 import {
   type ColumnMap,

@@ -1,6 +1,6 @@
 import { unescape } from 'es-toolkit/string';
 
-import { type IncrementalTask, visitInBatches } from '../incremental-task';
+import { type IncrementalTask, visitInBatches } from '../../tasks';
 import type { RawRow, RawStatement } from './fields';
 import { MAX_STATEMENT_ROWS, type StatementRefusal } from './statement';
 

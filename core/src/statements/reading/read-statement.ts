@@ -3,7 +3,7 @@ import {
   runToCompletion,
   scaleProgress,
   visitInBatches,
-} from '../incremental-task';
+} from '../../tasks';
 import { cleanText } from '../text';
 import { inferConventions } from './conventions';
 import type { RawRow } from './fields';

@@ -2,8 +2,8 @@ import { memoize } from 'es-toolkit/function';
 
 import { type CalendarDate, toDayNumber } from '../../dates';
 import type { Cents } from '../../money';
+import { type IncrementalTask, visitInBatches } from '../../tasks';
 import { getFeeId } from '../import-records';
-import { type IncrementalTask, visitInBatches } from '../incremental-task';
 import {
   findNamedProcessor,
   PROCESSOR_LABELS,

@@ -1,7 +1,7 @@
 import type { Ledger } from '../../ledger/ledger';
 import { type Cents, sumAmounts } from '../../money';
+import { type IncrementalTask, visitInBatches } from '../../tasks';
 import type { GroupChoice, Treatment } from '../import-records';
-import { type IncrementalTask, visitInBatches } from '../incremental-task';
 import type { ProcessorId } from '../processors';
 import { createWordPattern, normalizeWords } from '../text';
 import type { EntryKind, ImportEntry } from './entries';

@@ -8,7 +8,7 @@ import {
   createTransactionDraft,
   type Transaction,
 } from '../../transactions/transaction';
-import { createLink, getFeeId } from '../import-records';
+import { createLink, getFeeId, STATEMENT_POSTED_AT } from '../import-records';
 import { getFeeNote } from './entries';
 import { getPostingRange } from './imported-rows';
 import { type BankRow, toBankRow } from './processor-transfers';
@@ -87,7 +87,7 @@ export function createPayoutFees(
     categoryId: 'other',
     note: getFeeNote(statementOrigin.processor),
     source: 'statement',
-    postedAt: 0,
+    postedAt: STATEMENT_POSTED_AT,
     statementOrigin: { ...statementOrigin, processor: null },
   });
   return [fee];

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit/function';
 
 import { findPartitionIndex } from '../../collections';
 import { toDayNumber } from '../../dates';
-import { BATCH_SIZE, type IncrementalTask } from '../incremental-task';
+import { BATCH_SIZE, type IncrementalTask } from '../../tasks';
 import type { ImportEntry } from './entries';
 import type { Match, MatchCandidate } from './match-candidates';
 import { listDistinctiveWords } from './payee';

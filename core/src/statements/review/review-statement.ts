@@ -7,7 +7,7 @@ import {
   type IncrementalTask,
   scaleProgress,
   visitInBatches,
-} from '../incremental-task';
+} from '../../tasks';
 import { previewChange } from '../preview-change';
 import { PROCESSOR_LABELS } from '../processors';
 import type { Statement, StatementRow } from '../reading/statement';

@@ -4,13 +4,13 @@ import type { BillLink } from '../../bills/payments';
 import type { CalendarDate } from '../../dates';
 import type { Change, Draft, Rule } from '../../ledger/change';
 import type { Ledger } from '../../ledger/ledger';
-import { normalizeClassification } from '../../transactions/classification';
-import type { GroupChoice } from '../import-records';
 import {
   type IncrementalTask,
   runToCompletion,
   visitInBatches,
-} from '../incremental-task';
+} from '../../tasks';
+import { normalizeClassification } from '../../transactions/classification';
+import type { GroupChoice } from '../import-records';
 import type { ReadOptions } from '../reading/read-options';
 import type { BillOffer } from '../review/bill-offers';
 import {

@@ -16,14 +16,12 @@ import {
   createLink,
   getTaxPaymentId,
   type GroupChoice,
+  STATEMENT_POSTED_AT,
 } from '../import-records';
 import { indexTransactionsById } from '../review/imported-rows';
 import type { ImportEntry } from '../review/entries';
 import { createPayoutFees } from '../review/invoice-payouts';
 import { getAccountKey, type Match } from '../review/match-candidates';
-
-/** Precedes any balance check of the same day, whose cash already includes the row. */
-const STATEMENT_POSTED_AT = 0;
 
 export interface DraftContext {
   ledger: Ledger;

@@ -4,8 +4,10 @@ import { findBalanceCheck, getBalance } from '../../balance/balance';
 import { isIncludedInCheck } from '../../balance/balance-check';
 import { type CalendarDate, getYear } from '../../dates';
 import { type Cents, sumAmounts } from '../../money';
+import type { IncrementalTask } from '../../tasks';
 import { isFiledBeforeFirstUse } from '../../tax/reserve';
-import type { IncrementalTask } from '../incremental-task';
+import { getPaymentTotal } from '../../tax/tax-records';
+import { sumReserves } from '../../transactions/transaction';
 import { previewChange } from '../preview-change';
 import { getGroupChoice, listNewGroups } from '../review/decisions';
 import type { ImportInput, ImportPlan } from './plan-import';
@@ -69,9 +71,7 @@ export function* summarizeImport(
   );
   const taxPayments = put
     .filter((draft) => draft.type === 'taxPayment')
-    .map((payment) => ({
-      amount: payment.federalAmount + payment.stateAmount,
-    }));
+    .map((payment) => ({ amount: getPaymentTotal(payment) }));
   const reservingIncomes = incomes.filter(
     ({ isExpected, date }) =>
       !isExpected && !isFiledBeforeFirstUse(ledger.settings, getYear(date)),
@@ -98,7 +98,7 @@ export function* summarizeImport(
     refunds: createSubtotal(added.filter(({ isRefund }) => isRefund)),
     taxPayments: createSubtotal(taxPayments),
     addedCount: added.length + taxPayments.length,
-    reserve: sumBy(reservingIncomes, ({ reserveAmount }) => reserveAmount),
+    reserve: sumReserves(reservingIncomes),
     settledBillCount,
     receivedIncomeCount,
     newBillCount: put.filter(({ type }) => type === 'bill').length,

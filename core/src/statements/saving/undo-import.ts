@@ -37,9 +37,7 @@ function revertLink(ledger: Ledger, link: ImportLink): Change {
 /** Gives the row of another import a record of its own, as the one that counted it is removed. */
 function restoreLinkedRow(ledger: Ledger, link: ImportLink): Change {
   const [recordId = ''] = link.recordIds;
-  const parentLink = recordId.startsWith('link:')
-    ? ledger.importLinks.find(({ id }) => id === recordId)
-    : undefined;
+  const parentLink = ledger.importLinks.find(({ id }) => id === recordId);
   if (!parentLink) {
     const original = indexTransactionsById(ledger.transactions).get(recordId);
     const { id, source, statementOrigin } = link.row;
