@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../collections';
+import { getInvoiceIncomeId } from '../invoices/invoice-import';
 import type { Ledger } from '../ledger/ledger';
 import { getTransferRowDate } from '../statements/review/processor-transfers';
 import {
@@ -29,14 +30,17 @@ const indexReplacements = memoizeByReference((ledger: Ledger) => {
   return { recordIds, latestPayoutByImport };
 });
 
-/** True for received income that no close has used, under its own id or as a payout. */
+/** True for received income that no close has used, as itself, a merged invoice or a payout. */
 export function isUnclosedIncome(ledger: Ledger, income: Transaction): boolean {
-  const { id, date, statementOrigin } = income;
+  const { id, date, externalInvoiceId, statementOrigin } = income;
+  const closedIds = getClosedIncomeIds(ledger.periodCloses);
+  if (!isReceivedIncome(income) || closedIds.has(id)) return false;
   if (
-    !isReceivedIncome(income) ||
-    getClosedIncomeIds(ledger.periodCloses).has(id)
+    externalInvoiceId &&
+    closedIds.has(getInvoiceIncomeId({ externalInvoiceId }))
   )
     return false;
+
   const { recordIds, latestPayoutByImport } = indexReplacements(ledger);
   const payoutDate =
     statementOrigin && latestPayoutByImport.get(statementOrigin.importId);

@@ -13,7 +13,7 @@ export interface PaidInvoice {
 }
 
 /** Derived, so that two devices create one income, whose tombstone blocks a re-import. */
-function getIncomeId({
+export function getInvoiceIncomeId({
   externalInvoiceId,
 }: Pick<PaidInvoice, 'externalInvoiceId'>): string {
   return `invoice:${externalInvoiceId}`;
@@ -28,18 +28,20 @@ export const importPaidInvoices: Rule<readonly PaidInvoice[]> = (
   // An income that was merged with an invoice keeps its own id.
   const knownIds = new Set(
     transactions.map(({ id, externalInvoiceId }) =>
-      externalInvoiceId === null ? id : getIncomeId({ externalInvoiceId }),
+      externalInvoiceId === null
+        ? id
+        : getInvoiceIncomeId({ externalInvoiceId }),
     ),
   );
-  const newInvoices = uniqBy(invoices, getIncomeId).filter((invoice) => {
-    const id = getIncomeId(invoice);
+  const newInvoices = uniqBy(invoices, getInvoiceIncomeId).filter((invoice) => {
+    const id = getInvoiceIncomeId(invoice);
     return !knownIds.has(id) && !findUserDeletion(tombstones, id);
   });
   return {
     isAutomatic: true,
     put: newInvoices.map((invoice) =>
       createTransactionDraft({
-        id: getIncomeId(invoice),
+        id: getInvoiceIncomeId(invoice),
         kind: 'income',
         tag: 'business',
         amount: invoice.amount,

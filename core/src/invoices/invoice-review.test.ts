@@ -1,4 +1,9 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
+import {
+  createWeeklyBuilder,
+  getSaved,
+  openAppOn,
+} from '../../../test/support/goal-ledgers';
 import { importPaidInvoices } from './invoice-import';
 import {
   getInvoiceInbox,
@@ -93,4 +98,17 @@ test('a merged invoice is neither imported nor announced again', () => {
 
   expect(importInvoices()).toMatchObject({ matches: [], unmatched: [] });
   expect(builder.ledger.transactions).toHaveLength(1);
+});
+
+test('an invoice of a closed period is not allocated again after a merge', () => {
+  builder = createWeeklyBuilder();
+  const goalId = builder.addGoal(10_000_00);
+  importInvoices([{ ...INVOICE, paidOn: '2027-03-05' }]);
+  openAppOn(builder, '2027-03-08');
+  builder.addIncome(1200_00);
+  importAndMerge();
+
+  openAppOn(builder, '2027-03-15');
+
+  expect(getSaved(builder, goalId)).toBe(600_00);
 });
