@@ -117,3 +117,15 @@ test('autopay under a clock that was a year ahead is reverted on both devices', 
   );
   expect(latestDates).toEqual([RENT_BILL.nextDue, RENT_BILL.nextDue]);
 });
+
+test('a device whose time zone is a day behind keeps the autopay of the other', async () => {
+  await phone.commit(saveBill, { ...RENT_BILL, isAutopay: true });
+  phone.now += DAY_MS;
+  await phone.launch();
+
+  await syncInOrder(phone, tablet, phone, tablet);
+
+  expect(tablet.ledger.transactions).toMatchObject([
+    { date: RENT_BILL.nextDue },
+  ]);
+});

@@ -2,7 +2,8 @@ import { memoizeByReference } from '../collections';
 import { type Change, isAutomaticRecord } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import type { Transaction } from '../transactions/transaction';
-import { findBill, findPlannedOccurrence } from './occurrences';
+import type { OccurrenceKey } from './bill';
+import { findBill, findOverride, findPlannedOccurrence } from './occurrences';
 import { isGeneratedPayment, listPaymentGroups } from './payments';
 
 /** Memoized per payment, because the whole history is tested after every change. */
@@ -28,14 +29,19 @@ const getPlanMatcher = memoizeByReference((bills: Ledger['bills']) =>
  */
 function isStaleAutopay(
   ledger: Ledger,
-  billId: string,
+  key: OccurrenceKey,
   payment: Transaction,
 ): boolean {
   if (!isAutomaticRecord(payment)) return false;
-  const deletion = ledger.tombstones.get(billId);
+  const deletion = ledger.tombstones.get(key.billId);
   if (deletion) return payment.date > deletion.deletedOn;
+  const bill = findBill(ledger, key.billId);
+  if (!bill) return false;
+  // Autopay copies the bill's stamp to postedAt, so an equal one means no edit since.
+  if (payment.postedAt === bill.updatedAt && !findOverride(ledger, key))
+    return false;
   const matchesPlan = getPlanMatcher(ledger.bills)(ledger.occurrenceOverrides);
-  return findBill(ledger, billId) !== undefined && !matchesPlan(payment);
+  return !matchesPlan(payment);
 }
 
 /** Removes the generated payments that a linked expense or an edit on another device contradicts. */
@@ -44,8 +50,7 @@ export function removeObsoletePayments(ledger: Ledger): Change {
     ({ link, payments }) =>
       payments.filter(
         (payment) =>
-          (payments.length > 1 ||
-            isStaleAutopay(ledger, link.billId, payment)) &&
+          (payments.length > 1 || isStaleAutopay(ledger, link, payment)) &&
           isGeneratedPayment(payment),
       ),
   );

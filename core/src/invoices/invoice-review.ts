@@ -137,12 +137,13 @@ export function mergeInvoiceDeposits({
   importLinks,
 }: Ledger): Change {
   const incomes = listIncomes(transactions);
+  let deposits = incomes.filter(isMergeableDeposit);
+  if (deposits.length === 0) return {};
   const linkedIds = new Set(importLinks.flatMap(({ recordIds }) => recordIds));
   const invoices = incomes.filter(
     ({ id, source, statementOrigin }) =>
       source === 'invoice' && !statementOrigin && !linkedIds.has(id),
   );
-  let deposits = incomes.filter(isMergeableDeposit);
   const matches: InvoiceMatch[] = [];
   for (const imported of invoices) {
     const existing = findMatchingIncome(deposits, imported);
