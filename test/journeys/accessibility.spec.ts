@@ -1,41 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { partition } from 'es-toolkit/array';
 
-import { createSampleRecords } from '../../dev/samples';
-import { type App, DEFAULT_TODAY } from '../pages/app';
+import { type App } from '../pages/app';
 import { listRoutes } from '../support/routes';
+import { createPath, SAMPLE } from '../support/sample-paths';
 import { expect, test } from '../support/sync-fixtures';
 
 const NOT_FOUND_ROUTE = '/+not-found';
 const SERIOUS_IMPACTS = ['serious', 'critical'];
-const SAMPLE = { sample: 'designer', today: DEFAULT_TODAY } as const;
-
-const sampleRecords = createSampleRecords(SAMPLE.sample, SAMPLE);
-const findRecordId = (type) =>
-  sampleRecords.find((record) => record.type === type)!.id;
-
-/** The value of each dynamic segment, keyed by the segment before it. */
-const ROUTE_PARAMS = {
-  bills: findRecordId('bill'),
-  goal: findRecordId('goal'),
-  mileage: findRecordId('trip'),
-  period: DEFAULT_TODAY,
-  quarter: '2027-1',
-  transaction: findRecordId('transaction'),
-};
-
-/** The query strings that routes require. */
-const ROUTE_QUERIES = { '/reserve/settle': '?year=2026' };
 
 const isOnboardingRoute = (route) => route.startsWith('/onboarding');
-
-function createPath(route: string) {
-  const pathname = route.replace(
-    /(\w+)\/\[\w+\]/,
-    (_, parent) => `${parent}/${ROUTE_PARAMS[parent]}`,
-  );
-  return pathname + (ROUTE_QUERIES[route] ?? '');
-}
 
 /** Passing through "Not found" proves that `route` then renders a screen of its own. */
 async function openRoute(app: App, route: string) {
