@@ -9,7 +9,7 @@ import { addSampleTrips } from './sample-trips';
 
 const PERSONAS = { designer, driver, employee };
 
-export interface SampleOptions {
+interface SampleOptions {
   today: CalendarDate;
   seed?: number;
   /** The number of transactions in the `large` sample, not counting bill payments. */

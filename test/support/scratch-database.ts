@@ -9,8 +9,6 @@ import {
   runServerQuery,
 } from '../../dev/server/local-database';
 
-export type ScratchDatabase = Awaited<ReturnType<typeof createScratchDatabase>>;
-
 /** Creates an empty database under a random name, so that no test touches development data. */
 export async function createScratchDatabase() {
   const name = `ebbwise_test_${randomBytes(6).toString('hex')}`;

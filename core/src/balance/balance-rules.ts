@@ -7,7 +7,7 @@ import type { Cents } from '../money';
 import { type BalanceBreakdown, getBalance } from './balance';
 import { BALANCE_CHECK_ID } from './balance-check';
 
-export interface BalanceCheckInput {
+interface BalanceCheckInput {
   statedCash: Cents;
   /** True if `statedCash` leaves out the money that is set aside. */
   areSavingsElsewhere?: boolean;

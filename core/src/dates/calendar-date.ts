@@ -35,7 +35,7 @@ export const toDayNumber: (date: CalendarDate) => number = memoize(
   (date: CalendarDate) => Date.parse(date) / MILLISECONDS_PER_DAY,
 );
 
-export const fromDayNumber: (dayNumber: number) => CalendarDate = memoize(
+const fromDayNumber: (dayNumber: number) => CalendarDate = memoize(
   (dayNumber: number) =>
     new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10),
 );

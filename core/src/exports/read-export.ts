@@ -14,7 +14,7 @@ import { findInvalidField } from './record-validation';
 /** About three times the export of a ledger with 50,000 transactions. */
 export const MAX_EXPORT_MEGABYTES = 100;
 
-export type ExportProblem =
+type ExportProblem =
   | {
       cause:
         | 'tooLarge'

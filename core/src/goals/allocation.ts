@@ -7,7 +7,7 @@ export interface GoalClaim {
   remaining: Cents;
 }
 
-export interface AllocationFunds {
+interface AllocationFunds {
   /** The period's leftover before any allocation. */
   leftover: Cents;
   otherSpending: Cents;

@@ -15,7 +15,7 @@ import type { Allocation } from './goal-records';
 const MAX_NOTICE_AGE_DAYS = 7;
 
 /** What the latest run of automatic closes put where. */
-export interface CloseNotice {
+interface CloseNotice {
   closeIds: string[];
   range: DateRange;
   /** One per goal, summed over the closes. */

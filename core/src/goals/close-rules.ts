@@ -106,7 +106,7 @@ export const closeEndedPeriods: Rule<undefined> = (
   };
 };
 
-export interface ManualCloseInput {
+interface ManualCloseInput {
   /** Any day of the period. */
   date: CalendarDate;
   ignoresBalanceLimit?: boolean;

@@ -7,7 +7,7 @@ import type { GoalTransfer } from './goal-records';
 import { canResumeGoal } from './goal-rules';
 import { findGoalState, type GoalState } from './goal-states';
 
-export interface GoalTransferInput extends Pick<
+interface GoalTransferInput extends Pick<
   GoalTransfer,
   'id' | 'goalId' | 'amount'
 > {

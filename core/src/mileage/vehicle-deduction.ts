@@ -24,7 +24,7 @@ const PARKING_OR_TOLL =
 const PENALTY = /\b(?:fines?|citations?|violations?)\b/i;
 
 /** The miles driven at one rate. */
-export interface RateSubtotal {
+interface RateSubtotal {
   rate: MileageRate;
   distance: Distance;
   amount: Cents;

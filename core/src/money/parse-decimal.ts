@@ -1,6 +1,6 @@
 export type DecimalError = 'empty' | 'malformed' | 'tooManyDecimals';
 
-export type ParsedDecimal =
+type ParsedDecimal =
   { ok: true; hundredths: number } | { ok: false; error: DecimalError };
 
 const CURRENCY = '(?:[A-Za-z]{0,3}[$£¥฿\\u20a0-\\u20bf]|[A-Z]{3})';

@@ -36,7 +36,7 @@ export function getSafeToSpend(
   return Math.max(0, balance - threshold);
 }
 
-export interface Runway {
+interface Runway {
   /** The first day that ends below zero. */
   endDate: CalendarDate;
   dayCount: number;
@@ -61,7 +61,7 @@ export const purchaseInputSchema = z.object({
 
 export type Purchase = z.output<typeof purchaseInputSchema>;
 
-export interface PurchaseAssessment {
+interface PurchaseAssessment {
   isAffordable: boolean;
   /** The balances with the purchase, from today through 14 days after it. */
   days: DailyBalance[];

@@ -12,7 +12,7 @@ import type { Outlook, OutlookDay } from './projection';
 export type CashFlowItem = KnownItem & { balanceAfter: Cents };
 
 /** What takes `startBalance` to `endBalance`. The parts add up exactly. */
-export interface CashFlowSummary {
+interface CashFlowSummary {
   startBalance: Cents;
   knownItems: CashFlowItem[];
   estimatedIncome: Cents;

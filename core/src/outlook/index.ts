@@ -6,7 +6,7 @@ export { findLowestDay } from './daily-balances';
 export { hasEnoughHistory, MIN_HISTORY_DAYS } from './estimation';
 export type { IncomeMethod } from './income-estimate';
 export type { KnownItem } from './known-items';
-export { type LateScenario, projectLatePayment } from './next-payment';
+export { projectLatePayment } from './next-payment';
 export * from './projection';
 export * from './remedies';
 export { findScheduledPay, listUnloggedPay } from './scheduled-pay';

@@ -22,7 +22,7 @@ export function hasDatedPayment(outlook: Outlook, day: OutlookDay): boolean {
   );
 }
 
-export interface LateScenario {
+interface LateScenario {
   /** Null if no payment has a date of its own. */
   paymentDate: CalendarDate | null;
   delayedDate: CalendarDate;

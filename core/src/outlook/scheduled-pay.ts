@@ -73,7 +73,7 @@ export function listOutstandingPay(
     .filter(({ amount }) => amount > 0);
 }
 
-export interface ScheduledPay extends DatedAmount {
+interface ScheduledPay extends DatedAmount {
   tag: Tag;
 }
 

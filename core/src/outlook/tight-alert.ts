@@ -62,7 +62,7 @@ export function getDayStatus(
   return balance < 0 ? 'belowZero' : 'underThreshold';
 }
 
-export interface AlertMorning {
+interface AlertMorning {
   date: CalendarDate;
   alert: TightAlert;
 }

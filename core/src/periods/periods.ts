@@ -43,10 +43,7 @@ const findEarliestDate = memoizeByReference((ledger: Ledger) =>
 );
 
 /** Returns the earliest date that any period needs to cover. */
-export function getLedgerStart(
-  ledger: Ledger,
-  today: CalendarDate,
-): CalendarDate {
+function getLedgerStart(ledger: Ledger, today: CalendarDate): CalendarDate {
   return getEarlierDate(findEarliestDate(ledger), today);
 }
 

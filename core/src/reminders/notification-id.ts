@@ -10,7 +10,7 @@ import {
 export type ReminderKind =
   'lead' | 'due' | 'overdue' | `snooze-${CalendarDate}`;
 
-export type NotificationSubject =
+type NotificationSubject =
   { kind: 'quarter'; key: QuarterKey } | { kind: 'tightAlert' };
 
 export const TEST_NOTIFICATION_ID = 'test';

@@ -20,9 +20,9 @@ export interface PlannedNotification {
  * The fire time of each notification that this device has scheduled, by id. The
  * system reports no delivery to a closed app, so a past time counts as delivered.
  */
-export type NotificationLog = Readonly<Record<string, Timestamp>>;
+type NotificationLog = Readonly<Record<string, Timestamp>>;
 
-export interface NotificationPlan {
+interface NotificationPlan {
   /** To schedule, soonest first. */
   upcoming: PlannedNotification[];
   /** To deliver at once. */
@@ -36,7 +36,7 @@ export interface NotificationPlan {
   log: NotificationLog;
 }
 
-export interface PlanContext {
+interface PlanContext {
   now: Timestamp;
   log: NotificationLog;
   hasPermission: boolean;

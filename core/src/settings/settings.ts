@@ -54,7 +54,7 @@ export const settingEntrySchema = createRecordSchema('setting', {
   value: z.unknown(),
 });
 
-export type SettingEntry = z.infer<typeof settingEntrySchema>;
+type SettingEntry = z.infer<typeof settingEntrySchema>;
 
 export const DEFAULT_SETTINGS = settingsSchema.parse({});
 

@@ -15,7 +15,6 @@ export {
 export * from './review/decisions';
 export type { ImportEntry } from './review/entries';
 export { listTreatments, type PayeeGroup } from './review/groups';
-export { reconcileInvoicePayouts } from './review/invoice-payouts';
 export type { Match } from './review/match-candidates';
 export * from './review/review-statement';
 export * from './saving/plan-import';

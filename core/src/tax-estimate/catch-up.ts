@@ -12,7 +12,7 @@ import { checkReserveRate } from './rate-check';
 
 const MIN_CATCH_UP_AMOUNT: Cents = 1_00;
 
-export interface CatchUp {
+interface CatchUp {
   amount: Cents;
   /** What the shortfall is measured against. */
   basis: 'estimate' | 'currentRate';

@@ -11,7 +11,7 @@ export interface StatusFigures {
   qbiPhaseOut: { start: Dollars; width: Dollars };
 }
 
-export interface FederalFigures {
+interface FederalFigures {
   year: number;
   /** True until the figures have been checked against the official notices. */
   isProvisional: boolean;

@@ -22,7 +22,7 @@ const ADDITIONAL_MEDICARE_THRESHOLDS: Record<FilingStatus, Cents> = {
   head_of_household: 200_000_00,
 };
 
-export interface FederalTaxInput {
+interface FederalTaxInput {
   year: number;
   filingStatus: FilingStatus;
   /** The Schedule C profit, negative for a loss. */

@@ -17,7 +17,7 @@ import {
 import { findTaxProfile, type TaxProfile } from './tax-profile';
 
 /** The household's tax with the business, less its tax without it, rounded to whole dollars. */
-export interface AddedTax {
+interface AddedTax {
   /** Includes the Additional Medicare Tax. */
   selfEmploymentTax: Cents;
   incomeTax: Cents;

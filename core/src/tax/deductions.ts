@@ -12,7 +12,7 @@ export interface CategoryDeduction extends CategoryTotal {
   deductible: Cents;
 }
 
-export interface DeductibleProfit {
+interface DeductibleProfit {
   income: Cents;
   categories: CategoryDeduction[];
   deductions: Cents;

@@ -33,7 +33,7 @@ export const taxPaymentInputSchema = taxPaymentSchema
     error: AMOUNT_MESSAGE,
   });
 
-export type TaxPaymentInput = z.output<typeof taxPaymentInputSchema>;
+type TaxPaymentInput = z.output<typeof taxPaymentInputSchema>;
 
 function findTaxPayment(
   { taxPayments }: Ledger,

@@ -3,7 +3,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { Classification } from './classification';
 import { createTransactionDraft } from './transaction';
 
-export interface RetagInput extends Classification {
+interface RetagInput extends Classification {
   ids: ReadonlySet<string>;
 }
 

@@ -4,7 +4,7 @@ import { useColors } from '../theme';
 import { playHaptic } from './haptics';
 import { ListRow, type ListRowProps } from './list-row';
 
-export interface SwitchRowProps extends Pick<
+interface SwitchRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'tone'
 > {

@@ -18,7 +18,7 @@ import {
   UNSETTLED_STATUS,
 } from './vocabulary';
 
-export type RowResult =
+type RowResult =
   | { outcome: 'read'; rows: StatementRow[] }
   | { outcome: 'skipped' | 'unreadable'; message: string };
 

@@ -19,7 +19,7 @@ const MAX_QUOTED_LENGTH = 30;
 
 type MoneyValues = Partial<Record<(typeof MONEY_FIELDS)[number], Cents>>;
 
-export interface RowAmounts {
+interface RowAmounts {
   amount: Cents;
   fee: Cents;
   refundedAmount: Cents;

@@ -6,7 +6,7 @@ import { getSignedAmount } from '../../transactions/transaction';
 import type { ImportEntry } from './entries';
 import { indexLinksByRowId, indexTransactionsById } from './imported-rows';
 
-export type EntryStatus = 'new' | 'duplicate' | 'deleted';
+type EntryStatus = 'new' | 'duplicate' | 'deleted';
 
 /** Returns a test that passes one entry per identical transaction, for Ebbwise's own export. */
 function createExportedRowDetector(

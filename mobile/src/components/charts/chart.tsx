@@ -23,7 +23,7 @@ const AXIS_TEXT_PROPS = {
   maxFontSizeMultiplier: 1.2,
 } as const;
 
-export interface ChartColumn {
+interface ChartColumn {
   /** Shown on touch and read by screen readers. */
   description: string;
   axisLabel?: string;

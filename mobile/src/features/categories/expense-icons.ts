@@ -23,7 +23,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import type { IconSource } from '../../components';
 
-export const CATEGORY_ICONS: Record<CategoryId, IconSource> = {
+const CATEGORY_ICONS: Record<CategoryId, IconSource> = {
   advertising: Megaphone,
   carAndTruck: Car,
   contractLabor: Users,

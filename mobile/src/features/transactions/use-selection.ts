@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { createContext, useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-export interface Selection {
+interface Selection {
   /** Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   setSelectedIds: (ids: ReadonlySet<string> | null) => void;

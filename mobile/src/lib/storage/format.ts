@@ -1,6 +1,6 @@
 import type { StoredRecord } from '@ebbwise/core';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Keeps each value far below the 2 MB that Android can read back. */
 export const MAX_ENTRIES_PER_VALUE = 500;

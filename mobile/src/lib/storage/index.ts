@@ -1,2 +1,2 @@
 export { type DeviceState, StorageFormatError } from './format';
-export { RecordStorage, type WriteOptions } from './record-storage';
+export { RecordStorage } from './record-storage';

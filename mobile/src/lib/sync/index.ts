@@ -12,6 +12,5 @@ export { resetSyncPosition } from './sync-state';
 export {
   createSyncStatus,
   type SyncFailure,
-  type SyncProgress,
   type SyncStatus,
 } from './sync-status';

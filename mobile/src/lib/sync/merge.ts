@@ -12,7 +12,7 @@ export interface LocalRecords {
 }
 
 /** The server's records, by id. */
-export type RemoteRecords = ReadonlyMap<string, StoredRecord>;
+type RemoteRecords = ReadonlyMap<string, StoredRecord>;
 
 export interface MergePlan {
   /** Replace the local versions, and leave the queue. */

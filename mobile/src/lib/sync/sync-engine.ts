@@ -31,7 +31,7 @@ const SUSPENSION_BY_ERROR_CODE: Partial<Record<BackendErrorCode, Suspension>> =
     account_erased: 'erased',
   };
 
-export interface EngineDependencies extends AccountDependencies {
+interface EngineDependencies extends AccountDependencies {
   clock: Clock;
   invoiceImporter: InvoiceImporter;
   onStatusChange: (status: SyncStatus) => void;

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { spacing, useColors } from '../../../theme';
 
-export interface Answer<Value> {
+interface Answer<Value> {
   value: Value;
   label: string;
   /** Shows what choosing this answer means. */
