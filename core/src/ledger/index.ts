@@ -1,4 +1,5 @@
 export * from './change';
 export * from './ledger';
+export * from './prepare-change';
 export * from './record';
 export * from './tables';

@@ -1,10 +1,6 @@
-import {
-  type Change,
-  invertChange,
-  type Rule,
-  stampChange,
-} from '@ebbwise/core';
+import { type Change, prepareChange, type Rule } from '@ebbwise/core';
 
+import { runInSlices } from '../lib/run-in-slices';
 import { recordsWritten } from './ledger-slice';
 import type { AppThunk } from './state';
 
@@ -25,8 +21,9 @@ export function applyRule<Input>(
         createId: services.createId,
       };
       const change = rule(ledger, input, context);
-      const inverse = invertChange(change, storage.getRecord);
-      const records = stampChange(change, storage.getRecord, context);
+      const { records, inverse } = await runInSlices(
+        prepareChange(change, storage.getRecord, context),
+      );
       if (records.length > 0) {
         await storage.write(records);
         dispatch(recordsWritten(records));
