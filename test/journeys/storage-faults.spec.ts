@@ -63,3 +63,19 @@ test('a second tab waits until the first is closed', async ({
   await page.close();
   await expect(secondTab.getByTestId('period-card')).toBeVisible();
 });
+
+test('damaged storage opens without the damaged part', async ({
+  app,
+  page,
+}) => {
+  await addIncome(app, '2000', { note: 'Damaged' });
+  await addIncome(app, '300');
+  await page.addInitScript(() => {
+    const { parse } = JSON;
+    JSON.parse = (text) => parse(text.includes('"Damaged"') ? '{' : text);
+  });
+  await app.launch();
+  await app.tap('Open the rest');
+
+  await expect(app.getByTestId('period-income')).toHaveText('$300.00');
+});
