@@ -13,7 +13,7 @@ import {
   payAutopayBills,
 } from '../bills';
 import { updateSettings } from '../settings';
-import { runToCompletion } from '../statements';
+import { runToCompletion } from '../tasks/incremental-task';
 import { deleteTransaction } from '../transactions';
 import { planRestore, previewRestore } from './restore';
 

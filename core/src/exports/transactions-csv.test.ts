@@ -6,7 +6,7 @@ import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
 import { amountArbitrary } from '../../../test/support/arbitraries';
 import { importText } from '../../../test/support/statements';
 import { parseDecimal } from '../money';
-import { runToCompletion } from '../statements';
+import { runToCompletion } from '../tasks/incremental-task';
 import { formatCsvAmount } from './csv';
 import { serializeTransactionsCsv } from './transactions-csv';
 

@@ -8,7 +8,7 @@ import {
 } from '../../../test/support/arbitraries';
 import { addTaxPayment } from '../../../test/support/quarter-ledgers';
 import { sumAmounts } from '../money';
-import { runToCompletion } from '../statements';
+import { runToCompletion } from '../tasks/incremental-task';
 import { CATEGORY_IDS } from '../transactions';
 import { findYearToFile, summarizeYearEnd } from './summary';
 import { serializeSummaryCsv } from './summary-csv';
