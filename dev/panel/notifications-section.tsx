@@ -5,6 +5,7 @@ import {
   toCalendarDate,
 } from '@ebbwise/core';
 import {
+  Card,
   HeadingRow,
   LinkButton,
   RowGroup,
@@ -84,12 +85,14 @@ export function NotificationsSection() {
 
   return (
     <Section title="Notifications">
-      <SegmentedControl
-        label="Notification permission"
-        options={PERMISSION_OPTIONS}
-        value={permission}
-        onChange={(value) => localNotifier.setState({ permission: value })}
-      />
+      <Card>
+        <SegmentedControl
+          label="Notification permission"
+          options={PERMISSION_OPTIONS}
+          value={permission}
+          onChange={(value) => localNotifier.setState({ permission: value })}
+        />
+      </Card>
       {delivered.length > 0 && (
         <>
           <HeadingRow title={`${delivered.length} delivered`}>

@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     marginVertical: -10,
     justifyContent: 'center',
   },

@@ -77,7 +77,14 @@ export function ListRow({
           )}
         </View>
         {value !== undefined && (
-          <Text variant="bodyStrong" color={valueColor} isTabular>
+          <Text
+            variant="bodyStrong"
+            color={valueColor}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit={isStacked}
+            style={styles.value}
+          >
             {value}
           </Text>
         )}
@@ -131,4 +138,5 @@ const styles = StyleSheet.create({
   },
   labels: { flexGrow: 1, flexBasis: 104 },
   stackedLabels: { width: '100%' },
+  value: { maxWidth: '100%' },
 });

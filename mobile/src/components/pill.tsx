@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   touchArea: {
     flexShrink: 1,
     maxWidth: 280,
+    paddingVertical: 3,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },

@@ -42,6 +42,8 @@ export function ValueLine({
         variant={isTotal ? 'heading' : 'bodyStrong'}
         color={valueColor}
         isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit={isStacked}
         testID={testID}
         style={styles.value}
       >
@@ -68,5 +70,5 @@ const styles = StyleSheet.create({
   // The value moves down before the label has to wrap.
   stackedLabelGroup: { flexBasis: 'auto', maxWidth: '100%' },
   label: { flexShrink: 1 },
-  value: { marginLeft: 'auto' },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
 });

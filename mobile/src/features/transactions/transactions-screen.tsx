@@ -125,25 +125,27 @@ export function TransactionsScreen() {
       }
       isScrollable={false}
     >
-      <View style={styles.controls}>
-        <View style={styles.searchRow}>
-          <View style={styles.search}>
-            <SearchBox
-              label="Search notes or amounts"
-              value={filter.query ?? ''}
-              onChange={(query) => updateFilter({ query })}
-            />
+      {(transactions.length > 0 || isFiltered) && (
+        <View style={styles.controls}>
+          <View style={styles.searchRow}>
+            <View style={styles.search}>
+              <SearchBox
+                label="Search notes or amounts"
+                value={filter.query ?? ''}
+                onChange={(query) => updateFilter({ query })}
+              />
+            </View>
+            {!selectedIds && transactions.length > 0 && (
+              <IconButton
+                label="Select transactions"
+                icon={ListChecks}
+                onPress={() => setSelectedIds(new Set())}
+              />
+            )}
           </View>
-          {!selectedIds && transactions.length > 0 && (
-            <IconButton
-              label="Select transactions"
-              icon={ListChecks}
-              onPress={() => setSelectedIds(new Set())}
-            />
-          )}
+          <FilterBar filter={filter} onChange={updateFilter} />
         </View>
-        <FilterBar filter={filter} onChange={updateFilter} />
-      </View>
+      )}
       <SelectionContext value={selection}>
         <TransactionList
           ref={listRef}

@@ -140,5 +140,10 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginTop: -6,
   },
-  tags: { flexDirection: 'row', gap: 6 },
+  tags: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+  },
 });

@@ -137,5 +137,10 @@ export function PayeeList({
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: 10, marginBottom: -6 },
-  actions: { flexDirection: 'row', gap: 16 },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 20,
+  },
 });
