@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWidthClass } from '../theme';
 
-/** Buttons of equal width, side by side where there is room. */
+/** Buttons side by side. The row wraps before a label does. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  if (useWidthClass() === 'stacked')
-    return <View style={styles.column}>{children}</View>;
+  const cellStyle = [
+    styles.cell,
+    useWidthClass() === 'regular' && styles.equalWidth,
+  ];
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        (button) => button && <View style={styles.cell}>{button}</View>,
+        (button) => button && <View style={cellStyle}>{button}</View>,
       )}
     </View>
   );
@@ -23,9 +25,9 @@ export function LinkRow({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: 10 },
-  row: { flexDirection: 'row', gap: 10 },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  equalWidth: { flexBasis: 0 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

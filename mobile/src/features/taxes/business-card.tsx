@@ -111,7 +111,10 @@ export function BusinessCard({ year }: { year: number }) {
   return (
     <Card>
       <View style={[styles.totals, hasColumns && styles.columns]}>
-        <Touchable hitSlop={12} onPress={() => openTransactions(year)}>
+        <Touchable
+          style={styles.touchArea}
+          onPress={() => openTransactions(year)}
+        >
           <Total label="Business income" amount={income} testID="tax-income" />
         </Touchable>
         <Total label="Expenses" amount={expenses} testID="tax-expenses" />
@@ -150,6 +153,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
+  touchArea: { paddingVertical: 12, marginVertical: -12 },
   total: { fontSize: 18 },
   category: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6, gap: 4 },
   categoryLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
