@@ -27,6 +27,7 @@ export default defineConfig({
     : [
         {
           command: `npm run build -w dev && npm run preview -w dev -- --port ${PREVIEW_PORT}`,
+          cwd: __dirname,
           port: PREVIEW_PORT,
           timeout: 600_000,
         },

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import journeyConfig from '../../playwright.config';
+
+export default defineConfig({ ...journeyConfig, testDir: '.' });
