@@ -8,6 +8,7 @@ test.each([
   ['formatShort', 40_50, '$40.50'],
   ['formatRounded', 40_50, '$41'],
   ['formatCompact', -1500_00, '−$1.5k'],
+  ['formatCompact', 28_700_00, '$29k'],
   ['formatCompact', 2_000_000_00, '$2M'],
 ])('%s(%i) is %p', (method, amount, expected) => {
   expect(createMoneyFormatter('USD')[method](amount)).toBe(expected);

@@ -51,8 +51,9 @@ export function createMoneyFormatter(currency: string): MoneyFormatter {
     formatCompact: (amount) => {
       const unit = COMPACT_UNITS.find(({ size }) => Math.abs(amount) >= size);
       if (!unit) return formatRounded(amount);
-      const scaled = Number((Math.abs(amount) / unit.size).toFixed(1));
-      return `${getSignPrefix(amount)}${symbol}${scaled}${unit.suffix}`;
+      const scaled = Math.abs(amount) / unit.size;
+      const rounded = Number(scaled.toFixed(scaled < 10 ? 1 : 0));
+      return `${getSignPrefix(amount)}${symbol}${rounded}${unit.suffix}`;
     },
   };
 }
