@@ -1,4 +1,10 @@
-import { findBalanceCheck, type ImportSummary } from '@ebbwise/core';
+import {
+  findBalanceCheck,
+  getYear,
+  getYearRange,
+  type ImportSummary,
+  listUnrecordedQuarters,
+} from '@ebbwise/core';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
@@ -16,7 +22,12 @@ import {
   Screen,
   useMoney,
 } from '../../../components';
-import { selectBalance, useAppSelector, useLedger } from '../../../store';
+import {
+  selectBalance,
+  useAppSelector,
+  useLedger,
+  useToday,
+} from '../../../store';
 import { UndoImportSheet } from '../undo-import-sheet';
 
 export interface ImportOutcome {
@@ -36,6 +47,12 @@ export function DoneStep({
   const money = useMoney();
   const { balance } = useAppSelector(selectBalance);
   const ledger = useLedger();
+  const today = useToday();
+  const hasUnrecordedQuarter = [getYear(today) - 1, getYear(today)].some(
+    (year) =>
+      listUnrecordedQuarters(ledger, getYearRange(year).start, today).length >
+      0,
+  );
   const canUndo = ledger.statementImports.some(({ id }) => id === importId);
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
 
@@ -73,7 +90,7 @@ export function DoneStep({
             onPress={() => router.push('/balance')}
           />
         )}
-        {summary.reserve > 0 && (
+        {summary.reserve > 0 && hasUnrecordedQuarter && (
           <ListRow
             icon={Landmark}
             tone="tax"
