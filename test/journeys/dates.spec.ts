@@ -38,3 +38,14 @@ test.describe('in Denver at 23:30 on Dec 31', () => {
     );
   });
 });
+
+test('after a setup with the clock years ahead, confirming the date repairs the balance', async ({
+  app,
+}) => {
+  await completeOnboarding(app, { today: '2031-01-01', cash: '1000' });
+  await app.launch({ today: '2027-03-10' });
+  await app.tap('Yes, today is right');
+  await addIncome(app, '2000');
+
+  await expect(app.getByTestId('balance')).toHaveText('$2,500.00');
+});

@@ -1,1 +1,2 @@
 export * from './automatic-rules';
+export * from './future-dates';

@@ -12,6 +12,7 @@ import { QuarterBanner, UpcomingQuarterRow } from '../quarters';
 import { SkippedItemsBanner, SyncBanner } from '../sync';
 import { AddTransactionButton } from '../transactions';
 import { BalanceTile } from './balance-tile';
+import { ClockBanner } from './clock-banner';
 import { ExpectedIncomeRow } from './expected-income-row';
 import { FirstStepsCard } from './first-steps-card';
 import { NextIncomeTile } from './next-income-tile';
@@ -36,6 +37,7 @@ export function OverviewScreen() {
     >
       <TightBanner />
       <LeftoverCard />
+      <ClockBanner />
       <QuarterBanner />
       <UnloggedPayRow />
       <FirstStepsCard />
