@@ -1,6 +1,5 @@
 import {
   closePeriod,
-  createPaySchedule,
   deleteTransaction,
   findGoalState,
   saveBill,
@@ -13,7 +12,12 @@ import {
 } from '@ebbwise/mobile/src/store/data-export';
 
 import { FakeBackend } from './support/fake-backend';
-import { DAY_MS, RENT_BILL } from './support/samples';
+import {
+  DAY_MS,
+  FUND_GOAL,
+  RENT_BILL,
+  WEEKLY_PAY_SETTINGS,
+} from './support/samples';
 import { createDevicePair, syncInOrder } from './support/test-device';
 
 let phone, tablet;
@@ -24,21 +28,8 @@ beforeEach(async () => {
 
 describe('a period with 700 left over and a goal at 50%', () => {
   beforeEach(async () => {
-    await phone.commit(updateSettings, {
-      reserveRate: 0,
-      payMode: 'schedule',
-      paySchedule: createPaySchedule('weekly', '2026-03-02'),
-    });
-    await phone.commit(saveGoal, {
-      id: 'fund',
-      name: 'Emergency fund',
-      target: 1000_00,
-      share: 50_00,
-      deadline: null,
-      isActive: true,
-      startingAmount: 0,
-      isStartingAmountInBalance: true,
-    });
+    await phone.commit(updateSettings, WEEKLY_PAY_SETTINGS);
+    await phone.commit(saveGoal, FUND_GOAL);
     await phone.saveIncome('fee', 700_00);
     await syncInOrder(phone, tablet);
   });

@@ -5,6 +5,7 @@ import { mergeInvoiceDeposits } from '../invoices/invoice-review';
 import type { Rule } from '../ledger/change';
 import { reconcileInvoicePayouts } from '../statements/review/invoice-payouts';
 import { rollBackPrematureRecords } from './clock-correction';
+import { throttleRewrites } from './rewrite-throttle';
 
 /**
  * Run in this order at launch, and after each change of the ledger or the date.
@@ -13,8 +14,8 @@ import { rollBackPrematureRecords } from './clock-correction';
 export const AUTOMATIC_RULES: readonly Rule<undefined>[] = [
   rollBackPrematureRecords,
   removeObsoletePayments,
-  payAutopayBills,
+  throttleRewrites(payAutopayBills),
   mergeInvoiceDeposits,
   reconcileInvoicePayouts,
-  closeEndedPeriods,
+  throttleRewrites(closeEndedPeriods),
 ];

@@ -61,8 +61,8 @@ function listPrematureCloses(
   );
   return periodCloses.filter(
     ({ status, end, postedAt, incomeIds }) =>
-      status !== 'manual' &&
-      end >= today &&
+      // An automatic close is redone even once it has ended: its limits depend on the date.
+      (status === 'automatic' || (status === 'undone' && end >= today)) &&
       postedAt > latestPostedAt &&
       !incomeIds.some((id) => laterIds.has(id)),
   );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { memoizeByReference } from '../collections';
 import { calendarDateSchema } from '../dates';
-import { createRecordSchema } from '../ledger/record';
+import { createRecordSchema, timestampSchema } from '../ledger/record';
 import { nonNegativeCentsSchema, positiveCentsSchema } from '../money';
 import { payScheduleSchema } from '../periods/pay-schedule';
 import { reminderSettingsShape } from '../reminders/reminder-settings';
@@ -24,6 +24,12 @@ export const businessNameSchema = z
   );
 
 export const settingsSchema = z.object({
+  /** The recent writes that `throttleRewrites` does not repeat. */
+  automaticRewrites: z
+    .array(
+      z.object({ writtenAt: timestampSchema, recordIds: z.array(z.string()) }),
+    )
+    .default([]),
   businessName: businessNameSchema.default(''),
   /** The last day of the latest close whose notice was dismissed. */
   closeNoticeDismissedThrough: calendarDateSchema.nullable().default(null),

@@ -1,4 +1,4 @@
-import { createTransactionDraft } from '@ebbwise/core';
+import { createPaySchedule, createTransactionDraft } from '@ebbwise/core';
 import { range } from 'es-toolkit/math';
 
 export const HOUR_MS = 3_600_000;
@@ -15,6 +15,24 @@ export const RENT_BILL = {
   categoryId: null,
   isActive: true,
   isAutopay: false,
+};
+
+export const FUND_GOAL = {
+  id: 'fund',
+  name: 'Emergency fund',
+  target: 1000_00,
+  share: 50_00,
+  deadline: null,
+  isActive: true,
+  startingAmount: 0,
+  isStartingAmountInBalance: true,
+};
+
+/** Periods from Monday to Sunday, and no tax reserve. */
+export const WEEKLY_PAY_SETTINGS = {
+  reserveRate: 0,
+  payMode: 'schedule',
+  paySchedule: createPaySchedule('weekly', '2026-03-02'),
 };
 
 /** A rule that adds `count` expenses in one change. */
