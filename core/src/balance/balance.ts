@@ -5,7 +5,7 @@ import { addDays, type CalendarDate, type DateRange } from '../dates';
 import { sumGoalMovements } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { getReserveHeld, listReserveMovements } from '../tax/reserve';
+import { getReserveHeld, sumReserveMovements } from '../tax/reserve';
 import { getPaymentTotal } from '../tax/tax-records';
 import { sumCashFlow } from '../transactions/transaction';
 import {
@@ -96,7 +96,7 @@ export function getBalance(
 export function getBalanceChange(ledger: Ledger, range: DateRange): Cents {
   return (
     sumMovements(ledger, range, () => true) -
-    sumAmounts(sliceByDate(listReserveMovements(ledger), range)) -
+    sumReserveMovements(ledger, range) -
     sumGoalMovements(ledger, range)
   );
 }

@@ -1,9 +1,15 @@
-import { memoizeByReference } from '../collections';
+import {
+  memoizeByItems,
+  memoizeByMonth,
+  memoizeByReference,
+} from '../collections';
 import type { Draft } from '../ledger/change';
 import type { Transaction } from '../transactions/transaction';
 import type { OccurrenceKey } from './bill';
 
 export type BillLink = NonNullable<Transaction['billLink']>;
+
+type Payment = Transaction & { billLink: BillLink };
 
 /** The expenses that pay one occurrence. Their existence is what makes it paid. */
 export interface PaymentGroup {
@@ -30,24 +36,29 @@ export function isGeneratedPayment({
   return billLink !== null && id === getGeneratedPaymentKey(billLink).id;
 }
 
+const listPayments = memoizeByMonth((transactions: readonly Transaction[]) =>
+  transactions.filter((transaction): transaction is Payment =>
+    Boolean(transaction.billLink),
+  ),
+);
+
+const groupPayments = memoizeByItems((payments: readonly Payment[]) => {
+  const groupsByBill = new Map<string, Map<number, PaymentGroup>>();
+  for (const payment of payments) {
+    const link = payment.billLink;
+    const groups =
+      groupsByBill.get(link.billId) ?? new Map<number, PaymentGroup>();
+    const earlierPayments = groups.get(link.cycle)?.payments ?? [];
+    groups.set(link.cycle, { link, payments: [payment, ...earlierPayments] });
+    groupsByBill.set(link.billId, groups);
+  }
+  return groupsByBill;
+});
+
 /** Indexes bill payments by bill id, then by cycle. */
 export const indexPayments = memoizeByReference(
-  (transactions: readonly Transaction[]) => {
-    const groupsByBill = new Map<string, Map<number, PaymentGroup>>();
-    for (const transaction of transactions) {
-      const link = transaction.billLink;
-      if (!link) continue;
-      const groups =
-        groupsByBill.get(link.billId) ?? new Map<number, PaymentGroup>();
-      const earlierPayments = groups.get(link.cycle)?.payments ?? [];
-      groups.set(link.cycle, {
-        link,
-        payments: [transaction, ...earlierPayments],
-      });
-      groupsByBill.set(link.billId, groups);
-    }
-    return groupsByBill;
-  },
+  (transactions: readonly Transaction[]) =>
+    groupPayments(listPayments(transactions)),
 );
 
 export const listPaymentGroups = memoizeByReference(

@@ -1,2 +1,3 @@
 export * from './memoize';
+export * from './memoize-by-month';
 export * from './sorted-array';

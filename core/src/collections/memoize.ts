@@ -26,3 +26,30 @@ export function memoizeByDate<Key extends object, Value>(
   );
   return (key, date) => getDateQuery(key)(date);
 }
+
+/**
+ * Caches `compute` for as long as its argument holds the same items in the same
+ * order, even in a new array. It keeps one result per first item.
+ */
+export function memoizeByItems<Item extends object, Value>(
+  compute: (items: readonly Item[]) => Value,
+): (items: readonly Item[]) => Value {
+  const cache = new WeakMap<Item, { items: readonly Item[]; value: Value }>();
+  return (items) => {
+    const [firstItem] = items;
+    if (!firstItem) return compute(items);
+    const entry = cache.get(firstItem);
+    if (entry && hasSameItems(entry.items, items)) return entry.value;
+    const value = compute(items);
+    cache.set(firstItem, { items, value });
+    return value;
+  };
+}
+
+function hasSameItems(a: readonly object[], b: readonly object[]): boolean {
+  if (a.length !== b.length) return false;
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) return false;
+  }
+  return true;
+}

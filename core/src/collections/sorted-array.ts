@@ -13,8 +13,9 @@ export function compareStrings(a: string, b: string): number {
 export function findPartitionIndex<Item>(
   items: readonly Item[],
   predicate: (item: Item) => boolean,
+  fromIndex = 0,
 ): number {
-  let low = 0;
+  let low = fromIndex;
   let high = items.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -41,15 +42,34 @@ export function mergeSorted<Item>(
   insertions: readonly Item[],
   compare: (a: Item, b: Item) => number,
 ): Item[] {
-  const merged: Item[] = [];
-  let index = 0;
-  for (const insertion of insertions) {
-    const insertionIndex = findPartitionIndex(
-      items,
-      (item) => compare(item, insertion) <= 0,
-    );
-    while (index < insertionIndex) merged.push(items[index++] as Item);
+  const positions = insertions.map((insertion) =>
+    findPartitionIndex(items, (item) => compare(item, insertion) <= 0),
+  );
+  const merged = items.slice(0, positions[0]);
+  for (const [index, insertion] of insertions.entries()) {
     merged.push(insertion);
+    for (const item of items.slice(positions[index], positions[index + 1]))
+      merged.push(item);
   }
-  return merged.concat(items.slice(index));
+  return merged;
+}
+
+/** Groups `items`, which must be sorted by `getKey`, without visiting each one. */
+export function groupSorted<Item, Key extends string | number>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  let start = 0;
+  while (start < items.length) {
+    const key = getKey(items[start] as Item);
+    const end = findPartitionIndex(
+      items,
+      (item) => getKey(item) === key,
+      start + 1,
+    );
+    groups.set(key, items.slice(start, end));
+    start = end;
+  }
+  return groups;
 }

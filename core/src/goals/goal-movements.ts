@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import {
   compareStrings,
+  memoizeByMonth,
   memoizeByReference,
   sliceByDate,
 } from '../collections';
@@ -42,7 +43,7 @@ export type GoalMovement = GoalEvent & GoalTotals & { amount: Cents };
 
 export const EMPTY_GOAL_TOTALS: GoalTotals = { saved: 0, progress: 0 };
 
-const listGoalPurchases = memoizeByReference(
+const listGoalPurchases = memoizeByMonth(
   (transactions: readonly Transaction[]) =>
     transactions.filter(
       (transaction): transaction is Transaction & { goalId: string } =>

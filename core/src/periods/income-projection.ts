@@ -1,11 +1,14 @@
 import { mean, median, sumBy } from 'es-toolkit/math';
 
-import { memoizeByDate, memoizeByReference, sliceByDate } from '../collections';
+import { memoizeByDate, memoizeByMonth, sliceByDate } from '../collections';
 import { addDays, type CalendarDate, toDayNumber } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { isExtraIncome } from '../transactions/extra-income';
-import type { Transaction } from '../transactions/transaction';
+import {
+  isReceivedIncome,
+  type Transaction,
+} from '../transactions/transaction';
 
 export const MIN_PROJECTION_SAMPLES = 3;
 const AMOUNT_SAMPLE_COUNT = 6;
@@ -72,16 +75,14 @@ export function projectIncome(
   };
 }
 
-export const listIncomes = memoizeByReference(
+export const listIncomes = memoizeByMonth(
   (transactions: readonly Transaction[]) =>
     transactions.filter(({ kind }) => kind === 'income'),
 );
 
-const sumReceivedIncomeByDate = memoizeByReference(
+const sumReceivedIncomeByDate = memoizeByMonth(
   (transactions: readonly Transaction[]) =>
-    sumByDate(
-      listIncomes(transactions).filter(({ isExpected }) => !isExpected),
-    ),
+    sumByDate(transactions.filter(isReceivedIncome)),
 );
 
 /** Returns the income received on each pay day through `today`. */
@@ -98,13 +99,12 @@ export const projectReceivedIncome = memoizeByDate((ledger: Ledger, today) =>
 );
 
 /** The projection shown on Overview: the only one that also samples upcoming income. */
-export function projectNextIncome(
-  { transactions }: Ledger,
-  today: CalendarDate,
-): IncomeProjection | null {
-  const incomes = listIncomes(transactions).filter(
-    (income) =>
-      !income.isExpected || (income.date >= today && !isExtraIncome(income)),
-  );
-  return projectIncome(sumByDate(incomes));
-}
+export const projectNextIncome = memoizeByDate((ledger: Ledger, today) => {
+  const upcomingIncomes = sliceByDate(listIncomes(ledger.transactions), {
+    start: today,
+  }).filter((income) => !income.isExpected || !isExtraIncome(income));
+  return projectIncome([
+    ...listPayDays(ledger, addDays(today, -1)),
+    ...sumByDate(upcomingIncomes),
+  ]);
+});

@@ -90,9 +90,10 @@ export function previewTaxPayment(
     createdAt: now,
     updatedAt: now,
   };
-  const draw = listReserveMovements(applyRecords(ledger, [payment])).find(
-    ({ event }) => event.id === payment.id,
-  );
+  const draw = listReserveMovements(
+    applyRecords(ledger, [payment]),
+    payment.taxYear,
+  ).find(({ event }) => event.id === payment.id);
   const fromReserve = Math.abs(draw?.amount ?? 0);
   const check = findBalanceCheck(ledger);
   const cashSpent =

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema } from '../dates';
 import type { Change, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import { amountOrZeroInputSchema, type Cents } from '../money';
-import { getFilingDeadline, listReserveMovements } from './reserve';
+import { amountOrZeroInputSchema, type Cents, sumAmounts } from '../money';
+import { getFilingDeadline, indexReserveMovements } from './reserve';
 import { findTaxSettlement, summarizeReserveYear } from './reserve-year';
 
 export interface ReserveAdjustmentInput {
@@ -92,11 +92,8 @@ export function findYearToSettle(
   ledger: Ledger,
   today: CalendarDate,
 ): { taxYear: number; held: Cents } | null {
-  const heldByYear = new Map<number, Cents>();
-  for (const { taxYear, amount } of listReserveMovements(ledger))
-    heldByYear.set(taxYear, (heldByYear.get(taxYear) ?? 0) + amount);
-  const candidates = [...heldByYear]
-    .map(([taxYear, held]) => ({ taxYear, held }))
+  const candidates = [...indexReserveMovements(ledger)]
+    .map(([taxYear, movements]) => ({ taxYear, held: sumAmounts(movements) }))
     .filter(
       ({ taxYear, held }) => held > 0 && today >= getFilingDeadline(taxYear),
     );

@@ -56,20 +56,18 @@ export function summarizeReserveYear(
   taxYear: number,
   today: CalendarDate,
 ): ReserveYear {
-  const selectYear = <Item extends { date: CalendarDate; taxYear: number }>(
-    items: readonly Item[],
-  ) =>
-    sliceByDate(items, { end: today }).filter(
-      (item) => item.taxYear === taxYear,
-    );
-  const movements = selectYear(listReserveMovements(ledger));
+  const movements = sliceByDate(listReserveMovements(ledger, taxYear), {
+    end: today,
+  });
+  const payments = sliceByDate(ledger.taxPayments, { end: today }).filter(
+    (payment) => payment.taxYear === taxYear,
+  );
   const settlement = findTaxSettlement(ledger, taxYear);
   const reserved = sumAmounts(movements.filter(({ amount }) => amount > 0));
   const released = sumBy(movements, getReleasedAmount);
   const held = sumAmounts(movements);
   const paid =
-    sumBy(selectYear(ledger.taxPayments), getPaymentTotal) +
-    (settlement?.finalPayment ?? 0);
+    sumBy(payments, getPaymentTotal) + (settlement?.finalPayment ?? 0);
   return {
     reserved,
     released,

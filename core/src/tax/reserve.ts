@@ -1,9 +1,14 @@
+import { sumBy } from 'es-toolkit/math';
+
 import {
   compareStrings,
+  groupSorted,
+  memoizeByItems,
+  memoizeByMonth,
   memoizeByReference,
   sliceByDate,
 } from '../collections';
-import { type CalendarDate, getYear } from '../dates';
+import { type CalendarDate, type DateRange, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import { listIncomes } from '../periods/income-projection';
@@ -56,38 +61,74 @@ function applyEvent(held: Cents, event: ReserveEvent): Cents {
   }
 }
 
-/** Returns every movement of the reserve, oldest first. Each tax year has its own total. */
-export const listReserveMovements = memoizeByReference(
-  (ledger: Ledger): ReserveMovement[] => {
-    const events: ReserveEvent[] = [
-      ...listIncomes(ledger.transactions).filter(
-        (transaction) =>
-          transaction.reserveAmount > 0 && isReceivedIncome(transaction),
-      ),
+function getTaxYear(event: ReserveEvent): number {
+  return event.type === 'transaction' ? getYear(event.date) : event.taxYear;
+}
+
+/** Takes the events of one tax year, so that an edit recomputes no other year. */
+const replayYear = memoizeByItems((events: readonly ReserveEvent[]) => {
+  let held = 0;
+  let isSettled = false;
+  return [...events]
+    .sort((a, b) => compareStrings(a.date, b.date) || a.postedAt - b.postedAt)
+    .map((event): ReserveMovement => {
+      // A backdated settlement can precede other events of its year.
+      const amount = isSettled ? 0 : applyEvent(held, event) - held;
+      isSettled ||= event.type === 'taxSettlement';
+      held += amount;
+      return { event, date: event.date, taxYear: getTaxYear(event), amount };
+    });
+});
+
+const listReservedIncomes = memoizeByMonth(
+  (transactions: readonly Transaction[]) =>
+    transactions.filter(
+      (transaction) =>
+        transaction.reserveAmount > 0 && isReceivedIncome(transaction),
+    ),
+);
+
+/** Indexes the reserve's movements by tax year, oldest first. Each year has its own total. */
+export const indexReserveMovements = memoizeByReference(
+  (ledger: Ledger): ReadonlyMap<number, readonly ReserveMovement[]> => {
+    const eventsByYear = groupSorted<ReserveEvent, number>(
+      listReservedIncomes(ledger.transactions),
+      getTaxYear,
+    );
+    for (const record of [
       ...ledger.reserveAdjustments,
       ...ledger.taxPayments,
       ...ledger.taxSettlements,
-    ].sort((a, b) => compareStrings(a.date, b.date) || a.postedAt - b.postedAt);
-
-    const heldByYear = new Map<number, Cents>();
-    const settledYears = new Set<number>();
-    return events.flatMap((event) => {
-      const taxYear =
-        event.type === 'transaction' ? getYear(event.date) : event.taxYear;
-      if (isFiledBeforeFirstUse(ledger.settings, taxYear)) return [];
-      const held = heldByYear.get(taxYear) ?? 0;
-      // A backdated settlement can precede other events of its year.
-      const amount = settledYears.has(taxYear)
-        ? 0
-        : applyEvent(held, event) - held;
-      if (event.type === 'taxSettlement') settledYears.add(taxYear);
-      heldByYear.set(taxYear, held + amount);
-      return { event, date: event.date, taxYear, amount };
-    });
+    ]) {
+      const events = eventsByYear.get(record.taxYear) ?? [];
+      eventsByYear.set(record.taxYear, [...events, record]);
+    }
+    return new Map(
+      [...eventsByYear]
+        .filter(([taxYear]) => !isFiledBeforeFirstUse(ledger.settings, taxYear))
+        .map(([taxYear, events]) => [taxYear, replayYear(events)]),
+    );
   },
 );
 
+export function listReserveMovements(
+  ledger: Ledger,
+  taxYear: number,
+): readonly ReserveMovement[] {
+  return indexReserveMovements(ledger).get(taxYear) ?? [];
+}
+
+/** Returns the net amount that moved into the reserve in `range`, for all tax years. */
+export function sumReserveMovements(
+  ledger: Ledger,
+  range: Partial<DateRange>,
+): Cents {
+  return sumBy([...indexReserveMovements(ledger).values()], (movements) =>
+    sumAmounts(sliceByDate(movements, range)),
+  );
+}
+
 /** Returns what is held for all tax years at the end of `date`. */
 export function getReserveHeld(ledger: Ledger, date: CalendarDate): Cents {
-  return sumAmounts(sliceByDate(listReserveMovements(ledger), { end: date }));
+  return sumReserveMovements(ledger, { end: date });
 }
