@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
 import { createDateArbitrary } from '../../../test/support/arbitraries';
-import { applyRecords, createLedger } from './ledger';
+import { runToCompletion } from '../tasks';
+import { applyRecords, applyRecordsInBatches, createLedger } from './ledger';
 
 const keyFields = {
   type: fc.constant('transaction'),
@@ -31,6 +33,27 @@ test('applying records one by one equals loading their latest versions', () => {
       expect(incremental).toEqual(createLedger([...latestVersions.values()]));
     }),
   );
+});
+
+test('a change that spans several batches equals the same change applied at once', () => {
+  const createRecord = (index, day) => ({
+    type: 'transaction',
+    id: `record-${index}`,
+    date: `2027-01-${10 + (day % 20)}`,
+    createdAt: 0,
+  });
+  const storedRecords = range(0, 6000, 3).map((index) =>
+    createRecord(index, 0),
+  );
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  const ledger = createLedger(storedRecords);
+  const records = range(6000).map((index) => createRecord(index, index));
+
+  expect(
+    runToCompletion(
+      applyRecordsInBatches(ledger, records, (id) => storedIds.has(id)),
+    ),
+  ).toEqual(applyRecords(ledger, records));
 });
 
 test('a change leaves other tables and the settings identical', () => {

@@ -1,7 +1,8 @@
-import { groupBy } from 'es-toolkit/array';
+import { chunk, groupBy } from 'es-toolkit/array';
 
 import { compareStrings, mergeSorted } from '../collections';
 import { resolveSettings, type Settings } from '../settings/settings';
+import type { IncrementalTask } from '../tasks/incremental-task';
 import { isTombstone, type StoredRecord, type Tombstone } from './record';
 import {
   type LedgerRecord,
@@ -16,6 +17,12 @@ export interface Ledger extends Tables {
   readonly tombstones: ReadonlyMap<string, Tombstone>;
 }
 
+/** False for an id that the ledger is known not to hold, which saves a scan of its table. */
+type IdPredicate = (id: string) => boolean;
+
+/** Each batch copies the tables that it touches, so it takes many records at once. */
+const RECORDS_PER_BATCH = 2500;
+
 function compareRecords(a: LedgerRecord, b: LedgerRecord): number {
   const dateOrder =
     'date' in a && 'date' in b ? compareStrings(a.date, b.date) : 0;
@@ -25,6 +32,7 @@ function compareRecords(a: LedgerRecord, b: LedgerRecord): number {
 function updateTable(
   table: readonly LedgerRecord[],
   records: readonly StoredRecord[],
+  mayExist: IdPredicate,
 ): readonly LedgerRecord[] {
   if (records.length === 0) return table;
   const liveRecords = records.filter(
@@ -33,12 +41,12 @@ function updateTable(
   liveRecords.sort(compareRecords);
   if (table.length === 0) return liveRecords;
 
-  const changedIds = new Set(records.map(({ id }) => id));
-  return mergeSorted(
-    table.filter(({ id }) => !changedIds.has(id)),
-    liveRecords,
-    compareRecords,
-  );
+  const replacedIds = new Set(records.map(({ id }) => id).filter(mayExist));
+  const keptRecords =
+    replacedIds.size > 0
+      ? table.filter(({ id }) => !replacedIds.has(id))
+      : table;
+  return mergeSorted(keptRecords, liveRecords, compareRecords);
 }
 
 function updateTombstones(
@@ -64,13 +72,14 @@ function updateTombstones(
 export function applyRecords(
   ledger: Partial<Ledger>,
   records: readonly StoredRecord[],
+  mayExist: IdPredicate = () => true,
 ): Ledger {
   const recordsByType = groupBy(records, ({ type }) => type);
   const tables = Object.fromEntries(
     TABLE_NAMES.map((name) => {
       const recordType = TABLE_SCHEMAS[name].shape.type.value;
       const tableRecords = recordsByType[recordType] ?? [];
-      return [name, updateTable(ledger[name] ?? [], tableRecords)];
+      return [name, updateTable(ledger[name] ?? [], tableRecords, mayExist)];
     }),
   ) as Tables;
   return {
@@ -78,6 +87,21 @@ export function applyRecords(
     settings: resolveSettings(tables.settingEntries),
     tombstones: updateTombstones(ledger.tombstones ?? new Map(), records),
   };
+}
+
+/** `applyRecords` for a change of any size, without blocking the screen. */
+export function* applyRecordsInBatches(
+  ledger: Ledger,
+  records: readonly StoredRecord[],
+  mayExist?: IdPredicate,
+): IncrementalTask<Ledger> {
+  const batches = chunk(records, RECORDS_PER_BATCH);
+  let updatedLedger = ledger;
+  for (const [index, batch] of batches.entries()) {
+    yield index / batches.length;
+    updatedLedger = applyRecords(updatedLedger, batch, mayExist);
+  }
+  return updatedLedger;
 }
 
 export function createLedger(records: readonly StoredRecord[] = []): Ledger {

@@ -15,7 +15,7 @@ import type { StoredRecord } from './record';
 export function* prepareChange(
   { put = [], remove = [], ...flags }: Change,
   getRecord: RecordLookup,
-  context: RuleContext,
+  context: Pick<RuleContext, 'today' | 'now'>,
 ): IncrementalTask<{ records: StoredRecord[]; inverse: Change }> {
   const batches: Change[] = [
     ...chunk(put, BATCH_SIZE).map((batch) => ({ ...flags, put: batch })),

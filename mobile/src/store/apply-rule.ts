@@ -1,12 +1,12 @@
 import { type Change, prepareChange, type Rule } from '@ebbwise/core';
 
 import { runInSlices } from '../lib/run-in-slices';
-import { recordsWritten } from './ledger-slice';
 import type { AppThunk } from './state';
+import { writeRecords } from './write-records';
 
 /**
- * Runs `rule`, stores its records, and only then updates the state. Resolves to
- * the change that undoes it. Rejects, with nothing changed, if the write fails.
+ * Runs `rule` and writes its records. Resolves to the change that undoes it.
+ * Rejects, with nothing changed, if the write fails.
  */
 export function applyRule<Input>(
   rule: Rule<Input>,
@@ -24,10 +24,7 @@ export function applyRule<Input>(
       const { records, inverse } = await runInSlices(
         prepareChange(change, storage.getRecord, context),
       );
-      if (records.length > 0) {
-        await storage.write(records);
-        dispatch(recordsWritten(records));
-      }
+      if (records.length > 0) await dispatch(writeRecords(records));
       return inverse;
     });
 }

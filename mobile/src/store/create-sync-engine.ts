@@ -2,9 +2,9 @@ import { importPaidInvoices } from '@ebbwise/core';
 
 import { SyncEngine } from '../lib/sync';
 import { applyRule } from './apply-rule';
-import { recordsWritten } from './ledger-slice';
 import type { AppDispatch, AppState, Dependencies } from './state';
 import { syncStatusReported } from './sync-slice';
+import { writeRecords } from './write-records';
 
 /** `getStore` is a function because the store needs the engine before it exists itself. */
 export function createSyncEngine(
@@ -15,7 +15,8 @@ export function createSyncEngine(
     ...services,
     storage,
     enqueueWrite,
-    onRecordsWritten: (records) => getStore().dispatch(recordsWritten(records)),
+    writeRecords: (records, options) =>
+      getStore().dispatch(writeRecords(records, options)),
     onStatusChange: (status) => getStore().dispatch(syncStatusReported(status)),
     invoiceImporter: {
       isEnabled: () => getStore().getState().ledger.settings.importInvoices,

@@ -1,7 +1,7 @@
 import { type DataExport, planRestore } from '@ebbwise/core';
 
-import { recordsWritten } from './ledger-slice';
 import type { AppThunk } from './state';
+import { writeRecords } from './write-records';
 
 /** Reads storage, because the ledger omits record types that this version does not know. */
 export function createDataExport(): AppThunk<DataExport> {
@@ -21,7 +21,6 @@ export function restoreDataExport(
         today: getState().today,
         now: services.clock.now(),
       });
-      await storage.write(records);
-      dispatch(recordsWritten(records));
+      await dispatch(writeRecords(records));
     });
 }

@@ -1,14 +1,7 @@
-import {
-  applyRecords,
-  createLedger,
-  type Ledger,
-  type StoredRecord,
-} from '@ebbwise/core';
+import { createLedger, type Ledger } from '@ebbwise/core';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-export const recordsWritten = createAction<readonly StoredRecord[]>(
-  'ledger/recordsWritten',
-);
+export const ledgerReplaced = createAction<Ledger>('ledger/replaced');
 
 export const ledgerCleared = createAction('ledger/cleared');
 
@@ -18,7 +11,5 @@ export function ledgerReducer(
   action: UnknownAction,
 ): Ledger {
   if (ledgerCleared.match(action)) return createLedger();
-  return recordsWritten.match(action)
-    ? applyRecords(ledger, action.payload)
-    : ledger;
+  return ledgerReplaced.match(action) ? action.payload : ledger;
 }

@@ -5,7 +5,7 @@ import {
 } from '@ebbwise/core';
 
 import { SimulatedPhone } from '../../../test/support/simulated-phone';
-import { recordsWritten } from './ledger-slice';
+import { writeRecords } from './write-records';
 import { answerNotificationOffer, selectNotifications } from './notifications';
 
 const LEAD_ID = 'quarter:2027-1:lead';
@@ -44,8 +44,8 @@ test('deleting the payment brings the reminders back', async () => {
 });
 
 test('a payment that arrives from another device cancels the reminders', async () => {
-  phone.store.dispatch(
-    recordsWritten([
+  await phone.store.dispatch(
+    writeRecords([
       {
         ...PAYMENT,
         type: 'taxPayment',

@@ -1,2 +1,2 @@
 export { type DeviceState, StorageFormatError } from './format';
-export { RecordStorage } from './record-storage';
+export { RecordStorage, type WriteOptions } from './record-storage';

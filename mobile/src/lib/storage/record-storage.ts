@@ -24,7 +24,7 @@ import {
 
 const MAX_JOURNAL_LENGTH = 50;
 
-interface WriteOptions {
+export interface WriteOptions {
   /** False for records that came from the server. */
   isQueued?: boolean;
   /** Merged into the device state in the same commit. */

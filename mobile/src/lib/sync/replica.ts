@@ -1,7 +1,7 @@
 import type { StoredRecord } from '@ebbwise/core';
 
 import type { SecureStore } from '../../sync-ports';
-import type { RecordStorage } from '../storage';
+import type { RecordStorage, WriteOptions } from '../storage';
 import type { TaskQueue } from '../task-queue';
 import {
   type Credentials,
@@ -16,7 +16,11 @@ export interface ReplicaDependencies {
   secureStore: SecureStore;
   /** The queue that also serializes the user's edits. */
   enqueueWrite: TaskQueue;
-  onRecordsWritten: (records: readonly StoredRecord[]) => void;
+  /** Writes to `storage`, and updates the ledger that the screens show. */
+  writeRecords: (
+    records: readonly StoredRecord[],
+    options: WriteOptions,
+  ) => Promise<void>;
 }
 
 /**
@@ -93,15 +97,14 @@ export class Replica {
     planMerge: (local: LocalRecords) => MergePlan,
     updates: Partial<SyncState>,
   ): Promise<void> {
-    const { storage, onRecordsWritten } = this.dependencies;
+    const { storage, writeRecords } = this.dependencies;
     return this.enqueue(async () => {
       const { recordsToQueue, recordsToStore } = planMerge(storage);
       if (recordsToQueue.length > 0) await storage.write(recordsToQueue);
-      await storage.write(recordsToStore, {
+      await writeRecords(recordsToStore, {
         isQueued: false,
         deviceState: this.toDeviceState(updates),
       });
-      if (recordsToStore.length > 0) onRecordsWritten(recordsToStore);
     });
   }
 
