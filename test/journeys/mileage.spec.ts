@@ -28,7 +28,7 @@ test('a trip and a provisional rate can be edited, and the trip deleted', async 
   await openMileage(app);
   await addTrip(app, '10', 'Bank');
 
-  await app.tap(/^76¢ a mile Not confirmed/);
+  await app.tap(/^76¢ a mile The IRS rate for 2027 may differ/);
   await app.getInput('Cents a mile').fill('78.5');
   await app.save();
   await app.tap(/^Bank/);

@@ -51,7 +51,7 @@ test('a payment larger than the reserve takes the rest from the balance, until i
   await expect(app.getByTestId('balance')).toHaveText('$1,800.00');
 });
 
-test('an overdue banner ends when nothing is due, and Undo brings it back', async ({
+test('an overdue banner ends when the quarter is skipped, and Undo brings it back', async ({
   app,
 }) => {
   const banner = app.getByTestId('quarter-banner');
@@ -59,7 +59,7 @@ test('an overdue banner ends when nothing is due, and Undo brings it back', asyn
   await addIncome(app, '2400');
   await app.launch({ today: '2027-04-16' });
   await banner.click();
-  await app.tap(/^Nothing due this quarter/);
+  await app.tap(/^Skip this quarter/);
   await app.tap('Back');
   await expect(app.getByTestId('period-card')).toBeVisible();
   await expect(banner).toBeHidden();
@@ -94,6 +94,8 @@ test('a tax profile adds the least that avoids a penalty, and the outlook sees w
   await app.getInput('Adjusted gross income').fill('40000');
   await app.save();
   await expect(app.getByTestId('minimum-payment')).toHaveText('$1,000.00');
+  await expect(app.getText('IRS minimum · $600 reserved so far')).toBeVisible();
+  await expect(app.getText('$400 still to set aside')).toBeVisible();
 
   await app.launch({}, '/outlook');
   await expect(app.getByTestId('known-item-row')).toContainText(
@@ -107,7 +109,7 @@ test('a quarter with no amount due can be waived from the payment form', async (
   await completeOnboarding(app, { today: '2027-04-08' });
   await app.openTab('Taxes');
   await app.tap('Mark quarter paid');
-  await app.tap(/^Nothing due this quarter/);
+  await app.tap(/^Skip this quarter/);
 
   await expect(app.getByTestId('next-payment')).toContainText('Q2 2027');
 });

@@ -124,9 +124,7 @@ test('the suggested rate and a catch-up put a short year on track', async ({
 
   await app.tap('Use 31%');
   await app.tap('Catch up');
-  await expect(app.getByTestId('rate-verdict')).toHaveText(
-    'Your tax is covered',
-  );
+  await expect(app.getByTestId('rate-verdict')).toHaveText('On pace for 2027');
 
   await app.tap('Back');
   await expect(app.getByTestId('reserve-row')).toHaveText(

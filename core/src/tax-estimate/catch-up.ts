@@ -16,6 +16,8 @@ interface CatchUp {
   amount: Cents;
   /** What the shortfall is measured against. */
   basis: 'estimate' | 'currentRate';
+  /** True if the income still to come is expected to close the gap, or it is within tolerance. */
+  isOptional: boolean;
   balanceAfter: Cents;
 }
 
@@ -53,6 +55,7 @@ export function findCatchUp(
   return {
     amount,
     basis: check ? 'estimate' : 'currentRate',
+    isOptional: check !== null && check.status !== 'short',
     balanceAfter: getBalance(ledger, today).balance - amount,
   };
 }

@@ -113,6 +113,14 @@ describe('catchUpReserve', () => {
     ]);
   });
 
+  test.each([
+    [15_00, false],
+    [22_00, true],
+  ])('at a rate of %d, isOptional is %p', (reserveRate, expected) => {
+    createMidYearLedger(reserveRate);
+    expect(getCatchUp().isOptional).toBe(expected);
+  });
+
   test('without a profile, raises income that is not exempt to the current rate', () => {
     builder = new LedgerBuilder('2026-06-01', { reserveRate: 20_00 });
     builder.addIncome(10_000_00);

@@ -133,6 +133,7 @@ describe('with a tax profile', () => {
   test('a minimum above the reserve becomes the amount, and is partly uncovered', () => {
     expect(getSummary(createProfileBuilder(6000_00), Q1)).toMatchObject({
       amountDue: 1500_00,
+      coveredAmount: 1000_00,
       uncoveredAmount: 500_00,
     });
   });

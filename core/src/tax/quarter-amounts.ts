@@ -46,7 +46,8 @@ export interface QuarterAmounts extends QuarterIncome {
   /** The split of `amountDue`. It is all federal unless the tax profile has a state rate. */
   federalDue: Cents;
   stateDue: Cents;
-  /** The part of `amountDue` that the tax year's reserve does not hold. */
+  /** The parts of `amountDue` that the tax year's reserve does and does not hold. */
+  coveredAmount: Cents;
   uncoveredAmount: Cents;
 }
 
@@ -116,6 +117,7 @@ export function getQuarterAmounts(
     : 0;
   const stateDue = clamp(stateShare, 0, amountDue - minimumPayment);
   const { held } = summarizeReserveYear(ledger, taxYear, today);
+  const coveredAmount = Math.min(amountDue, held);
 
   return {
     ...income,
@@ -130,6 +132,7 @@ export function getQuarterAmounts(
     amountDue,
     federalDue: amountDue - stateDue,
     stateDue,
-    uncoveredAmount: Math.max(0, amountDue - held),
+    coveredAmount,
+    uncoveredAmount: amountDue - coveredAmount,
   };
 }

@@ -23,7 +23,7 @@ export function MileageRow({ year }: { year: number }) {
       subtitle={
         distance > 0
           ? `${formatMiles(distance)} · ${outcome}`
-          : 'Log work trips to lower your tax'
+          : 'Work trips lower your tax'
       }
       onPress={() => router.push(`/mileage?year=${year}`)}
     />

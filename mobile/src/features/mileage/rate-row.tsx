@@ -32,7 +32,7 @@ export function RateRow({ year, vehicleYear }: VehicleYearProps) {
   const subtitles = {
     standard: 'The IRS rate on each trip’s date',
     custom: `Your rate for ${year}`,
-    provisional: `Not confirmed for ${year}`,
+    provisional: `The IRS rate for ${year} may differ`,
   };
   return (
     <>

@@ -3,10 +3,12 @@ import {
   formatDate,
   getQuarterRange,
   isAwaitingPayment,
+  isPaymentUrgent,
   type QuarterKey,
   type QuarterSummary,
   summarizeQuarter,
 } from '@ebbwise/core';
+import Landmark from 'lucide-react-native/icons/landmark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import {
@@ -19,6 +21,7 @@ import {
   ValueLine,
 } from '../../components';
 import { useLedger, useToday } from '../../store';
+import { getCarryoverTarget } from './quarter-labels';
 import { openQuarter } from './quarter-routes';
 
 /** An unpaid Q4 cannot join Q1's amount: the IRS would credit it to the wrong tax year. */
@@ -38,6 +41,34 @@ function PriorYearNotice({ firstQuarter }: { firstQuarter: QuarterKey }) {
   );
 }
 
+/** Until the lead date a gap is normal, since the quarter's income is still arriving. */
+function UncoveredNotice({ summary }: { summary: QuarterSummary }) {
+  const amountText = useMoney().formatShort(summary.uncoveredAmount);
+  const dueDay = formatDate(summary.dueDate, useToday());
+  return isPaymentUrgent(summary.status) ? (
+    <Banner
+      tone="caution"
+      icon={TriangleAlert}
+      title={`Your reserve is ${amountText} short`}
+      message="That part comes out of your balance when you pay."
+    />
+  ) : (
+    <Banner
+      tone="tax"
+      icon={Landmark}
+      title={`${amountText} still to set aside`}
+      message={`Business income before ${dueDay} adds to your reserve. Anything missing then comes out of your balance.`}
+    />
+  );
+}
+
+function getTotalLabel(summary: QuarterSummary): string {
+  if (isAwaitingPayment(summary.status)) return 'To pay';
+  return summary.amountDue > 0
+    ? `Left for ${getCarryoverTarget(summary)}`
+    : 'Left to send';
+}
+
 export function AmountSection({ summary }: { summary: QuarterSummary }) {
   const money = useMoney();
   const today = useToday();
@@ -50,7 +81,7 @@ export function AmountSection({ summary }: { summary: QuarterSummary }) {
     <Section title={isAwaiting ? 'How much to pay' : 'Where that leaves you'}>
       <Card>
         <ValueLine
-          label={`Reserved through ${formatDate(end, end)}`}
+          label={`Reserved through Q${summary.quarter}`}
           value={money.format(reservedToDate)}
           valueColor="tax"
         />
@@ -81,7 +112,7 @@ export function AmountSection({ summary }: { summary: QuarterSummary }) {
         <Divider />
         <ValueLine
           isTotal
-          label={isAwaiting ? 'To pay' : 'Left to send'}
+          label={getTotalLabel(summary)}
           value={money.format(summary.amountDue)}
           testID="amount-due"
         />
@@ -98,19 +129,14 @@ export function AmountSection({ summary }: { summary: QuarterSummary }) {
           </>
         )}
       </Card>
-      {end >= today && (
+      {end >= today && safeHarborTopUp === 0 && (
         <Footnote>
           This grows with each business payment you get through{' '}
           {formatDate(end, today)}.
         </Footnote>
       )}
       {isAwaiting && summary.uncoveredAmount > 0 && (
-        <Banner
-          tone="caution"
-          icon={TriangleAlert}
-          title={`Your reserve is ${money.formatShort(summary.uncoveredAmount)} short`}
-          message="That part comes out of your balance when you pay."
-        />
+        <UncoveredNotice summary={summary} />
       )}
       {summary.quarter === 1 && isAwaiting && (
         <PriorYearNotice firstQuarter={summary} />

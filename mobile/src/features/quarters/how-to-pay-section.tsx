@@ -1,4 +1,4 @@
-import { getYear, IRS_PAYMENT_URL } from '@ebbwise/core';
+import { getYear, IRS_PAYMENT_URL, type QuarterSummary } from '@ebbwise/core';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Linking, StyleSheet } from 'react-native';
 
@@ -9,10 +9,13 @@ import {
   Section,
   Text,
   useErrorToast,
+  useMoney,
 } from '../../components';
 import { useToday } from '../../store';
 
-export function HowToPaySection({ taxYear }: { taxYear: number }) {
+export function HowToPaySection({ summary }: { summary: QuarterSummary }) {
+  const { taxYear, federalDue, stateDue } = summary;
+  const money = useMoney();
   const currentYear = getYear(useToday());
   const showError = useErrorToast(
     'The page didn’t open. Go to irs.gov/payments in your browser.',
@@ -27,6 +30,13 @@ export function HowToPaySection({ taxYear }: { taxYear: number }) {
           {taxYear < currentYear && `, even though it’s ${currentYear} now`}.
           Then come back and mark the quarter paid.
         </Text>
+        {stateDue > 0 && (
+          <Text>
+            Send the IRS{' '}
+            <Text variant="bodyStrong">{money.format(federalDue)}</Text>. Pay
+            the other {money.format(stateDue)} on your state’s tax site.
+          </Text>
+        )}
         <Button
           role="link"
           label="Pay at irs.gov"

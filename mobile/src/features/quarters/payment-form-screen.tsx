@@ -89,6 +89,12 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
         autoFocus
       />
       <RowGroup>
+        <AmountField
+          control={form.control}
+          name="stateAmount"
+          label="Paid to your state"
+          placeholder="Optional"
+        />
         <DateField
           control={form.control}
           name="date"
@@ -96,12 +102,6 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
           today={today}
           minDate={getYearRange(taxYear).start}
           maxDate={today}
-        />
-        <AmountField
-          control={form.control}
-          name="stateAmount"
-          label="Paid to your state"
-          placeholder="Optional"
         />
       </RowGroup>
       <PaymentPreview />

@@ -72,7 +72,7 @@ export function PeriodSection({ summary }: { summary: QuarterSummary }) {
           the next business day.
         </Footnote>
       )}
-      <CalendarButton taxYear={summary.taxYear} />
+      {today <= deadline && <CalendarButton taxYear={summary.taxYear} />}
     </Section>
   );
 }

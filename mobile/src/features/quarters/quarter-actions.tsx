@@ -54,7 +54,7 @@ export function QuarterActions({ summary }: { summary: QuarterSummary }) {
         <ListRow
           icon={Bell}
           tone="action"
-          title="Something is due after all"
+          title="Don’t skip this quarter"
           subtitle="Brings its reminders back"
           hasChevron={false}
           onPress={() =>

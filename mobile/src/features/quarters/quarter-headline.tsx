@@ -4,28 +4,60 @@ import {
   formatQuarter,
   formatWeekdayDate,
   isAwaitingPayment,
+  type MoneyFormatter,
   type QuarterSummary,
 } from '@ebbwise/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, LeadAmount, Text } from '../../components';
+import { Icon, LeadAmount, Text, useMoney } from '../../components';
 import { useToday } from '../../store';
-import { describeAmountDue, STATUS_APPEARANCES } from './quarter-labels';
+import {
+  describeAmountDue,
+  getCarryoverTarget,
+  STATUS_APPEARANCES,
+} from './quarter-labels';
 
-function getCaption(summary: QuarterSummary, today: CalendarDate): string {
-  const { status, payments, quarter, taxYear } = summary;
+function describeTiming(
+  { status, dueDate, deadline }: QuarterSummary,
+  today: CalendarDate,
+): string {
+  if (status === 'paid') return 'paid';
+  return today > deadline
+    ? `was due ${formatDate(dueDate, today)}`
+    : `due ${formatWeekdayDate(dueDate, today)}`;
+}
+
+function describePayments(
+  summary: QuarterSummary,
+  today: CalendarDate,
+  money: MoneyFormatter,
+): string {
+  const { payments, amountDue } = summary;
+  const description =
+    payments.length === 1 && payments[0]
+      ? `Sent on ${formatDate(payments[0].date, today)}`
+      : `Sent in ${payments.length} payments`;
+  return amountDue > 0
+    ? `${description} · ${money.formatShort(amountDue)} left for ${getCarryoverTarget(summary)}`
+    : description;
+}
+
+function getCaption(
+  summary: QuarterSummary,
+  today: CalendarDate,
+  money: MoneyFormatter,
+): string {
+  const { status, quarter, taxYear } = summary;
   switch (status) {
     case 'upcoming':
     case 'dueSoon':
     case 'overdue':
-      return describeAmountDue(summary);
+      return describeAmountDue(summary, money);
     case 'paid':
-      return payments.length === 1 && payments[0]
-        ? `Paid on ${formatDate(payments[0].date, today)}`
-        : `Paid in ${payments.length} payments`;
+      return describePayments(summary, today, money);
     case 'waived':
-      return 'You marked that nothing is due this quarter';
+      return 'You chose to send nothing this quarter';
     case 'carriedOver':
       return quarter === 4
         ? `What was unpaid is due with your ${taxYear} tax return`
@@ -45,11 +77,8 @@ interface QuarterHeadlineProps {
 /** The top of a deep card: the due date, the amount or the outcome, and why. */
 export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
   const today = useToday();
-  const { status, dueDate, deadline, amountDue, paid } = summary;
-  const timing =
-    today > deadline
-      ? `was due ${formatDate(dueDate, today)}`
-      : `due ${formatWeekdayDate(dueDate, today)}`;
+  const money = useMoney();
+  const { status, amountDue, paid } = summary;
   return (
     <>
       <View style={styles.header}>
@@ -58,7 +87,7 @@ export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
           color={status === 'overdue' ? 'onDeepDanger' : 'onDeepMuted'}
           style={styles.title}
         >
-          {formatQuarter(summary)} · {timing}
+          {formatQuarter(summary)} · {describeTiming(summary, today)}
         </Text>
         {hasChevron && (
           <Icon source={ChevronRight} color="onDeepMuted" size={18} />
@@ -75,7 +104,7 @@ export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
         </Text>
       )}
       <Text variant="caption" color="onDeepMuted">
-        {getCaption(summary, today)}
+        {getCaption(summary, today, money)}
       </Text>
     </>
   );

@@ -5,6 +5,7 @@ import {
   formatDateRange,
   getQuarterRange,
   isPaymentOptional,
+  type MoneyFormatter,
   type QuarterKey,
   type QuarterStatus,
   type QuarterSummary,
@@ -27,7 +28,7 @@ export const STATUS_APPEARANCES: Record<
   dueSoon: { label: 'Due soon', icon: Bell, tone: 'tax' },
   overdue: { label: 'Overdue', icon: TriangleAlert, tone: 'danger' },
   paid: { label: 'Paid', icon: Check, tone: 'good' },
-  waived: { label: 'Not needed', icon: Minus, tone: 'neutral' },
+  waived: { label: 'Skipped', icon: Minus, tone: 'neutral' },
   carriedOver: { label: 'Carried over', icon: ArrowRight, tone: 'caution' },
   untracked: { label: 'No record', icon: Minus, tone: 'neutral' },
   notNeeded: { label: 'Not needed', icon: Minus, tone: 'neutral' },
@@ -62,13 +63,32 @@ export function describeTimeLeft(
   return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }
 
+/** Names the payment that includes what the quarter leaves unpaid. */
+export function getCarryoverTarget({ quarter }: QuarterKey): string {
+  return quarter === 4 ? 'your return' : `Q${quarter + 1}`;
+}
+
+function describeCoverage(
+  { coveredAmount, uncoveredAmount }: QuarterSummary,
+  money: MoneyFormatter,
+): string {
+  if (uncoveredAmount === 0) return 'all in your reserve';
+  return coveredAmount > 0
+    ? `${money.formatShort(coveredAmount)} reserved so far`
+    : 'nothing reserved yet';
+}
+
 /** Says in a few words where `amountDue` comes from. */
-export function describeAmountDue(summary: QuarterSummary): string {
+export function describeAmountDue(
+  summary: QuarterSummary,
+  money: MoneyFormatter,
+): string {
   const { amountDue, reserved, reservedToDate } = summary;
   const period = formatIncomePeriod(summary);
   if (amountDue === 0 && isPaymentOptional(summary))
     return 'No payment is needed to avoid a penalty';
-  if (summary.safeHarborTopUp > 0) return 'The least that avoids a penalty';
+  if (summary.safeHarborTopUp > 0)
+    return `IRS minimum · ${describeCoverage(summary, money)}`;
   if (reservedToDate === 0) return `Nothing reserved for ${period}`;
   if (amountDue === reserved) return `Reserved from ${period} income`;
   return amountDue > reserved

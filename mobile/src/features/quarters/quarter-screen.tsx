@@ -3,9 +3,16 @@ import {
   isAwaitingPayment,
   type QuarterStatus,
 } from '@ebbwise/core';
+import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 
-import { Button, DeepCard, NotFoundScreen, Screen } from '../../components';
+import {
+  Banner,
+  Button,
+  DeepCard,
+  NotFoundScreen,
+  Screen,
+} from '../../components';
 import { PermissionNotice } from '../notifications';
 import { AmountSection } from './amount-section';
 import { HowToPaySection } from './how-to-pay-section';
@@ -39,12 +46,20 @@ export function QuarterScreen() {
           onPress={() => openPaymentForm(summary)}
         />
       </DeepCard>
+      {summary.status === 'overdue' && (
+        <Banner
+          tone="tax"
+          icon={Info}
+          title="You can still pay it"
+          message="A late payment’s penalty works like interest. It grows a little each day, and stops when you pay."
+        />
+      )}
       <QuarterActions summary={summary} />
       <PaymentsSection summary={summary} />
       {hasAmount && <AmountSection summary={summary} />}
       {hasAmount && <SafeHarborSection summary={summary} />}
+      {isAwaiting && <HowToPaySection summary={summary} />}
       <PeriodSection summary={summary} />
-      {isAwaiting && <HowToPaySection taxYear={summary.taxYear} />}
       {isAwaiting && <PermissionNotice />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import {
   formatDate,
   formatQuarter,
   getUpcomingQuarter,
+  isSameQuarter,
   listQuarterKeys,
   type MoneyFormatter,
   type QuarterSummary,
@@ -28,14 +29,21 @@ const MARKER_SIZE = 32;
 /** A larger amount does not fit a quarter of the card's width. */
 const MAX_UNABBREVIATED_AMOUNT = 999_999_00;
 
+interface TimelineStepProps {
+  summary: QuarterSummary;
+  /** True for the earliest quarter that awaits payment. */
+  isNext: boolean;
+}
+
 function describeStatus(
-  summary: QuarterSummary,
+  { summary, isNext }: TimelineStepProps,
   today: CalendarDate,
   money: MoneyFormatter,
 ): string {
   const { status, paid } = summary;
   if (status === 'dueSoon' || isApproaching(summary, today))
     return upperFirst(describeTimeLeft(summary, today));
+  if (status === 'upcoming') return isNext ? 'Next' : 'Later';
   if (status !== 'paid') return STATUS_APPEARANCES[status].label;
   return paid > MAX_UNABBREVIATED_AMOUNT
     ? money.formatCompact(paid)
@@ -47,16 +55,17 @@ function Connector({ isVisible }: { isVisible: boolean }) {
   return <View style={[styles.connector, isVisible && { backgroundColor }]} />;
 }
 
-function TimelineStep({ summary }: { summary: QuarterSummary }) {
+function TimelineStep({ summary, isNext }: TimelineStepProps) {
   const colors = useColors();
   const today = useToday();
   const widthClass = useWidthClass();
   const isOneRow = widthClass !== 'stacked';
   const { quarter, status, dueDate } = summary;
   const { icon, tone } = STATUS_APPEARANCES[status];
-  const { foreground, background } = TONES[tone];
+  const { foreground, background } =
+    TONES[isNext && status === 'upcoming' ? 'tax' : tone];
   const dueDay = formatDate(dueDate, dueDate);
-  const detail = describeStatus(summary, today, useMoney());
+  const detail = describeStatus({ summary, isNext }, today, useMoney());
 
   return (
     <Touchable
@@ -115,7 +124,11 @@ export function QuarterTimeline({
       </Text>
       <View style={styles.steps}>
         {summaries.map((summary) => (
-          <TimelineStep key={summary.quarter} summary={summary} />
+          <TimelineStep
+            key={summary.quarter}
+            summary={summary}
+            isNext={isSameQuarter(summary, nextPayment)}
+          />
         ))}
       </View>
     </Card>

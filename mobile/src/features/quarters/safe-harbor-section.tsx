@@ -1,6 +1,7 @@
 import {
   ESTIMATED_TAX_THRESHOLD,
   formatRate,
+  isAwaitingPayment,
   type MoneyFormatter,
   type QuarterKey,
   type QuarterSummary,
@@ -34,6 +35,11 @@ const REQUIRED_SHARE_LABELS = {
 interface SafeHarborProps {
   safeHarbor: SafeHarbor;
   quarterKey: QuarterKey;
+}
+
+function getNoPaymentTitle({ amountDue, paid }: QuarterSummary): string {
+  if (paid > 0) return 'Nothing more is needed now';
+  return amountDue > 0 ? 'This payment can wait' : 'No payment is needed';
 }
 
 function explainNoPayment(
@@ -81,7 +87,7 @@ function MinimumCard({
       <Divider />
       <ValueLine
         isTotal
-        label="The least to send"
+        label="IRS minimum"
         value={money.format(safeHarbor.minimumPayment)}
         testID="minimum-payment"
       />
@@ -103,6 +109,7 @@ export function SafeHarborSection({ summary }: { summary: QuarterSummary }) {
     router.push({ pathname: '/reserve/profile', params });
 
   if (!safeHarbor) {
+    if (!isAwaitingPayment(summary.status)) return null;
     return (
       <RowGroup>
         <ListRow
@@ -135,9 +142,7 @@ export function SafeHarborSection({ summary }: { summary: QuarterSummary }) {
         <Banner
           tone="good"
           icon={ShieldCheck}
-          title={
-            summary.paid > 0 ? 'Nothing more is needed' : 'No payment is needed'
-          }
+          title={getNoPaymentTitle(summary)}
           message={explainNoPayment({ safeHarbor, quarterKey: summary }, money)}
         />
       )}

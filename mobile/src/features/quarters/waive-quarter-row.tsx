@@ -31,8 +31,8 @@ export function WaiveQuarterRow({
     <ListRow
       icon={BellOff}
       tone="action"
-      title="Nothing due this quarter"
-      subtitle="Choose this to stop its reminders"
+      title="Skip this quarter"
+      subtitle="Stops its reminders"
       hasChevron={false}
       onPress={waiveQuarter}
     />

@@ -17,6 +17,7 @@ interface IncomeTaxSheetProps {
 export function IncomeTaxSheet({ estimate, onClose }: IncomeTaxSheetProps) {
   const money = useMoney();
   const { household, baseline, forecast, incomeTax } = estimate;
+  const hasWages = household.wages > 0;
   const lines = [
     { label: 'Wages', amount: household.wages },
     {
@@ -54,20 +55,22 @@ export function IncomeTaxSheet({ estimate, onClose }: IncomeTaxSheetProps) {
         />
       </Card>
       <Card>
-        <ValueLine
-          label="Income tax on that"
-          value={money.formatRounded(household.incomeTaxBeforeCredits)}
-        />
-        {household.wages > 0 && (
-          <ValueLine
-            label="Owed on wages alone"
-            value={money.formatRounded(-baseline.incomeTaxBeforeCredits)}
-          />
+        {hasWages && (
+          <>
+            <ValueLine
+              label="Income tax on that"
+              value={money.formatRounded(household.incomeTaxBeforeCredits)}
+            />
+            <ValueLine
+              label="Owed on wages alone"
+              value={money.formatRounded(-baseline.incomeTaxBeforeCredits)}
+            />
+            <Divider />
+          </>
         )}
-        <Divider />
         <ValueLine
           isTotal
-          label="Your business adds"
+          label={hasWages ? 'Your business adds' : 'Income tax on that'}
           value={money.formatRounded(incomeTax)}
           valueColor="tax"
         />

@@ -41,7 +41,7 @@ function NoProfileState({ year }: { year: number }) {
       icon={Scale}
       tone="tax"
       title={`Is ${formatRate(reserveRate)} right for you?`}
-      message={`One rate can hold back twice your tax, or leave you thousands short. Answer a few questions to see an estimate of your US tax for ${year}, worked out on your phone.`}
+      message={`Answer a few questions to compare it with an estimate of your US tax for ${year}. It’s worked out on your phone.`}
     >
       <Button label="Check my rate" onPress={() => openTaxProfile(year)} />
     </EmptyState>
@@ -82,8 +82,12 @@ export function RateCheckScreen() {
           <SuggestedRateCard check={check} />
           <CatchUpCard year={year} />
           <ReleaseCard check={check} />
-          <AddedTaxSection estimate={check.estimate} />
-          <ProfitSection check={check} />
+          {check.status !== 'noIncome' && (
+            <>
+              <AddedTaxSection estimate={check.estimate} />
+              <ProfitSection check={check} />
+            </>
+          )}
           <ProfileCard estimate={check.estimate} />
           <EstimateNotes year={year} />
         </>

@@ -101,7 +101,11 @@ export function CatchUpCard({ year }: { year: number }) {
       : `${formatRate(reserveRate)} of`;
   return (
     <SuggestionCard
-      title={`So far, you’re ${amountText} behind`}
+      title={
+        catchUp.isOptional
+          ? `Optional: add ${amountText} now`
+          : `So far, you’re ${amountText} behind`
+      }
       reason={`Catching up covers ${target} what you’ve already earned in ${year}. Your balance would be ${money.format(catchUp.balanceAfter)}.`}
     >
       <Button

@@ -72,7 +72,7 @@ function ComparisonBars({ check }: { check: RateCheck }) {
 
 const ADVICE: Record<RateCheck['status'], string> = {
   short: 'As things stand, you’d have to find this much when you file.',
-  onTrack: 'You set aside about what you’ll owe.',
+  onTrack: 'Over the whole year, you set aside about what you’ll owe.',
   over: 'As things stand, this much more is set aside than you’ll owe.',
   noIncome: 'No business income is logged for this year.',
   settled: 'The estimate below is for comparing with your return.',

@@ -40,24 +40,31 @@ interface TotalProps {
 }
 
 function Total({ label, amount, isLoss, testID }: TotalProps) {
-  const value = useMoney().formatShort(amount);
+  const money = useMoney();
   const color = isLoss ? 'danger' : 'text';
   if (useWidthClass() !== 'regular')
     return (
       <ValueLine
         label={label}
-        value={value}
+        value={money.format(amount)}
         valueColor={color}
         testID={testID}
       />
     );
+  // Small cents let three five-figure totals share a line.
+  const [units, cents] = money.formatShort(amount).split('.');
   return (
     <View accessible>
       <Text variant="caption" color="muted">
         {label}
       </Text>
       <Text variant="figure" color={color} testID={testID} style={styles.total}>
-        {value}
+        {units}
+        {cents !== undefined && (
+          <Text variant="badge" color={color}>
+            .{cents}
+          </Text>
+        )}
       </Text>
     </View>
   );

@@ -50,13 +50,15 @@ export function BusinessTransactionsScreen() {
       <TransactionList
         transactions={transactions}
         header={
-          <Card>
-            <ValueLine
-              label={`${formatCount(transactions.length, 'transaction')} in ${year}`}
-              value={money.formatSigned(sumCashFlow(transactions))}
-              testID="business-transactions-total"
-            />
-          </Card>
+          transactions.length > 0 ? (
+            <Card>
+              <ValueLine
+                label={`${formatCount(transactions.length, 'transaction')} in ${year}`}
+                value={money.formatSigned(sumCashFlow(transactions))}
+                testID="business-transactions-total"
+              />
+            </Card>
+          ) : undefined
         }
         emptyState={
           <EmptyState
