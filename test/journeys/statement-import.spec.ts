@@ -1,7 +1,7 @@
 import { addBill, openBills } from '../pages/bills';
 import { completeOnboarding } from '../pages/onboarding';
 import {
-  chooseStatement,
+  chooseAnotherStatement,
   confirmImport,
   continueToSummary,
   getPayeeCard,
@@ -52,8 +52,7 @@ test('a statement is sorted by payee, summarized and saved with a new bill', asy
 test('the same file again has nothing to add', async ({ app }) => {
   await openStatement(app, THREE_MONTHS);
   await confirmImport(app);
-  await app.tap('Import another file');
-  await chooseStatement(app, THREE_MONTHS);
+  await chooseAnotherStatement(app, THREE_MONTHS);
 
   await expect(app.getText('Nothing new to add')).toBeVisible();
 });
@@ -117,8 +116,7 @@ test('columns assigned by hand are remembered', async ({ app }) => {
   await app.selectOption('Amount', 'How much');
   await app.tap('Continue');
   await confirmImport(app);
-  await app.tap('Import another file');
-  await chooseStatement(app, `${header}2027-03-08,870.00,Books,-30.00`);
+  await chooseAnotherStatement(app, `${header}2027-03-08,870.00,Books,-30.00`);
 
   await expect(getPayeeCard(app, 'Books')).toContainText('−$30.00');
 });
@@ -144,8 +142,7 @@ test('a file that is no statement, or too large, is refused', async ({
   await openStatement(app, '%PDF-1.7', 'statement.pdf');
   await expect(app.getText('does not look like a statement')).toBeVisible();
 
-  await app.tap('Choose another file');
-  await chooseStatement(app, 'x'.repeat(21 * 1024 * 1024));
+  await chooseAnotherStatement(app, 'x'.repeat(21 * 1024 * 1024));
   await expect(app.getText('This file is over 20 MB')).toBeVisible();
 });
 

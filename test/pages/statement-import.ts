@@ -12,6 +12,14 @@ export async function chooseStatement(
   await pickFile(app, 'Choose a file', { name, content: text });
 }
 
+/** Starts on a screen that ends an import, whether it was saved or refused. */
+export async function chooseAnotherStatement(app: App, text: string) {
+  await pickFile(app, /^(Choose|Import) another file$/, {
+    name: 'statement.csv',
+    content: text,
+  });
+}
+
 /** Starts on Transactions or an empty Overview. */
 export async function openStatement(app: App, text: string, name?: string) {
   await app.tap('Import a statement');

@@ -10,12 +10,12 @@ import {
   type ImportReview,
   type ReviewOptions,
 } from '@ebbwise/core';
-import FileX from 'lucide-react-native/icons/file-x';
 import { useCallback, useState } from 'react';
 
-import { Button, EmptyState, Screen } from '../../components';
+import { type PressHandler, Screen } from '../../components';
 import { useLedger, useToday } from '../../store';
-import type { StatementFile } from './choose/choose-file-step';
+import type { StatementFile } from './choose/pick-statement';
+import { RefusalStep } from './choose/refusal-step';
 import { ProgressState } from './progress-state';
 import { ColumnsStep } from './questions/columns-step';
 import { CurrencyQuestion, ReadingQuestion } from './questions/questions';
@@ -45,11 +45,17 @@ function* readAndReview(
 interface ReadStepProps {
   file: StatementFile;
   onSaved: (outcome: ImportOutcome) => void;
+  onChooseFile: PressHandler;
   onRestart: () => void;
 }
 
 /** Reads the file, asks what it leaves open, and then starts the review. */
-export function ReadStep({ file, onSaved, onRestart }: ReadStepProps) {
+export function ReadStep({
+  file,
+  onSaved,
+  onChooseFile,
+  onRestart,
+}: ReadStepProps) {
   // Snapshots: a sync or midnight must not restart a review in progress.
   const [ledger] = useState(useLedger());
   const [today] = useState(useToday());
@@ -88,16 +94,10 @@ export function ReadStep({ file, onSaved, onRestart }: ReadStepProps) {
   const { statement } = review;
   if (statement.refusal) {
     return (
-      <Screen title="Import a statement">
-        <EmptyState
-          icon={FileX}
-          tone="danger"
-          title="That file can’t be imported"
-          message={STATEMENT_REFUSALS[statement.refusal]}
-        >
-          <Button label="Choose another file" onPress={onRestart} />
-        </EmptyState>
-      </Screen>
+      <RefusalStep
+        message={STATEMENT_REFUSALS[statement.refusal]}
+        onChooseFile={onChooseFile}
+      />
     );
   }
 
@@ -143,6 +143,7 @@ export function ReadStep({ file, onSaved, onRestart }: ReadStepProps) {
       review={review}
       onEditColumns={() => setIsEditingColumns(true)}
       onSaved={onSaved}
+      onChooseFile={onChooseFile}
       onRestart={onRestart}
     />
   );

@@ -1,69 +1,29 @@
-import { MAX_STATEMENT_BYTES, STATEMENT_REFUSALS } from '@ebbwise/core';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
-import FileX from 'lucide-react-native/icons/file-x';
 import Download from 'lucide-react-native/icons/download';
 import Tags from 'lucide-react-native/icons/tags';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
-  Banner,
   Button,
   DeepCard,
   ListRow,
+  type PressHandler,
   RowGroup,
   Screen,
   Text,
 } from '../../../components';
-import { useServices } from '../../../store';
 import { ImportHistory } from './import-history';
 
-export interface StatementFile {
-  name: string;
-  text: string;
-}
-
 export function ChooseFileStep({
-  onChoose,
+  onChooseFile,
 }: {
-  onChoose: (file: StatementFile) => void;
+  onChooseFile: PressHandler;
 }) {
-  const { files } = useServices();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  const chooseFile = async () => {
-    setErrorMessage(null);
-    try {
-      const file = await files.pick();
-      if (!file) return;
-      if (file.size > MAX_STATEMENT_BYTES) {
-        setErrorMessage(STATEMENT_REFUSALS.tooLarge);
-        return;
-      }
-      onChoose({ name: file.name, text: await file.readText() });
-    } catch (error) {
-      console.warn('Failed to read the chosen statement', error);
-      setErrorMessage(
-        'It couldn’t be opened. Save a copy to this phone, then choose that.',
-      );
-    }
-  };
-
-  const footer = (
-    <>
-      {errorMessage && (
-        <Banner
-          tone="danger"
-          icon={FileX}
-          title="That file can’t be imported"
-          message={errorMessage}
-        />
-      )}
-      <Button label="Choose a file" onPress={chooseFile} />
-    </>
-  );
   return (
-    <Screen title="Import a statement" footer={footer}>
+    <Screen
+      title="Import a statement"
+      footer={<Button label="Choose a file" onPress={onChooseFile} />}
+    >
       <DeepCard style={styles.introduction}>
         <Text variant="figure" color="onDeep">
           Months of history, in minutes

@@ -28,7 +28,7 @@ export function ImportHistory() {
             icon={FileText}
             title={fileName}
             subtitle={`${formatDate(date, today)} · ${formatCount(rowCount, 'row')}`}
-            trailing={
+            accessory={
               <LinkButton
                 label="Undo"
                 aria-label={`Undo ${fileName}`}

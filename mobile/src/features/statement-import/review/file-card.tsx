@@ -91,7 +91,7 @@ export function FileCard({ fileName, review, onEditColumns }: FileCardProps) {
             ? `${rowCount} · ${formatDateRange(range, today)}`
             : rowCount
         }
-        trailing={
+        accessory={
           columns.length > 0 && (
             <LinkButton label="Columns" onPress={onEditColumns} />
           )

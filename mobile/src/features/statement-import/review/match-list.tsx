@@ -43,7 +43,7 @@ function MatchDescription({ match }: { match: Match | undefined }) {
   if (kind === 'processorFile') return `${MATCH_LABELS[kind]} ${name}`;
   const details = [
     name,
-    `${money.formatSigned(amount)} on ${formatDate(date, today)}`,
+    `${money.format(Math.abs(amount))} on ${formatDate(date, today)}`,
   ];
   return `${MATCH_LABELS[kind]}: ${details.filter(Boolean).join(', ')}`;
 }

@@ -2,18 +2,23 @@ import type { ImportReview } from '@ebbwise/core';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import type { PropsWithChildren } from 'react';
 
-import { Button, EmptyState, Screen } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  type PressHandler,
+  Screen,
+} from '../../../components';
 
 interface NothingNewStepProps extends PropsWithChildren {
   review: ImportReview;
   onReview: () => void;
-  onRestart: () => void;
+  onChooseFile: PressHandler;
 }
 
 export function NothingNewStep({
   review,
   onReview,
-  onRestart,
+  onChooseFile,
   children,
 }: NothingNewStepProps) {
   const hasDuplicates = review.duplicates.length > 0;
@@ -30,7 +35,7 @@ export function NothingNewStep({
             : 'This file has no income or spending to import.'
         }
       >
-        <Button label="Choose another file" onPress={onRestart} />
+        <Button label="Choose another file" onPress={onChooseFile} />
         {review.groups.length > 0 && (
           <Button
             label="Review the rows left out"

@@ -1,4 +1,5 @@
 import {
+  formatDate,
   formatQuarter,
   getGroupChoice,
   getPaymentQuarter,
@@ -18,6 +19,7 @@ import {
   SegmentedControl,
   Sheet,
 } from '../../../components';
+import { useToday } from '../../../store';
 import { DatedRow } from '../dated-row';
 import { type DecisionProps, setMembership } from './decision-props';
 
@@ -84,6 +86,7 @@ export function PayeeSheet({
   onDecide,
   onClose,
 }: PayeeSheetProps) {
+  const today = useToday();
   const { choices, excludedIds } = decisions;
   const choice = getGroupChoice(group, decisions);
 
@@ -106,6 +109,9 @@ export function PayeeSheet({
           description={note}
           date={date}
           amount={amount}
+          // One payee's descriptions are alike, so the date leads.
+          title={formatDate(date, today)}
+          subtitle={note || undefined}
           leading={checkbox}
         />
         {choice.treatment === 'taxPayment' && isIncluded && (

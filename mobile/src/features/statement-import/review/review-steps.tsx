@@ -10,7 +10,12 @@ import {
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState } from 'react';
 
-import { Button, ConfirmSheet, Screen } from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  type PressHandler,
+  Screen,
+} from '../../../components';
 import type { ImportOutcome } from '../summary/done-step';
 import { SummaryStep } from '../summary/summary-step';
 import { BillOfferList } from './bill-offer-list';
@@ -22,6 +27,7 @@ import { PayeeList } from './payee-list';
 interface ReviewStepsProps extends Omit<ImportInput, 'decisions'> {
   onEditColumns: () => void;
   onSaved: (outcome: ImportOutcome) => void;
+  onChooseFile: PressHandler;
   onRestart: () => void;
 }
 
@@ -31,6 +37,7 @@ export function ReviewSteps({
   review,
   onEditColumns,
   onSaved,
+  onChooseFile,
   onRestart,
 }: ReviewStepsProps) {
   const [decisions, setDecisions] = useState(DEFAULT_DECISIONS);
@@ -70,7 +77,7 @@ export function ReviewSteps({
       <NothingNewStep
         review={review}
         onReview={() => setIsReviewing(true)}
-        onRestart={onRestart}
+        onChooseFile={onChooseFile}
       >
         {fileCard}
       </NothingNewStep>

@@ -18,6 +18,7 @@ import {
   formatCount,
   goBack,
   ListRow,
+  type PressHandler,
   RowGroup,
   Screen,
   useMoney,
@@ -37,11 +38,13 @@ export interface ImportOutcome {
 
 interface DoneStepProps {
   outcome: ImportOutcome;
+  onChooseFile: PressHandler;
   onRestart: () => void;
 }
 
 export function DoneStep({
   outcome: { importId, summary },
+  onChooseFile,
   onRestart,
 }: DoneStepProps) {
   const money = useMoney();
@@ -102,7 +105,7 @@ export function DoneStep({
         <ListRow
           icon={Download}
           title="Import another file"
-          onPress={onRestart}
+          onPress={onChooseFile}
         />
       </RowGroup>
       {isConfirmingUndo && (

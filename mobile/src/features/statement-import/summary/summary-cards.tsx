@@ -39,7 +39,7 @@ export function SummaryCards({ summary, problemCount }: SummaryCardsProps) {
     'New bills': summary.newBillCount,
     'Bank rows this file replaces': summary.supersededCount,
     'Already in Ebbwise': summary.knownCount,
-    'Left out': summary.excludedCount,
+    'Rows left out': summary.excludedCount,
     'Couldn’t be read': problemCount,
   }).filter(([, count]) => count > 0);
 
