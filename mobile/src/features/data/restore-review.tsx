@@ -91,7 +91,7 @@ function RestoreLosses({ removed, overwritten }: RestorePreview) {
       <RowGroup>
         <ExportAllRow
           title="Export what’s here first"
-          subtitle="So that you can go back to it"
+          subtitle="In case you want it back"
         />
       </RowGroup>
     </>
@@ -117,7 +117,7 @@ function LatestTransactions({
           key={transaction.id}
           variant="caption"
           color="muted"
-          numberOfLines={1}
+          numberOfLines={3}
         >
           {[
             formatDate(transaction.date, today),

@@ -1,14 +1,13 @@
 import { dismissCelebration, type Goal } from '@ebbwise/core';
 import { useFocusEffect } from 'expo-router';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import X from 'lucide-react-native/icons/x';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import {
   Banner,
-  IconButton,
+  LinkButton,
   playSuccessHaptic,
   useMoney,
 } from '../../components';
@@ -40,11 +39,9 @@ export function Celebration({ goal }: { goal: Goal }) {
         icon={PartyPopper}
         title="You did it!"
         message={`${goal.name} has reached ${money.formatShort(goal.target)}.`}
-        trailing={
-          <IconButton
+        actions={
+          <LinkButton
             label="Dismiss"
-            icon={X}
-            variant="plain"
             onPress={() => commit(dismissCelebration, goal.id)}
           />
         }

@@ -21,6 +21,14 @@ export function CompanionAppsScreen() {
 
   return (
     <Screen title="Companion apps">
+      {!isSyncOn && (
+        <Banner
+          tone="caution"
+          icon={CloudOff}
+          title="Sync is needed for this"
+          message="Invoices arrive through sync, which isn’t on for this device."
+        />
+      )}
       <RowGroup>
         <SwitchRow
           icon={FileCheck}
@@ -35,16 +43,7 @@ export function CompanionAppsScreen() {
           ? 'When your invoicing app marks an invoice paid, it shows up here as business income, with its tax set aside.'
           : 'Paid invoices wait until you turn this back on. To stop an app from sending them, revoke its key.'}
       </Footnote>
-      {isSyncOn ? (
-        <CompanionKeysSection />
-      ) : (
-        <Banner
-          tone="neutral"
-          icon={CloudOff}
-          title="Sync is needed for this"
-          message="Invoices arrive through sync, which isn’t on for this device."
-        />
-      )}
+      {isSyncOn && <CompanionKeysSection />}
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export function GrantList<Item extends Grant>(props: GrantListProps<Item>) {
       tone="action"
       title={getName(grant)}
       subtitle={getSubtitle(grant)}
-      trailing={
+      accessory={
         canRevoke(grant) && (
           <LinkButton
             label="Revoke"

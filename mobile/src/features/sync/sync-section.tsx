@@ -39,7 +39,7 @@ export function SyncSection() {
             tone="good"
             title="Synced"
             subtitle={lastSyncLabel}
-            trailing={<SyncNowButton label="Sync now" />}
+            accessory={<SyncNowButton label="Sync now" />}
           />
         )}
         {isSyncOn && (
@@ -76,7 +76,11 @@ export function SyncSection() {
           icon={FileCheck}
           tone="good"
           title="Companion apps"
-          subtitle={`Importing paid invoices is ${importInvoices ? 'on' : 'off'}`}
+          subtitle={
+            isSyncOn
+              ? `Invoice import is ${importInvoices ? 'on' : 'off'}`
+              : 'Invoice import needs sync'
+          }
           onPress={() => router.push('/settings/companion-apps')}
         />
       </RowGroup>

@@ -33,7 +33,7 @@ export function GoalFields({ autoFocus }: { autoFocus?: boolean }) {
           control={control}
           name="name"
           label="Name"
-          placeholder="Emergency fund, laptop…"
+          placeholder="What it’s for"
         />
         <ShareField />
         <DateField
@@ -56,11 +56,11 @@ export function GoalFields({ autoFocus }: { autoFocus?: boolean }) {
           <SwitchField
             control={control}
             name="isStartingAmountInBalance"
-            label="It’s part of my balance"
+            label="Take it from my balance"
             hint={
               isInBalance
                 ? 'It’s set aside, so less is free to use.'
-                : 'It’s kept elsewhere, so your balance stays the same.'
+                : 'Leave this off for money you keep elsewhere.'
             }
           />
         )}
