@@ -4,12 +4,14 @@ import {
   createPaySchedule,
   deleteTransaction,
   recalculatePeriod,
+  undoImport,
   updateSettings,
 } from '@ebbwise/core';
 import fc from 'fast-check';
 
 import { LedgerBuilder } from '../../dev/samples/ledger-builder';
 import { addTransfer, openAppOn, START_DATE } from './goal-ledgers';
+import { createBankCsv, importText } from './statements';
 
 const pickItem = (items, index) => items[index % items.length];
 
@@ -31,6 +33,19 @@ const ACTIONS = {
     builder.addBill(amount, addDays(builder.today, dayCount), {
       isAutopay: dayCount % 2 === 0,
     }),
+  importStatement: (builder, { amount, date }) =>
+    importText(
+      builder,
+      createBankCsv(
+        `${date},Payout,${(amount / 100).toFixed(2)}`,
+        `${builder.today},Fuel,-41.37`,
+      ),
+    ),
+  undoImport: (builder, { index }) =>
+    builder.commit(
+      undoImport,
+      pickItem(builder.ledger.statementImports, index)?.id,
+    ),
   spendFromGoal: (builder, { amount, goalId }) =>
     builder.addExpense(amount, { goalId }),
   deposit: (builder, { amount, goalId }) =>

@@ -1,7 +1,15 @@
-import { deleteTransaction, undoImport } from '@ebbwise/core';
+import {
+  createPaySchedule,
+  deleteTransaction,
+  findGoalState,
+  saveGoal,
+  undoImport,
+  updateSettings,
+} from '@ebbwise/core';
 
 import { createBankCsv, importText, listAmounts } from '../support/statements';
 import { FakeBackend } from './support/fake-backend';
+import { DAY_MS } from './support/samples';
 import { createDevicePair, syncInOrder } from './support/test-device';
 
 const STATEMENT = createBankCsv(
@@ -44,4 +52,37 @@ test('a row deleted on one device stays deleted when the other imports it again'
   await importOnTablet();
 
   expect(listAmounts(phone)).toEqual([800_00]);
+});
+
+test('a closed period counts the statements that two offline devices import', async () => {
+  await phone.commit(updateSettings, {
+    reserveRate: 0,
+    payMode: 'schedule',
+    paySchedule: createPaySchedule('weekly', '2026-03-02'),
+  });
+  await phone.commit(saveGoal, {
+    id: 'fund',
+    name: 'Emergency fund',
+    target: 1000_00,
+    share: 50_00,
+    deadline: null,
+    isActive: true,
+    startingAmount: 0,
+  });
+  await syncInOrder(phone, tablet);
+
+  for (const [device, row] of [
+    [phone, '2026-03-03,Rides payout,400.00'],
+    [tablet, '2026-03-06,Delivery payout,200.00'],
+  ]) {
+    device.now += 9 * DAY_MS;
+    await device.launch();
+    importText(device, createBankCsv(row));
+  }
+  await syncInOrder(phone, tablet, phone, tablet, phone);
+
+  const savedAmounts = [phone, tablet].map(
+    ({ ledger }) => findGoalState(ledger, 'fund').saved,
+  );
+  expect(savedAmounts).toEqual([300_00, 300_00]);
 });

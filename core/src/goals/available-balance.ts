@@ -44,18 +44,20 @@ function getBillHorizon(ledger: Ledger, today: CalendarDate): CalendarDate {
     : getCurrentPeriod(ledger, today).end;
 }
 
-/**
- * Returns, for each of the ascending period `ends`, the balance on that day
- * less the bills then unpaid. For a past day it is at most today's balance less
- * the bills that it has to cover, which excludes money spent since that day.
- */
-export function listAvailableBalances(
+interface AvailableBalances {
+  /** The balance on each period's last day, less the bills then unpaid. */
+  atEnds: Cents[];
+  /** Today's balance, less the bills that it has to cover. */
+  current: Cents;
+}
+
+/** `ends` are the last days of periods, in ascending order. */
+export function getAvailableBalances(
   ledger: Ledger,
   ends: readonly CalendarDate[],
   today: CalendarDate,
-): Cents[] {
-  const [firstEnd] = ends;
-  if (!firstEnd) return [];
+): AvailableBalances {
+  const [firstEnd = today] = ends;
   const billHorizon = getBillHorizon(ledger, today);
   const debts = listBillDebts(ledger, {
     start: firstEnd,
@@ -67,19 +69,19 @@ export function listAvailableBalances(
         ({ dueDate, paidOn }) => dueDate <= dueBy && paidOn > unpaidOn,
       ),
     );
-  const availableToday =
+  const current =
     getBalance(ledger, today).balance - sumDebts(billHorizon, today);
 
   // Rolling forward reads each transaction once, however many periods there are.
   let balance = getBalance(ledger, firstEnd).balance;
   let previousEnd = firstEnd;
-  return ends.map((end) => {
+  const atEnds = ends.map((end) => {
     balance += getBalanceChange(ledger, {
       start: addDays(previousEnd, 1),
       end,
     });
     previousEnd = end;
-    const available = balance - sumDebts(end, end);
-    return end < today ? Math.min(available, availableToday) : available;
+    return balance - sumDebts(end, end);
   });
+  return { atEnds, current };
 }

@@ -1,7 +1,11 @@
+import { maxBy } from 'es-toolkit/array';
+
 import {
+  addDays,
   type CalendarDate,
   countDaysBetween,
   type DateRange,
+  getLaterDate,
   toCalendarDate,
 } from '../dates';
 import { type Change, mergeChanges } from '../ledger/change';
@@ -10,7 +14,7 @@ import { type Cents, sumAmounts } from '../money';
 import { updateSettings } from '../settings/settings-rules';
 import { listPaidAllocations } from './close-status';
 import { listEffectiveCloses } from './closes';
-import type { Allocation } from './goal-records';
+import type { Allocation, PeriodClose } from './goal-records';
 
 const MAX_NOTICE_AGE_DAYS = 7;
 
@@ -37,7 +41,7 @@ export function findCloseNotice(
         MAX_NOTICE_AGE_DAYS &&
       sumAmounts(allocations) > 0,
   );
-  const latest = unseenCloses.at(-1);
+  const latest = maxBy(unseenCloses, ({ postedAt }) => postedAt);
   if (!latest) return null;
 
   const closes = unseenCloses.filter(
@@ -48,17 +52,34 @@ export function findCloseNotice(
   if (total === 0) return null;
   return {
     closeIds: closes.map(({ id }) => id),
-    range: { start: (closes[0] ?? latest).date, end: latest.end },
+    range: { start: latest.date, end: (closes.at(-1) ?? latest).end },
     allocations,
     total,
   };
 }
 
+/** Also dismisses later closes, which were reported before those in the notice ran again. */
 export function dismissCloseNotice(
   ledger: Ledger,
   { range }: CloseNotice,
 ): Change {
-  return updateSettings(ledger, { closeNoticeDismissedThrough: range.end });
+  const closeNoticeDismissedThrough = ledger.periodCloses
+    .filter(({ status }) => status === 'automatic')
+    .map(({ end }) => end)
+    .reduce(getLaterDate, range.end);
+  return updateSettings(ledger, { closeNoticeDismissedThrough });
+}
+
+/** Reverts the dismissal of the ascending `closes`, so that their new amounts are reported. */
+export function restoreCloseNotice(
+  ledger: Ledger,
+  [firstClose]: readonly PeriodClose[],
+): Change {
+  const dismissedThrough = ledger.settings.closeNoticeDismissedThrough ?? '';
+  if (!firstClose || firstClose.end > dismissedThrough) return {};
+  return updateSettings(ledger, {
+    closeNoticeDismissedThrough: addDays(firstClose.date, -1),
+  });
 }
 
 /** Empties the closes instead of deleting them, or they would run again at once. */

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 
 import { listOccurrences } from '../bills/occurrences';
 import { findPartitionIndex } from '../collections';
@@ -8,21 +8,26 @@ import {
   type DateRange,
   getEarlierDate,
   isInRange,
+  toCalendarDate,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import { type PeriodSummary, summarizePeriod } from '../periods/leftover';
 import { isReceivedIncome } from '../transactions/transaction';
 import { allocateLeftover, type GoalClaim } from './allocation';
-import { listAvailableBalances } from './available-balance';
+import { getAvailableBalances } from './available-balance';
 import { isUnclosedIncome } from './closed-incomes';
+import { omitCloses } from './closes';
+import { getGoalAmount } from './goal-movements';
 import type { PeriodClose } from './goal-records';
-import { type GoalState, listGoalStates } from './goal-states';
+import { findGoalState, type GoalState, listGoalStates } from './goal-states';
 
 type CloseFigures = Pick<
   PeriodClose,
   'incomeIds' | 'leftover' | 'otherSpending'
 >;
+
+type GoalShares = NonNullable<PeriodClose['shares']>;
 
 /** What closing `range` would do. */
 export interface ClosePlan
@@ -31,6 +36,10 @@ export interface ClosePlan
   total: Cents;
   /** The balance after the allocations and the unpaid bills. */
   resultingBalance: Cents;
+  shares: GoalShares;
+  earlierTotal: Cents;
+  /** True if today's balance, not that of the last day of `range`, cut a claim. */
+  isLimitedByCurrentBalance: boolean;
 }
 
 export interface CloseOptions {
@@ -39,6 +48,8 @@ export interface CloseOptions {
   ignoresBalanceLimit?: boolean;
   /** Goals that take part even if they are paused. */
   includedGoalIds?: readonly string[];
+  /** Automatic closes to run again. Each is replaced by the plan for its days. */
+  previousCloses?: readonly PeriodClose[];
 }
 
 /** The leftover is before any allocation, and omits incomes that another close has used. */
@@ -73,30 +84,80 @@ function getRemainingFrom(
   return goal.target - peakProgress;
 }
 
+/** A close that runs again keeps its shares, so a later pause or edit does not reach back. */
+function listShares(
+  ledger: Ledger,
+  range: DateRange,
+  previousClose: PeriodClose | undefined,
+  { today, includedGoalIds = [] }: CloseOptions,
+): GoalShares {
+  if (previousClose) {
+    const { allocations, shares = allocations } = previousClose;
+    return shares.map(({ goalId, share }) => ({ goalId, share }));
+  }
+  const allocatedOn = getEarlierDate(range.end, today);
+  return listGoalStates(ledger)
+    .filter((state) => getRemainingFrom(state, allocatedOn) > 0)
+    .map(({ goal }) => goal)
+    .filter(({ share, startDate }) => share > 0 && startDate <= range.end)
+    .filter(({ id, isPaused }) => !isPaused || includedGoalIds.includes(id))
+    .map(({ id, share }) => ({ goalId: id, share }));
+}
+
+function listClaims(
+  ledger: Ledger,
+  shares: GoalShares,
+  date: CalendarDate,
+  plannedByGoal: ReadonlyMap<string, Cents>,
+): GoalClaim[] {
+  return shares.flatMap(({ goalId, share }) => {
+    const state = findGoalState(ledger, goalId);
+    if (!state) return [];
+    const planned = plannedByGoal.get(goalId) ?? 0;
+    const remaining = getRemainingFrom(state, date) - planned;
+    return remaining > 0 ? { goal: { ...state.goal, share }, remaining } : [];
+  });
+}
+
+/** Returns what `close` had allocated before `today`. */
+function getEarlierTotal(
+  ledger: Ledger,
+  close: PeriodClose,
+  today: CalendarDate,
+): Cents {
+  return toCalendarDate(close.postedAt) === today
+    ? (close.earlierTotal ?? 0)
+    : getGoalAmount(ledger, close);
+}
+
 /** Plans a close of each of the ascending `ranges`. Each plan assumes the earlier ones. */
 export function planCloses(
-  ledger: Ledger,
+  storedLedger: Ledger,
   ranges: readonly DateRange[],
-  { today, ignoresBalanceLimit, includedGoalIds = [] }: CloseOptions,
+  options: CloseOptions,
 ): ClosePlan[] {
+  const { today, ignoresBalanceLimit, previousCloses = [] } = options;
   const [first] = ranges;
   const last = ranges.at(-1);
   if (!first || !last) return [];
+  const ledger = omitCloses(storedLedger, previousCloses);
   const occurrences = listOccurrences(ledger, {
     start: first.start,
     end: last.end,
   });
-  const states = listGoalStates(ledger).filter(
-    ({ goal: { id, share, isPaused } }) =>
-      share > 0 && (!isPaused || includedGoalIds.includes(id)),
-  );
   const ends = ranges.map(({ end }) => end);
-  const availableBalances = listAvailableBalances(ledger, ends, today);
+  const balances = getAvailableBalances(ledger, ends, today);
   const plannedByGoal = new Map<string, Cents>();
-  const getPlanned = (goalId: string) => plannedByGoal.get(goalId) ?? 0;
   let plannedTotal = 0;
+  // What the closes that are yet to be planned can keep, whatever today's balance.
+  let reservedTotal = sumBy(previousCloses, (close) =>
+    getEarlierTotal(storedLedger, close, today),
+  );
 
   return ranges.map((range, index) => {
+    const previousClose = previousCloses.find(
+      ({ date }) => date === range.start,
+    );
     const allocatedOn = getEarlierDate(range.end, today);
     const summary = summarizePeriod(
       ledger,
@@ -104,24 +165,32 @@ export function planCloses(
       occurrences.filter(({ dueDate }) => isInRange(dueDate, range)),
     );
     const figures = getCloseFigures(ledger, summary);
-    const available = (availableBalances[index] ?? 0) - plannedTotal;
-    const claims = states
-      .filter(({ goal }) => goal.startDate <= range.end)
-      .map((state): GoalClaim => ({
-        goal: state.goal,
-        remaining:
-          getRemainingFrom(state, allocatedOn) - getPlanned(state.goal.id),
-      }))
-      .filter(({ remaining }) => remaining > 0);
-    const allocations = allocateLeftover(claims, {
-      ...figures,
-      balanceLimit: ignoresBalanceLimit ? Infinity : available,
-    });
 
+    const earlierTotal = previousClose
+      ? getEarlierTotal(storedLedger, previousClose, today)
+      : 0;
+    reservedTotal -= earlierTotal;
+    const availableToday = balances.current - plannedTotal - reservedTotal;
+    const availableAtEnd = (balances.atEnds[index] ?? 0) - plannedTotal;
+    // A late close cannot take money that has been spent since its last day.
+    const available =
+      range.end < today
+        ? Math.min(availableAtEnd, availableToday)
+        : availableAtEnd;
+    // That spending does not take back what the goals received before it.
+    const balanceLimit = ignoresBalanceLimit
+      ? Infinity
+      : clamp(earlierTotal, available, availableAtEnd);
+
+    const shares = listShares(ledger, range, previousClose, options);
+    const allocations = allocateLeftover(
+      listClaims(ledger, shares, allocatedOn, plannedByGoal),
+      { ...figures, balanceLimit },
+    );
     const total = sumAmounts(allocations);
     plannedTotal += total;
     for (const { goalId, amount } of allocations) {
-      plannedByGoal.set(goalId, getPlanned(goalId) + amount);
+      plannedByGoal.set(goalId, (plannedByGoal.get(goalId) ?? 0) + amount);
     }
     return {
       ...figures,
@@ -130,6 +199,11 @@ export function planCloses(
       allocations,
       total,
       resultingBalance: available - total,
+      shares,
+      earlierTotal,
+      isLimitedByCurrentBalance:
+        balanceLimit < availableAtEnd &&
+        allocations.some(({ limit }) => limit === 'balance'),
     };
   });
 }

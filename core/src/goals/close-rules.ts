@@ -6,21 +6,33 @@ import {
   getEarlierDate,
   MAX_DATE,
 } from '../dates';
-import type { Draft, Rule } from '../ledger/change';
+import {
+  type Change,
+  type Draft,
+  mergeChanges,
+  type Rule,
+  type RuleContext,
+} from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import {
   getActiveSchedule,
   getCurrentPeriod,
   getPeriodAt,
 } from '../periods/periods';
+import { restoreCloseNotice } from './close-notice';
 import { type ClosePlan, planCloses } from './close-plan';
 import {
-  hasUnclosedIncome,
+  hasSamePayouts,
   isPeriodClosed,
   planManualClose,
 } from './close-status';
 import { listUnclosedRanges } from './closes';
 import type { PeriodClose } from './goal-records';
+import {
+  getKnownImports,
+  listStaleCloses,
+  partitionSpentCloses,
+} from './stale-closes';
 
 /** The id is derived from the first day, so two devices write one record. */
 function createCloseDraft(
@@ -63,48 +75,76 @@ function listRangesToClose(ledger: Ledger, today: CalendarDate): DateRange[] {
   });
 }
 
-/**
- * Returns the days of each automatic close that ran before any of its income was
- * logged. Without a second run, a user who logs in arrears would never fill a goal.
- */
-function listBackfilledRanges(ledger: Ledger): DateRange[] {
-  const ranges = ledger.periodCloses
-    .filter(
-      ({ status, incomeIds }) =>
-        status === 'automatic' && incomeIds.length === 0,
-    )
-    .map(({ date, end }) => ({ start: date, end }))
-    .filter((range) => hasUnclosedIncome(ledger, range));
-  // Closes from two devices can overlap, and one run must plan each day once.
-  return ranges.filter(({ start }, index) =>
-    ranges.slice(0, index).every(({ end }) => end < start),
-  );
+function getCloseRange({ date, end }: PeriodClose): DateRange {
+  return { start: date, end };
 }
 
-/** Closes every period that has ended, oldest first, within both limits. */
-export const closeEndedPeriods: Rule<undefined> = (
-  ledger,
-  _,
-  { today, now },
-) => {
+/** True if `plans` give any goal another amount than `closes` did. */
+function changesPayouts(
+  plans: readonly ClosePlan[],
+  closes: readonly PeriodClose[],
+): boolean {
+  return closes.some(({ date, allocations }) => {
+    const plan = plans.find(({ range }) => range.start === date);
+    return !hasSamePayouts(allocations, plan?.allocations ?? []);
+  });
+}
+
+/**
+ * Closes every period that has ended, oldest first, within both limits. A stale
+ * close runs again, unless its money has since been taken out or spent.
+ */
+export function closeEndedPeriods(
+  ledger: Ledger,
+  _: undefined,
+  { today, now }: Pick<RuleContext, 'today' | 'now'>,
+): Change {
+  const [spentCloses, previousCloses] = partitionSpentCloses(
+    ledger,
+    listStaleCloses(ledger, today),
+  );
   const ranges = [
-    ...listBackfilledRanges(ledger),
+    ...previousCloses.map(getCloseRange),
     ...listRangesToClose(ledger, today),
   ].sort((a, b) => compareStrings(a.start, b.start));
-  if (ranges.length === 0) return {};
+  if (ranges.length + spentCloses.length === 0) return {};
+
+  const plans = planCloses(ledger, ranges, { today, previousCloses });
+  // Overview reports closes by postedAt, so a run that moves no money keeps it.
+  const isRevised = changesPayouts(plans, previousCloses);
+  const keptPostingTimes = new Map(
+    isRevised
+      ? []
+      : previousCloses.map(({ date, postedAt }) => [date, postedAt]),
+  );
+  const drafts = plans.map((plan) => ({
+    ...createCloseDraft(plan, {
+      end: plan.range.end,
+      postedAt: keptPostingTimes.get(plan.range.start) ?? now,
+      status: 'automatic',
+    }),
+    shares: plan.shares,
+    earlierTotal: plan.earlierTotal,
+    knownImports: getKnownImports(ledger, plan, today),
+  }));
+  const keptCloses = spentCloses.map((close) => ({
+    ...close,
+    knownImports: getKnownImports(
+      ledger,
+      { range: getCloseRange(close), isLimitedByCurrentBalance: false },
+      today,
+    ),
+  }));
   return {
+    ...mergeChanges([
+      { put: [...drafts, ...keptCloses] },
+      isRevised ? restoreCloseNotice(ledger, previousCloses) : {},
+    ]),
     isAutomatic: true,
     // A device that is behind on sync has fewer transactions, so its close loses.
     automaticStamp: ledger.transactions.length,
-    put: planCloses(ledger, ranges, { today }).map((plan) =>
-      createCloseDraft(plan, {
-        end: plan.range.end,
-        postedAt: now,
-        status: 'automatic',
-      }),
-    ),
   };
-};
+}
 
 interface ManualCloseInput {
   /** Any day of the period. */

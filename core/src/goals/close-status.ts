@@ -125,6 +125,13 @@ function listPayouts(allocations: readonly Allocation[]) {
     .map(({ goalId, amount }) => ({ goalId, amount }));
 }
 
+export function hasSamePayouts(
+  first: readonly Allocation[],
+  second: readonly Allocation[],
+): boolean {
+  return isEqual(listPayouts(first), listPayouts(second));
+}
+
 function differsFromCloses(
   plan: ClosePlan,
   closes: readonly PeriodClose[],
@@ -133,11 +140,8 @@ function differsFromCloses(
     ({ leftover, otherSpending }) =>
       leftover === plan.leftover && otherSpending === plan.otherSpending,
   );
-  const hasSamePayouts = isEqual(
-    listPayouts(closes.flatMap(({ allocations }) => allocations)),
-    listPayouts(plan.allocations),
-  );
-  return !hasSameFigures && !hasSamePayouts;
+  const allocations = closes.flatMap((close) => close.allocations);
+  return !hasSameFigures && !hasSamePayouts(allocations, plan.allocations);
 }
 
 /** Returns null if `period` has not begun, or if it is open and no goal shares in it. */

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+
 import { compareStrings, memoizeByReference } from '../collections';
 import {
   addDays,
@@ -6,6 +8,7 @@ import {
   intersectRanges,
   MAX_DATE,
 } from '../dates';
+import type { Ledger } from '../ledger/ledger';
 import type { PeriodClose } from './goal-records';
 
 const MIN_DATE = '0000-01-01';
@@ -32,6 +35,16 @@ export const listEffectiveCloses = memoizeByReference(
     return closes.filter((close) => !discarded.has(close));
   },
 );
+
+/** Returns `ledger` as if `closes` had not run. A discarded close stays discarded. */
+export function omitCloses(
+  ledger: Ledger,
+  closes: readonly PeriodClose[],
+): Ledger {
+  if (closes.length === 0) return ledger;
+  const effectiveCloses = listEffectiveCloses(ledger.periodCloses);
+  return { ...ledger, periodCloses: difference(effectiveCloses, closes) };
+}
 
 const listRangesBetweenCloses = memoizeByReference(
   (closes: readonly PeriodClose[]): DateRange[] => {

@@ -78,6 +78,16 @@ export const periodCloseSchema = createRecordSchema('periodClose', {
   otherSpending: centsSchema,
   /** In priority order. */
   allocations: z.array(allocationSchema),
+  /** The active goals at the first run of an automatic close, in priority order. */
+  shares: z
+    .array(allocationSchema.pick({ goalId: true, share: true }))
+    .optional(),
+  /** What the close had allocated before the day of `postedAt`. */
+  earlierTotal: centsSchema.nonnegative().optional(),
+  /** The statements with days from `date` to `through` when the close last ran. */
+  knownImports: z
+    .object({ through: calendarDateSchema, ids: z.array(z.string()) })
+    .optional(),
 });
 
 export type PeriodClose = z.infer<typeof periodCloseSchema>;

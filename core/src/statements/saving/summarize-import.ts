@@ -3,8 +3,11 @@ import { sumBy } from 'es-toolkit/math';
 import { findBalanceCheck, getBalance } from '../../balance/balance';
 import { isIncludedInCheck } from '../../balance/balance-check';
 import { type CalendarDate, getYear } from '../../dates';
+import { closeEndedPeriods } from '../../goals/close-rules';
+import type { Change } from '../../ledger/change';
+import type { Ledger } from '../../ledger/ledger';
 import { type Cents, sumAmounts } from '../../money';
-import type { IncrementalTask } from '../../tasks';
+import { type IncrementalTask, runToCompletion } from '../../tasks';
 import { isFiledBeforeFirstUse } from '../../tax/reserve';
 import { getPaymentTotal } from '../../tax/tax-records';
 import { sumReserves } from '../../transactions/transaction';
@@ -34,6 +37,8 @@ export interface ImportSummary {
   excludedCount: number;
   /** Transactions of earlier bank imports that this processor's file replaces. */
   supersededCount: number;
+  /** What goals gain from the periods that the rows complete. It can be negative. */
+  goalChange: Cents;
   balanceBefore: Cents;
   balanceAfter: Cents;
   /** The date of the balance check, if its cash already includes some added rows. */
@@ -52,14 +57,28 @@ function countExcludedEntries({ review, decisions }: ImportInput): number {
   );
 }
 
+/** Returns the ledger after `change` and the automatic closes that follow it. */
+function* previewImport(
+  ledger: Ledger,
+  change: Change,
+  today: CalendarDate,
+): IncrementalTask<Ledger> {
+  const importedLedger = yield* previewChange(ledger, change, today);
+  const closes = closeEndedPeriods(importedLedger, undefined, {
+    today,
+    now: 0,
+  });
+  return runToCompletion(previewChange(importedLedger, closes, today));
+}
+
 export function* summarizeImport(
   { importId, change, ledger, input }: ImportPlan,
   today: CalendarDate,
 ): IncrementalTask<ImportSummary> {
   const { review, decisions } = input;
   const { put = [], remove = [] } = change;
-  const ledgerAfter = yield* previewChange(ledger, change, today);
-  const balanceAfter = getBalance(ledgerAfter, today).balance;
+  const before = getBalance(ledger, today);
+  const after = getBalance(yield* previewImport(ledger, change, today), today);
   yield 1;
 
   const added = put
@@ -109,8 +128,9 @@ export function* summarizeImport(
       receivedIncomeCount,
     excludedCount: countExcludedEntries(input) + review.foreignRows.length,
     supersededCount: remove.filter(({ type }) => type === 'transaction').length,
-    balanceBefore: getBalance(ledger, today).balance,
-    balanceAfter,
+    goalChange: after.goalSavings - before.goalSavings,
+    balanceBefore: before.balance,
+    balanceAfter: after.balance,
     coveringCheckDate:
       check && added.some((row) => isIncludedInCheck(check, row))
         ? check.date

@@ -15,6 +15,7 @@ import {
   ValueLine,
 } from '../../../components';
 import { useToday } from '../../../store';
+import { GoalChangeBanner } from './goal-change-banner';
 
 const SUBTOTAL_LABELS = [
   ['income', 'income payment'],
@@ -64,6 +65,7 @@ export function SummaryCards({ summary, problemCount }: SummaryCardsProps) {
           message="From the business income in this file. It stays out of your balance until that tax is paid."
         />
       )}
+      <GoalChangeBanner amount={summary.goalChange} />
       {coveringCheckDate && (
         <Banner
           tone="action"
