@@ -75,14 +75,17 @@ export function hasEntriesToImport({
   );
 }
 
-/** Returns the entries that match something or were deleted, oldest first. */
+/** Returns the entries that match something or were deleted: identical rows first, then by date. */
 export const listKnownEntries = memoizeByReference(
-  ({ groups, matches, deletedIds }: ImportReview): ImportEntry[] =>
-    groups
+  ({ groups, matches, deletedIds }: ImportReview): ImportEntry[] => {
+    const getRank = ({ id }: ImportEntry) =>
+      matches.get(id)?.kind === 'identicalRow' ? 0 : 1;
+    return groups
       .flatMap(({ entries }) =>
         entries.filter(({ id }) => matches.has(id) || deletedIds.has(id)),
       )
-      .sort((a, b) => a.dayNumber - b.dayNumber),
+      .sort((a, b) => getRank(a) - getRank(b) || a.dayNumber - b.dayNumber);
+  },
 );
 
 /** A payment this soon after a deadline is more likely late than early for the next. */

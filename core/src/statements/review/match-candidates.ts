@@ -33,6 +33,7 @@ export type MatchKind =
   | 'unpaidBill'
   | 'tax'
   | 'earlierImport'
+  | 'identicalRow'
   | 'processorFile';
 
 /** Something in the ledger that an entry is taken to be. */

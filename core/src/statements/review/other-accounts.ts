@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit/array';
 import { compareStrings, sliceByDate } from '../../collections';
 import { type DateRange, expandRange } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
+import type { Cents } from '../../money';
 import type { DatedAmount } from '../../periods/income-projection';
 import type { ImportEntry } from './entries';
 import {
@@ -11,7 +12,14 @@ import {
   listImportedRows,
   POSTING_DELAY_DAYS,
 } from './imported-rows';
+import type { Match } from './match-candidates';
 import { toBankRow } from './processor-transfers';
+
+/** Two accounts at one bank can have a fee and an interest payment in common. */
+const MIN_SHARED_AMOUNT_COUNT = 3;
+
+/** Two downloads of one account can differ in a row that was still pending. */
+const MIN_MISSING_ROW_COUNT = 2;
 
 /**
  * True if `file` lacks at least half of the `rows` in its date range, ignoring
@@ -37,7 +45,10 @@ function lacksMostRows(
       sliceByDate(fileByAmount[amount] ?? [], getPostingRange(date)).length ===
       0,
   );
-  return missingRows.length >= coveredRows.length / 2;
+  return (
+    missingRows.length >=
+    Math.max(MIN_MISSING_ROW_COUNT, coveredRows.length / 2)
+  );
 }
 
 /**
@@ -69,22 +80,82 @@ export function findOtherAccountImports(
   return new Set(otherImports.map(({ id }) => id));
 }
 
-/** Returns `entry` under an id that no identical row of `otherImportIds` holds. */
-export function assignAccountRowId(
-  ledger: Ledger,
-  entry: ImportEntry,
-  otherImportIds: ReadonlySet<string>,
-): ImportEntry {
+interface StoredRow {
+  id: string;
+  importId: string;
+}
+
+/** Returns the imported rows that are identical to the entry, one per account, and an unused id. */
+function findIdenticalRows(ledger: Ledger, entryId: string) {
+  const rows: StoredRow[] = [];
   let freeId: string | undefined;
   for (let accountNumber = 1; ; accountNumber++) {
-    const id = accountNumber === 1 ? entry.id : `${entry.id}@${accountNumber}`;
+    const id = accountNumber === 1 ? entryId : `${entryId}@${accountNumber}`;
     const importId = findImportId(ledger, id);
-    if (importId === undefined) {
-      freeId ??= id;
-      // Past a tombstone, a higher number can still hold this account's row.
-      if (!ledger.tombstones.has(id)) return { ...entry, id: freeId };
-    } else if (!otherImportIds.has(importId)) {
-      return { ...entry, id };
+    if (importId !== undefined) {
+      rows.push({ id, importId });
+      continue;
+    }
+    freeId ??= id;
+    // Past a tombstone, a higher number can still hold this account's row.
+    if (!ledger.tombstones.has(id)) return { rows, freeId };
+  }
+}
+
+/** Returns the ids of the earlier imports that share too many rows with `entries` for chance. */
+function findSameAccountImports(
+  ledger: Ledger,
+  entries: readonly ImportEntry[],
+): Set<string> {
+  const importIds = new Set<string>();
+  const amountsByImport = new Map<string, Set<Cents>>();
+  for (const { id, amount } of entries) {
+    for (const { importId } of findIdenticalRows(ledger, id).rows) {
+      if (importIds.has(importId)) continue;
+      const amounts = amountsByImport.get(importId) ?? new Set();
+      amountsByImport.set(importId, amounts.add(Math.abs(amount)));
+      if (amounts.size >= MIN_SHARED_AMOUNT_COUNT) importIds.add(importId);
     }
   }
+  return importIds;
+}
+
+function createIdenticalRowMatch(
+  { statementImports }: Ledger,
+  { date, amount }: ImportEntry,
+  row: StoredRow,
+): Match {
+  const earlierImport = statementImports.find(({ id }) => id === row.importId);
+  const name = earlierImport?.fileName ?? '';
+  return { kind: 'identicalRow', name, date, amount, recordIds: [row.id] };
+}
+
+/**
+ * Gives each entry the id of the identical row of its own account, or else an
+ * unused one. If the files do not show whether that row is of the same account,
+ * the entry also gets a match, which the user confirms or rejects.
+ */
+export function assignAccountRowIds(
+  ledger: Ledger,
+  rawEntries: readonly ImportEntry[],
+  otherImportIds: ReadonlySet<string>,
+): { entries: ImportEntry[]; identicalRowMatches: Map<string, Match> } {
+  const sameImportIds = findSameAccountImports(ledger, rawEntries);
+  const identicalRowMatches = new Map<string, Match>();
+  const entries = rawEntries.map((entry) => {
+    const { rows, freeId } = findIdenticalRows(ledger, entry.id);
+    const candidates = rows.filter((row) => !otherImportIds.has(row.importId));
+    const isIdentified = Boolean(entry.row.account || entry.row.externalId);
+    const ownRow = candidates.find(
+      ({ importId }) => isIdentified || sameImportIds.has(importId),
+    );
+    const [candidate] = candidates;
+    if (candidate && !ownRow) {
+      const match = createIdenticalRowMatch(ledger, entry, candidate);
+      identicalRowMatches.set(freeId, match);
+    }
+    const id = ownRow?.id ?? freeId;
+    return id === entry.id ? entry : { ...entry, id };
+  });
+  return { entries, identicalRowMatches };
 }

@@ -22,7 +22,7 @@ import {
   type ReviewedFile,
 } from './match-candidates';
 import { matchEntries } from './matching';
-import { assignAccountRowId, findOtherAccountImports } from './other-accounts';
+import { assignAccountRowIds, findOtherAccountImports } from './other-accounts';
 import {
   allocateTransfers,
   listProcessorTransfers,
@@ -63,7 +63,7 @@ function isForeignRow(row: StatementRow, ledgerCurrency: string): boolean {
 function* findMatches(
   ledger: Ledger,
   entries: readonly ImportEntry[],
-  duplicates: readonly ImportEntry[],
+  knownRowIds: readonly string[],
   file: ReviewedFile,
 ): IncrementalTask<Map<string, Match>> {
   if (entries.length === 0) return new Map();
@@ -74,7 +74,7 @@ function* findMatches(
   );
   const matches = yield* matchEntries(
     entries.filter(({ id }) => !transfers.has(id)),
-    listMatchCandidates(ledger, file, new Set(duplicates.map(({ id }) => id))),
+    listMatchCandidates(ledger, file, new Set(knownRowIds)),
   );
   for (const [entryId, { id, processor, date, amount }] of transfers) {
     const name = PROCESSOR_LABELS[processor];
@@ -140,8 +140,10 @@ export function* reviewStatement(
   const otherImportIds = processor
     ? new Set<string>()
     : findOtherAccountImports(ledger, rawEntries, { layoutKey, range });
-  const entries = rawEntries.map((entry) =>
-    assignAccountRowId(ledger, entry, otherImportIds),
+  const { entries, identicalRowMatches } = assignAccountRowIds(
+    ledger,
+    rawEntries,
+    otherImportIds,
   );
 
   const getStatus = createStatusLookup(ledger, entries);
@@ -162,16 +164,26 @@ export function* reviewStatement(
     0.65,
     previewChange(ledger, supersedeBankRows(ledger, newTransfers), today),
   );
+  const [identicalEntries, unmatchedEntries] = partition(
+    otherEntries.filter(({ id }) => !deletedIds.has(id)),
+    ({ id }) => identicalRowMatches.has(id),
+  );
+  const knownRowIds = [
+    ...duplicates.map(({ id }) => id),
+    ...[...identicalRowMatches.values()].flatMap(({ recordIds }) => recordIds),
+  ];
   const matches = yield* scaleProgress(
     0.65,
     0.8,
-    findMatches(
-      supersededLedger,
-      otherEntries.filter(({ id }) => !deletedIds.has(id)),
-      duplicates,
-      { layoutKey, range, otherImportIds },
-    ),
+    findMatches(supersededLedger, unmatchedEntries, knownRowIds, {
+      layoutKey,
+      range,
+      otherImportIds,
+    }),
   );
+  for (const { id } of identicalEntries) {
+    matches.set(id, identicalRowMatches.get(id) as Match);
+  }
   const groups = yield* scaleProgress(
     0.8,
     0.95,

@@ -114,6 +114,19 @@ function createPreferenceDrafts({
   ];
 }
 
+function listOverlappedImportIds(
+  ledger: Ledger,
+  { review, decisions }: ImportInput,
+): string[] {
+  const confirmedRowIds = [...review.matches].flatMap(([id, match]) =>
+    match.kind === 'identicalRow' && !decisions.separateIds.has(id)
+      ? match.recordIds
+      : [],
+  );
+  const rowIds = [...review.duplicates.map(({ id }) => id), ...confirmedRowIds];
+  return uniq(compact(rowIds.map((id) => findImportId(ledger, id))));
+}
+
 /** Returns everything that confirming the import writes, as one change. */
 export function* planImport(
   ledger: Ledger,
@@ -163,9 +176,7 @@ export function* planImport(
     date: today,
     layoutKey: review.statement.layoutKey,
     range: review.range,
-    overlappedImportIds: uniq(
-      compact(review.duplicates.map(({ id }) => findImportId(ledger, id))),
-    ),
+    overlappedImportIds: listOverlappedImportIds(ledger, input),
     rowCount,
     billIds: offers.map(({ id }) => id),
   };

@@ -99,6 +99,8 @@ export function createMatchDrafts(
   { kind, amount, recordIds, occurrence }: Match,
   { transactions }: Ledger,
 ): Draft[] {
+  // Once confirmed, it is a duplicate, and its earlier record stands for it.
+  if (kind === 'identicalRow') return [];
   if (occurrence) {
     const { tag, categoryId } = occurrence;
     return [{ ...row, tag, categoryId, billLink: toBillLink(occurrence) }];

@@ -32,6 +32,8 @@ const MATCH_LABELS: Record<Match['kind'], string> = {
   unpaidBill: 'Pays your bill',
   tax: 'You recorded',
   earlierImport: 'From another file',
+  identicalRow:
+    'Choose Different if this is another account. An identical row is in',
   processorFile: 'Counted in your file from',
 };
 
@@ -40,7 +42,8 @@ function MatchDescription({ match }: { match: Match | undefined }) {
   const today = useToday();
   if (!match) return 'You imported this before, then deleted it';
   const { kind, name, date, amount } = match;
-  if (kind === 'processorFile') return `${MATCH_LABELS[kind]} ${name}`;
+  if (kind === 'processorFile' || kind === 'identicalRow')
+    return `${MATCH_LABELS[kind]} ${name}`;
   const details = [
     name,
     `${money.format(Math.abs(amount))} on ${formatDate(date, today)}`,
