@@ -6,7 +6,7 @@ import { DevPanel } from '../panel/dev-panel';
 import { Workbench } from '../panel/workbench';
 import { LedgerLock } from './ledger-lock';
 import { browserServices } from './services';
-import { ShareSheet } from './share-sheet';
+import { SystemSheetHost } from './system-sheet';
 import { TestInvoiceSender } from './test-invoices';
 
 registerRootComponent(() => (
@@ -18,6 +18,6 @@ registerRootComponent(() => (
         </AppRoot>
       </LedgerLock>
     </Workbench>
-    <ShareSheet />
+    <SystemSheetHost />
   </ThemeProvider>
 ));

@@ -1,6 +1,7 @@
 import {
-  createCalendarFile,
+  createDueDateEvent,
   formatWeekdayDate,
+  type QuarterKey,
   type QuarterSummary,
 } from '@ebbwise/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -12,29 +13,29 @@ import {
   Footnote,
   Pill,
   Section,
+  useErrorToast,
   useMoney,
   ValueLine,
 } from '../../components';
 import { useServices, useSettings, useToday } from '../../store';
-import { useFileShare } from '../sharing';
 import { formatIncomePeriod, STATUS_APPEARANCES } from './quarter-labels';
 
-function CalendarButton({ taxYear }: { taxYear: number }) {
-  const { clock } = useServices();
+function CalendarButton({ quarterKey }: { quarterKey: QuarterKey }) {
+  const { openEventEditor } = useServices();
   const settings = useSettings();
-  const { share } = useFileShare(() =>
-    Promise.resolve({
-      name: `estimated-tax-${taxYear}.ics`,
-      mimeType: 'text/calendar',
-      content: createCalendarFile(taxYear, settings, clock.now()),
-    }),
+  const showError = useErrorToast(
+    'Your calendar didn’t open. Check that you have a calendar app, and that Ebbwise may use it.',
   );
   return (
     <Button
       label="Add to my calendar"
       icon={CalendarPlus}
       variant="secondary"
-      onPress={share}
+      onPress={() =>
+        openEventEditor(createDueDateEvent(quarterKey, settings)).catch(
+          showError,
+        )
+      }
     />
   );
 }
@@ -72,7 +73,7 @@ export function PeriodSection({ summary }: { summary: QuarterSummary }) {
           the next business day.
         </Footnote>
       )}
-      {today <= deadline && <CalendarButton taxYear={summary.taxYear} />}
+      {dueDate >= today && <CalendarButton quarterKey={summary} />}
     </Section>
   );
 }
