@@ -9,12 +9,17 @@ import {
   zRecordPage,
 } from '@ebbwise/contracts';
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import { debounce } from 'es-toolkit/function';
 import { z } from 'zod';
 
 import { BackendError, type BackendErrorCode } from '../src/lib/sync';
 import type { BackendClient } from '../src/sync-ports';
 
-const TIMEOUT_MS = 10_000;
+/**
+ * Replaces the `timeout` option of axios. On Android that limits the whole
+ * request, so a full page would never arrive over a slow connection.
+ */
+const IDLE_TIMEOUT_MS = 10_000;
 
 const emptyBodySchema = z.literal('').transform(() => undefined);
 const invoicePageSchema = zInvoicePage.extend({
@@ -31,18 +36,28 @@ function getErrorCode(error: unknown): BackendErrorCode {
 }
 
 export function createBackendClient(baseUrl: string): BackendClient {
-  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
+  const http = axios.create({ baseURL: baseUrl });
 
   async function sendRequest<Body>(
     responseSchema: z.ZodType<Body>,
     { token, ...config }: AxiosRequestConfig & { token?: string },
   ): Promise<Body> {
+    const controller = new AbortController();
+    const restartTimeout = debounce(() => controller.abort(), IDLE_TIMEOUT_MS);
     try {
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
-      const response = await http.request({ ...config, headers });
+      restartTimeout();
+      const response = await http.request({
+        ...config,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        signal: controller.signal,
+        onUploadProgress: restartTimeout,
+        onDownloadProgress: restartTimeout,
+      });
       return responseSchema.parse(response.data);
     } catch (error) {
       throw new BackendError(getErrorCode(error));
+    } finally {
+      restartTimeout.cancel();
     }
   }
 
