@@ -25,7 +25,7 @@ async function scheduleAndGetRequest(id, date) {
   return Notifications.scheduleNotificationAsync.mock.lastCall[0];
 }
 
-function subscribe() {
+function subscribeListener() {
   const listener = jest.fn();
   createDeviceNotifier().subscribeToResponses(listener);
   const [emitResponse] =
@@ -36,6 +36,16 @@ function subscribe() {
 afterEach(() => {
   jest.resetAllMocks();
   jest.restoreAllMocks();
+});
+
+test('a failed registration is retried by the next call', async () => {
+  const notifier = createDeviceNotifier();
+  const scheduleReminder = () =>
+    notifier.schedule(REMINDER_ID, NEXT_WEEK, 'Title', 'Body');
+  Notifications.setNotificationCategoryAsync.mockRejectedValueOnce(new Error());
+
+  await expect(scheduleReminder()).rejects.toThrow();
+  await expect(scheduleReminder()).resolves.toBeUndefined();
 });
 
 test('a reminder gets a date trigger and the snooze category', async () => {
@@ -105,14 +115,14 @@ test.each([
 test('the tap that launched the app is reported once', () => {
   const response = createResponse(Notifications.DEFAULT_ACTION_IDENTIFIER);
   Notifications.getLastNotificationResponse.mockReturnValue(response);
-  const { listener, emitResponse } = subscribe();
+  const { listener, emitResponse } = subscribeListener();
   emitResponse(response);
 
   expect(listener.mock.calls).toEqual([[{ id: REMINDER_ID, action: 'open' }]]);
 });
 
 test('the action button is reported as a snooze', () => {
-  const { listener, emitResponse } = subscribe();
+  const { listener, emitResponse } = subscribeListener();
   emitResponse(createResponse('snooze'));
 
   expect(listener).toHaveBeenCalledWith({ id: REMINDER_ID, action: 'snooze' });

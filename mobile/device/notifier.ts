@@ -1,5 +1,4 @@
 import { parseNotificationId } from '@ebbwise/core';
-import { once } from 'es-toolkit/function';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
@@ -74,7 +73,12 @@ const subscribeToResponses: Notifier['subscribeToResponses'] = (listener) => {
 
 /** Delivers through the system's own scheduler. It never requests a push token. */
 export function createDeviceNotifier(): Notifier {
-  const ensureRegistered = once(registerChannelsAndActions);
+  let isRegistered = false;
+  // A failure is not cached, so that the next call can retry.
+  const ensureRegistered = async () => {
+    if (!isRegistered) await registerChannelsAndActions();
+    isRegistered = true;
+  };
   // Without a handler, a notification that fires in the foreground is discarded.
   Notifications.setNotificationHandler({
     handleNotification: () =>
