@@ -25,6 +25,14 @@ export async function createScratchDatabase() {
       }),
     restoreDump: (dump: string) =>
       execFileSync('psql', ['--no-psqlrc', '--dbname', url], { input: dump }),
-    drop: () => runServerQuery(url, `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: async () => {
+      // WITH (FORCE) fails while autovacuum is connected, unless the role is a superuser.
+      await runServerQuery(
+        url,
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+      );
+      await runServerQuery(url, `DROP DATABASE ${name}`);
+    },
   };
 }
