@@ -2,8 +2,8 @@ import { AppRoot } from '@ebbwise/mobile/app-root';
 import { ThemeProvider } from '@ebbwise/mobile/src/theme';
 import { registerRootComponent } from 'expo';
 
+import { DevLayout } from '../panel/dev-layout';
 import { DevPanel } from '../panel/dev-panel';
-import { Workbench } from '../panel/workbench';
 import { LedgerLock } from './ledger-lock';
 import { browserServices } from './services';
 import { SystemSheetHost } from './system-sheet';
@@ -11,13 +11,13 @@ import { TestInvoiceSender } from './test-invoices';
 
 registerRootComponent(() => (
   <ThemeProvider>
-    <Workbench panel={<DevPanel />}>
+    <DevLayout panel={<DevPanel />}>
       <LedgerLock>
         <AppRoot services={browserServices}>
           <TestInvoiceSender />
         </AppRoot>
       </LedgerLock>
-    </Workbench>
+    </DevLayout>
     <SystemSheetHost />
   </ThemeProvider>
 ));

@@ -55,7 +55,7 @@ export const shouldRegenerateSample = 'sample' in urlOptions;
 export const requestedPermission =
   'notifications' in urlOptions ? devOptions.notifications : null;
 
-export function relaunchWith(
+export function relaunchWithOptions(
   options: Partial<Record<OptionName, string>>,
 ): void {
   location.assign(`/?${new URLSearchParams(options).toString()}`);

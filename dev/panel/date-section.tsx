@@ -4,7 +4,7 @@ import { typography, useColors } from '@ebbwise/mobile/src/theme';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { devOptions, relaunchWith } from '../browser/options';
+import { devOptions, relaunchWithOptions } from '../browser/options';
 import { browserServices } from '../browser/services';
 
 export function DateSection() {
@@ -35,21 +35,21 @@ export function DateSection() {
             <Chip
               label="Apply"
               isSelected
-              onPress={() => relaunchWith({ today: date })}
+              onPress={() => relaunchWithOptions({ today: date })}
             />
           )}
           <Chip
             label="+1 day"
-            onPress={() => relaunchWith({ today: addDays(today, 1) })}
+            onPress={() => relaunchWithOptions({ today: addDays(today, 1) })}
           />
           <Chip
             label="+1 week"
-            onPress={() => relaunchWith({ today: addDays(today, 7) })}
+            onPress={() => relaunchWithOptions({ today: addDays(today, 7) })}
           />
           {devOptions.today !== null && (
             <Chip
               label="Real date"
-              onPress={() => relaunchWith({ today: '' })}
+              onPress={() => relaunchWithOptions({ today: '' })}
             />
           )}
         </View>

@@ -18,7 +18,7 @@ import type { NotificationPermission } from '@ebbwise/mobile/src/ports';
 import { type PropsWithChildren, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { relaunchWith } from '../browser/options';
+import { relaunchWithOptions } from '../browser/options';
 import { browserServices, localNotifier } from '../browser/services';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -57,7 +57,7 @@ function NotificationRow({
 function ResponseButtons({ id }: { id: string }) {
   const launchWithTap = () => {
     localNotifier.setState({ launchResponse: { id, action: 'open' } });
-    relaunchWith({});
+    relaunchWithOptions({});
   };
   return (
     <>

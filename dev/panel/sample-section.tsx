@@ -4,7 +4,7 @@ import {
   Section,
 } from '@ebbwise/mobile/src/components';
 
-import { devOptions, relaunchWith } from '../browser/options';
+import { devOptions, relaunchWithOptions } from '../browser/options';
 import type { SampleName } from '../samples/sample-names';
 
 const LEDGER_OPTIONS: RadioOption<SampleName | null>[] = [
@@ -29,7 +29,7 @@ export function SampleSection() {
         label="Ledger"
         options={LEDGER_OPTIONS}
         value={devOptions.sample}
-        onChange={(sample) => relaunchWith({ sample: sample ?? '' })}
+        onChange={(sample) => relaunchWithOptions({ sample: sample ?? '' })}
       />
     </Section>
   );

@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { devOptions, relaunchWith } from '../browser/options';
+import { devOptions, relaunchWithOptions } from '../browser/options';
 import { apiUrl } from '../browser/sync-services';
 import { testInvoiceSender } from '../browser/test-invoices';
 
@@ -47,7 +47,7 @@ export function SyncSection() {
             title="Offline"
             isOn={devOptions.network === 'offline'}
             onChange={(isOffline) =>
-              relaunchWith({ network: isOffline ? 'offline' : 'online' })
+              relaunchWithOptions({ network: isOffline ? 'offline' : 'online' })
             }
           />
         )}

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,8 +19,6 @@ export const calendarDateSchema = z.iso.date('Choose a date');
 /** Sorts after every real date. */
 export const MAX_DATE: CalendarDate = '9999-12-31';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-
 /** Returns the day on which `instant` falls in the device's time zone. */
 export function toCalendarDate(instant: Date | number): CalendarDate {
   return formatISO(instant, { representation: 'date' });
@@ -32,12 +31,12 @@ export function toLocalTimestamp(date: CalendarDate, hour: number): number {
 
 /** Returns days since 1970-01-01. Date-only strings parse as UTC, which has no DST. */
 export const toDayNumber: (date: CalendarDate) => number = memoize(
-  (date: CalendarDate) => Date.parse(date) / MILLISECONDS_PER_DAY,
+  (date: CalendarDate) => Date.parse(date) / millisecondsInDay,
 );
 
 const fromDayNumber: (dayNumber: number) => CalendarDate = memoize(
   (dayNumber: number) =>
-    new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10),
+    new Date(dayNumber * millisecondsInDay).toISOString().slice(0, 10),
 );
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

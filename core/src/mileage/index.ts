@@ -1,3 +1,4 @@
+export * from './format';
 export * from './mileage-rates';
 export * from './mileage-records';
 export * from './mileage-rules';

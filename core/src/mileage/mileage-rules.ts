@@ -3,9 +3,9 @@ import type { z } from 'zod';
 import type { Change, Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { createDecimalInputSchema } from '../money';
+import { formatMiles } from './format';
 import { findMileageYear } from './mileage-rates';
 import {
-  formatMiles,
   MAX_MILEAGE_RATE,
   MAX_TRIP_DISTANCE,
   type MileageRate,

@@ -24,7 +24,7 @@ import {
   getQuarterStatus,
   isAwaitingPayment,
 } from '../tax/quarter-summary';
-import type { Candidate } from './candidate';
+import type { NotificationCandidate } from './notification-candidate';
 import { getReminderId, type ReminderKind } from './notification-id';
 import { findSnoozeDate } from './snooze';
 
@@ -60,7 +60,7 @@ function listReminderWindows(
 function getReminderText(
   key: QuarterKey,
   deliveryDate: CalendarDate,
-): Pick<Candidate, 'title' | 'body'> {
+): Pick<NotificationCandidate, 'title' | 'body'> {
   const subject = `${formatQuarter(key)} estimated tax`;
   const dueDate = getQuarterDueDate(key);
   const deadline = legalDeadline(key.taxYear, key.quarter);
@@ -91,7 +91,7 @@ function listRemindersForQuarter(
   ledger: Ledger,
   key: QuarterKey,
   today: CalendarDate,
-): Candidate[] {
+): NotificationCandidate[] {
   return listReminderWindows(ledger.settings, key).flatMap(
     ({ kind, start, end }) => {
       const deliveryDate = getLaterDate(start, today);
@@ -113,7 +113,7 @@ function listRemindersForQuarter(
 export function listQuarterReminders(
   ledger: Ledger,
   today: CalendarDate,
-): Candidate[] {
+): NotificationCandidate[] {
   const upcomingQuarter = getUpcomingQuarter(today);
   return range(-1, SCHEDULED_QUARTER_COUNT).flatMap((offset) =>
     listRemindersForQuarter(

@@ -2,7 +2,7 @@ import { memoizeByDate } from '../collections';
 import { addDays, type CalendarDate, formatDate } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { listAlertMornings } from '../outlook/tight-alert';
-import type { Candidate } from './candidate';
+import type { NotificationCandidate } from './notification-candidate';
 import { getTightAlertId } from './notification-id';
 
 /** Each morning costs one projection. */
@@ -14,7 +14,7 @@ const MAX_NOTIFICATION_COUNT = 14;
 function projectTightNotifications(
   ledger: Ledger,
   today: CalendarDate,
-): Candidate[] {
+): NotificationCandidate[] {
   const end = addDays(today, LOOKAHEAD_DAYS);
   return listAlertMornings(ledger, { start: today, end })
     .slice(0, MAX_NOTIFICATION_COUNT)

@@ -10,7 +10,7 @@ import {
 const MIN_PANEL_WIDTH = 280;
 
 /** On a wide window, centers the app in a phone-width column with `panel` beside it. */
-export function Workbench({
+export function DevLayout({
   panel,
   children,
 }: PropsWithChildren<{ panel: ReactNode }>) {

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 
 /** A notification that the ledger calls for, whether or not it has been delivered. */
-export interface Candidate {
+export interface NotificationCandidate {
   id: string;
   /** A past date marks a missed notification that still applies today. */
   date: CalendarDate;
