@@ -18,6 +18,8 @@ interface BannerProps {
   trailing?: ReactNode;
   /** Controls under the text. */
   actions?: ReactNode;
+  /** Draws a plain card, for an offer that must not compete with a warning. */
+  isSubtle?: boolean;
   testID?: string;
 }
 
@@ -29,18 +31,35 @@ export function Banner({
   onPress,
   trailing,
   actions,
+  isSubtle,
   testID,
 }: BannerProps) {
   const { foreground, background } = TONES[tone];
-  const style = [styles.banner, { backgroundColor: useColors()[background] }];
+  const colors = useColors();
+  const style = [
+    styles.banner,
+    isSubtle
+      ? {
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+          borderWidth: 1,
+        }
+      : { backgroundColor: colors[background] },
+  ];
   const isStacked = useWidthClass() === 'stacked';
   const content = (
     <>
-      <View style={styles.icon}>
-        <Icon source={icon} color={foreground} size={22} />
-      </View>
+      {!isStacked && (
+        <View style={styles.icon}>
+          <Icon source={icon} color={foreground} size={22} />
+        </View>
+      )}
       <View style={styles.text}>
-        <Text variant="heading" color={foreground} style={styles.title}>
+        <Text
+          variant="heading"
+          color={isSubtle ? 'text' : foreground}
+          style={styles.title}
+        >
           {title}
         </Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}

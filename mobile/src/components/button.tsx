@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, MIN_TOUCH_SIZE, radius, useColors } from '../theme';
+import {
+  type ColorName,
+  MIN_TOUCH_SIZE,
+  radius,
+  useColors,
+  useWidthClass,
+} from '../theme';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -31,6 +37,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const { foreground, background } = VARIANTS[variant];
+  const hasRoomForIcon = useWidthClass() !== 'stacked';
   return (
     <Touchable
       style={[
@@ -40,7 +47,9 @@ export function Button({
       ]}
       {...props}
     >
-      {icon && <Icon source={icon} color={foreground} size={18} />}
+      {icon && hasRoomForIcon && (
+        <Icon source={icon} color={foreground} size={18} />
+      )}
       <Text
         variant="heading"
         color={foreground}
@@ -119,6 +128,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     marginVertical: -10,
+    paddingVertical: 10,
     justifyContent: 'center',
   },
   iconButton: {

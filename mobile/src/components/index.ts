@@ -38,6 +38,7 @@ export * from './overlays/sheet-modal';
 export * from './overlays/toast';
 export * from './paged-rows';
 export * from './pill';
+export * from './prevent-wrapping';
 export * from './progress-bar';
 export * from './progress-card';
 export * from './radio-list';

@@ -17,7 +17,7 @@ export function Pill({
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: useColors()[background] }]}>
-      <Text variant="badge" color={foreground}>
+      <Text variant="badge" color={foreground} align="center">
         {label}
       </Text>
     </View>
@@ -56,8 +56,10 @@ export function Chip({ label, isSelected, hasMenu, ...props }: ChipProps) {
 
 const styles = StyleSheet.create({
   pill: {
-    borderRadius: radius.pill,
-    paddingHorizontal: 10,
+    maxWidth: '100%',
+    // Fully round on one line, yet clear of a label that wraps.
+    borderRadius: 20,
+    paddingHorizontal: 9,
     paddingVertical: 4,
   },
   touchArea: {

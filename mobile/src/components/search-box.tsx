@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, useColors } from '../theme';
+import { MIN_TOUCH_SIZE, useColors, useWidthClass } from '../theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { TextInput } from './text-input';
@@ -14,13 +14,14 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({ label, value, onChange }: SearchBoxProps) {
+  const hasRoomForLabel = useWidthClass() === 'regular';
   return (
     <View style={[styles.box, { backgroundColor: useColors().well }]}>
       <Icon source={Search} size={18} />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasRoomForLabel ? label : 'Search'}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"

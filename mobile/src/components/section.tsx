@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 12,
+    rowGap: 4,
   },
   title: { flexShrink: 1 },
   footnote: { paddingHorizontal: 4 },

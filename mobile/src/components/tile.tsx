@@ -64,6 +64,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: 'auto',
+    // Keeps the longest pill on one line in a 360-point window.
+    marginRight: -10,
     paddingTop: 4,
   },
 });

@@ -28,7 +28,7 @@ export const typography = {
   bodyStrong: createTextStyle('Inter_600SemiBold', 15, 21),
   caption: createTextStyle('Inter_400Regular', 13, 18),
   captionStrong: createTextStyle('Inter_600SemiBold', 13, 18),
-  badge: createTextStyle('Inter_700Bold', 12, 16),
+  badge: createTextStyle('Inter_700Bold', 12, 16, -0.2),
   small: createTextStyle('Inter_400Regular', 11, 14),
   smallStrong: createTextStyle('Inter_600SemiBold', 11, 14),
 };

@@ -20,6 +20,7 @@ function RequestBanner({ canDecline }: { canDecline?: boolean }) {
 
   return (
     <Banner
+      isSubtle={canDecline}
       tone="action"
       icon={BellRing}
       title="Get a heads-up in time"

@@ -33,6 +33,7 @@ export function RemindersScreen() {
       <RowGroup>
         <SelectRow
           label="First reminder"
+          hint="For estimated tax. Until you mark it paid, you’re also reminded on the due date, and once more after it."
           options={LEAD_DAY_OPTIONS}
           value={settings.reminderLeadDays}
           onChange={(reminderLeadDays) =>
@@ -41,16 +42,13 @@ export function RemindersScreen() {
         />
         <SelectRow
           label="Time of day"
+          hint="The tight alert comes at this time too, at most once a day."
           options={HOUR_OPTIONS}
           value={settings.reminderHour}
           onChange={(reminderHour) => commit(updateSettings, { reminderHour })}
         />
       </RowGroup>
-      <Footnote>
-        Until a quarter is marked paid, you’re always reminded on its due date,
-        and once more if it becomes overdue. The tight alert comes at the same
-        time, at most once a day. Notifications never show amounts.
-      </Footnote>
+      <Footnote>Notifications never show amounts.</Footnote>
       {permission === 'granted' && <ScheduledSection />}
     </Screen>
   );

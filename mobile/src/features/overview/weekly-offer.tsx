@@ -12,6 +12,7 @@ export function WeeklyOffer() {
   if (!useAppSelector(selectShouldOffer)) return null;
   return (
     <Banner
+      isSubtle
       tone="action"
       icon={CalendarClock}
       title="Plan by the week?"

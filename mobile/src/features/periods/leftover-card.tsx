@@ -30,7 +30,7 @@ import {
   useAppSelector,
   useToday,
 } from '../../store';
-import { useColors } from '../../theme';
+import { useColors, useWidthClass } from '../../theme';
 import { listDeductions } from './deductions';
 import { openPeriod } from './open-period';
 
@@ -43,27 +43,15 @@ function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
     : `${formatCount(countDaysBetween(today, end), 'day')} to go`;
 }
 
-function GoalsLabel({ label }: { label: string }) {
-  const money = useMoney();
-  const total = useAppSelector(selectClosePreview)?.total ?? 0;
-  return (
-    <>
-      {label}
-      {total > 0 && (
-        <Text variant="caption" color="onDeepMuted">
-          {` · about ${money.formatRounded(total)} at close`}
-        </Text>
-      )}
-    </>
-  );
-}
-
 /** The current period's leftover and its parts. Pressing it opens the period. */
 export function LeftoverCard() {
   const colors = useColors();
   const money = useMoney();
   const today = useToday();
+  const widthClass = useWidthClass();
+  const isRegular = widthClass === 'regular';
   const hasRollingEnd = useAppSelector(selectHasRollingEnd);
+  const closeTotal = useAppSelector(selectClosePreview)?.total ?? 0;
   const summary = useAppSelector(selectCurrentPeriodSummary);
   const { period, income, leftover, otherExpenses, leftoverAfterSpending } =
     summary;
@@ -79,6 +67,21 @@ export function LeftoverCard() {
       ? `looks ${DEFAULT_OPEN_PERIOD_DAYS} days ahead`
       : describeTimeLeft(period, today),
   ]);
+  // Phrases that do not fit on one line take a line each.
+  const title = ['Leftover', formatDateRange(period, today)].join(
+    widthClass === 'stacked' ? '\n' : ' · ',
+  );
+  const caption =
+    isRegular && !hasRollingEnd
+      ? upperFirst(captions.join(' · '))
+      : captions.map(upperFirst).join('\n');
+  const closeNote = closeTotal > 0 && (
+    <Text variant="caption" color="onDeepMuted">
+      {isRegular
+        ? ` · about ${money.formatRounded(closeTotal)} at close`
+        : `Goals get about ${money.formatRounded(closeTotal)} at close`}
+    </Text>
+  );
   const lineColors = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
 
   return (
@@ -86,13 +89,13 @@ export function LeftoverCard() {
       <DeepCard>
         <View style={styles.header}>
           <Text variant="caption" color="onDeepMuted" style={styles.title}>
-            Leftover · {formatDateRange(period, today)}
+            {title}
           </Text>
           <Icon source={ChevronRight} color="onDeepMuted" size={18} />
         </View>
         <LeadAmount amount={leftover} testID="leftover" />
         <Text variant="caption" color="onDeepMuted" style={styles.caption}>
-          {upperFirst(captions.join(' · '))}
+          {caption}
         </Text>
         <StackedBar
           label={segments
@@ -115,12 +118,18 @@ export function LeftoverCard() {
             <ValueLine
               key={key}
               leading={<Swatch style={{ backgroundColor: colors[color] }} />}
-              label={key === 'goals' ? <GoalsLabel label={label} /> : label}
+              label={
+                <>
+                  {label}
+                  {key === 'goals' && isRegular && closeNote}
+                </>
+              }
               value={money.format(-amount)}
               testID={`period-${key}`}
               {...lineColors}
             />
           ))}
+          {!isRegular && closeNote}
         </View>
       </DeepCard>
     </Touchable>
