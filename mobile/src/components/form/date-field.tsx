@@ -9,6 +9,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { DateSheet, type DateSheetProps } from '../overlays/date-sheet';
+import { preventWrapping } from '../prevent-wrapping';
 import { Touchable } from '../touchable';
 import { FieldRow, PickedValue } from './field-row';
 import { type FieldProps, useField } from './use-field';
@@ -23,9 +24,10 @@ interface DateFieldProps<Values extends FieldValues>
 
 function describeDate(date: CalendarDate, today: CalendarDate): string {
   const relativeName = getRelativeDayName(date, today);
-  return relativeName
+  const description = relativeName
     ? `${relativeName}, ${formatDate(date, today)}`
     : formatWeekdayDate(date, today);
+  return description.split(', ').map(preventWrapping).join(', ');
 }
 
 export function DateField<Values extends FieldValues>(

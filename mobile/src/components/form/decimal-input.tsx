@@ -39,10 +39,15 @@ export function DecimalInput({
     () => inputRef.current,
   );
   const { value, placeholder } = inputProps;
+  const baseFont = typography[variant];
+  const font = {
+    fontSize,
+    letterSpacing: (baseFont.letterSpacing * fontSize) / baseFont.fontSize,
+  };
   const unitProps = {
     variant,
     color: value ? 'text' : 'muted',
-    style: { fontSize },
+    style: font,
   } as const;
 
   return (
@@ -58,7 +63,7 @@ export function DecimalInput({
           aria-hidden
           variant={variant}
           numberOfLines={1}
-          style={[styles.sizer, { fontSize }]}
+          style={[styles.sizer, font]}
         >
           {value || placeholder}
         </Text>
@@ -67,7 +72,7 @@ export function DecimalInput({
           variant={variant}
           inputMode="decimal"
           selectTextOnFocus
-          style={[StyleSheet.absoluteFill, styles.input, { fontSize }]}
+          style={[StyleSheet.absoluteFill, styles.input, font]}
           {...inputProps}
         />
       </View>

@@ -20,7 +20,7 @@ interface FieldRowProps extends PropsWithChildren {
   error?: string;
 }
 
-/** The layout of a field in a RowGroup: label, control, then its error or hint. */
+/** The layout of a field in a RowGroup: label, control, then its error or hint. The control grows to fill a row. */
 export function FieldRow({ label, hint, error, children }: FieldRowProps) {
   const isStacked = useWidthClass() === 'stacked';
   return (
@@ -32,9 +32,11 @@ export function FieldRow({ label, hint, error, children }: FieldRowProps) {
         >
           {label}
         </Text>
-        <View style={[styles.control, !isStacked && styles.besideLabel]}>
-          {children}
-        </View>
+        {isStacked ? (
+          <View style={styles.controlRow}>{children}</View>
+        ) : (
+          children
+        )}
       </View>
       <FieldError style={styles.note}>{error}</FieldError>
       {hint !== undefined && error === undefined && (
@@ -46,6 +48,11 @@ export function FieldRow({ label, hint, error, children }: FieldRowProps) {
   );
 }
 
+/** A value ends its row, or starts under its label. */
+export function useValueAlignment() {
+  return useWidthClass() === 'stacked' ? 'left' : 'right';
+}
+
 /** The value of a field that opens a picker. */
 export function PickedValue({
   text,
@@ -54,31 +61,27 @@ export function PickedValue({
   text: string | undefined;
   placeholder: string;
 }) {
+  const textAlign = useValueAlignment();
   return (
-    <>
+    <View style={styles.pickedValue}>
       <Text
         variant={text ? 'bodyStrong' : 'body'}
         color={text ? 'text' : 'muted'}
-        align="right"
-        style={styles.value}
+        style={[styles.value, { textAlign }]}
       >
         {text ?? placeholder}
       </Text>
       <Icon source={ChevronRight} size={18} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { maxWidth: '60%', paddingVertical: 8 },
+  label: { flexShrink: 1, maxWidth: '60%', paddingVertical: 8 },
   stackedLabel: { paddingTop: 10 },
-  besideLabel: { flex: 1 },
-  control: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  value: { flexShrink: 1, marginRight: 4, paddingVertical: 8 },
+  controlRow: { flexDirection: 'row' },
+  pickedValue: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  value: { flex: 1, paddingVertical: 8 },
   note: { marginTop: -6, paddingBottom: 12 },
 });

@@ -1,14 +1,25 @@
 import { formatAmountInput, signedAmountInputSchema } from '@ebbwise/core';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { typography } from '../../theme';
+import {
+  MAX_OVERLAY_WIDTH,
+  spacing,
+  typography,
+  useWidthClass,
+} from '../../theme';
 import { fitFontSize } from '../figure';
-import { Text } from '../text';
+import { getMaxFontScale, Text } from '../text';
 import { useMoney } from '../use-money';
 import { DecimalInput } from './decimal-input';
 import { FieldError, FieldRow } from './field-row';
 import { type FieldProps, useField } from './use-field';
+
+const LEAD_FONT_SIZE = typography.lead.lineHeight;
+/** The widest digit of the lead font is 0.7 em. */
+const LEAD_DIGIT_WIDTH = 0.7 * LEAD_FONT_SIZE;
+/** The digits that fit in a row of the narrowest phone, at the largest text size. */
+const MAX_STACKED_LENGTH = 12;
 
 interface NumberFieldProps<Values extends FieldValues> extends FieldProps<
   Values,
@@ -21,6 +32,15 @@ interface NumberFieldProps<Values extends FieldValues> extends FieldProps<
   placeholder?: string;
   hint?: string;
   autoFocus?: boolean;
+}
+
+/** Returns the font size at which `text` fits between the screen's margins. An input cannot shrink its own text. */
+function useLeadFontSize(text: string): number {
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = Math.min(width, MAX_OVERLAY_WIDTH) - 2 * spacing.margin;
+  const digitWidth =
+    LEAD_DIGIT_WIDTH * Math.min(fontScale, getMaxFontScale('lead'));
+  return fitFontSize(text, LEAD_FONT_SIZE, lineWidth / digitWidth);
 }
 
 export function NumberField<Values extends FieldValues>(
@@ -36,6 +56,9 @@ export function NumberField<Values extends FieldValues>(
     autoFocus,
   } = props;
   const { value, error, setValue, registerInput } = useField(props);
+  const isStacked = useWidthClass() === 'stacked';
+  const displayText = prefix + (value || placeholder) + suffix;
+  const leadFontSize = useLeadFontSize(displayText);
   const hasUnit = value !== '' || /\d/.test(placeholder);
   // Regrouping the digits shows the user how their text was read.
   const normalizeText = () => {
@@ -58,18 +81,22 @@ export function NumberField<Values extends FieldValues>(
       <FieldRow label={label} hint={hint} error={error}>
         <DecimalInput
           variant={value ? 'bodyStrong' : 'body'}
-          style={styles.rowInput}
+          fontSize={
+            isStacked
+              ? fitFontSize(
+                  displayText,
+                  typography.body.fontSize,
+                  MAX_STACKED_LENGTH,
+                )
+              : undefined
+          }
+          style={isStacked ? styles.underLabel : styles.besideLabel}
           {...inputProps}
         />
       </FieldRow>
     );
   }
 
-  const fontSize = fitFontSize(
-    prefix + (value || placeholder) + suffix,
-    typography.lead.lineHeight,
-    8,
-  );
   return (
     <View style={styles.lead}>
       <Text variant="caption" color="muted" align="center">
@@ -77,7 +104,7 @@ export function NumberField<Values extends FieldValues>(
       </Text>
       <DecimalInput
         variant="lead"
-        fontSize={fontSize}
+        fontSize={leadFontSize}
         style={styles.leadInput}
         {...inputProps}
       />
@@ -98,7 +125,9 @@ export function AmountField<Values extends FieldValues>(
 }
 
 const styles = StyleSheet.create({
-  rowInput: { flex: 1, justifyContent: 'flex-end' },
+  underLabel: { flex: 1 },
+  // A number cannot wrap, so it keeps its width and the label wraps.
+  besideLabel: { flexGrow: 1, maxWidth: '65%', justifyContent: 'flex-end' },
   lead: { paddingTop: 18, paddingBottom: 10 },
   leadInput: { justifyContent: 'center', marginTop: -4 },
 });

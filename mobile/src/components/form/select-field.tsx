@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,8 @@ interface SelectRowProps<Value> {
   onChange: (value: Value) => unknown;
   hint?: string;
   error?: string;
+  /** `focus` opens the picker. A form calls it on its first invalid field, which the keyboard may cover. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 /** A row that opens the platform's picker: a wheel in a sheet on iOS, a dialog elsewhere. */
@@ -30,11 +32,20 @@ export function SelectRow<Value>({
   onChange,
   hint,
   error,
+  ref,
 }: SelectRowProps<Value>) {
   const colors = useColors();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const pickerRef = useRef<Picker<string>>(null);
+
+  const openPicker = () => {
+    Keyboard.dismiss();
+    if (isWheel) setIsWheelOpen(true);
+    else pickerRef.current?.focus();
+  };
+  useImperativeHandle(ref, () => ({ focus: openPicker }));
 
   const row = (
     <FieldRow label={label} hint={hint} error={error}>
@@ -44,6 +55,7 @@ export function SelectRow<Value>({
   // Items carry their index, because pickers do not round-trip null or numbers.
   const picker = (
     <Picker
+      ref={pickerRef}
       accessibilityLabel={label}
       prompt={label}
       selectedValue={String(selectedIndex)}
@@ -70,14 +82,10 @@ export function SelectRow<Value>({
     );
   }
 
-  const openWheel = () => {
-    Keyboard.dismiss();
-    setIsWheelOpen(true);
-  };
   const closeWheel = () => setIsWheelOpen(false);
   return (
     <>
-      <Touchable onPress={openWheel}>{row}</Touchable>
+      <Touchable onPress={openPicker}>{row}</Touchable>
       {isWheelOpen && (
         <Sheet
           title={label}
@@ -95,10 +103,11 @@ export function SelectField<Values extends FieldValues, Value>(
   props: FieldProps<Values, Value> &
     Pick<SelectRowProps<Value>, 'options' | 'hint'>,
 ) {
-  const { value, error, setValue } = useField(props);
+  const { value, error, setValue, registerInput } = useField(props);
   const { label, options, hint } = props;
   return (
     <SelectRow
+      ref={registerInput}
       label={label}
       options={options}
       hint={hint}

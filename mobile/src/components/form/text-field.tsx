@@ -1,9 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { TextInput, type TextInputProps } from '../text-input';
-import { FieldRow } from './field-row';
+import { FieldRow, useValueAlignment } from './field-row';
 import { type FieldProps, useField } from './use-field';
+
+const LINE_BREAKS = /[\r\n]+/g;
 
 interface TextFieldProps<Values extends FieldValues>
   extends
@@ -15,11 +17,13 @@ interface TextFieldProps<Values extends FieldValues>
   hint?: string;
 }
 
+/** A text without line breaks. A long value or placeholder wraps, and the row grows with it. */
 export function TextField<Values extends FieldValues>(
   props: TextFieldProps<Values>,
 ) {
   const { control, name, onValueChange, label, hint, ...inputProps } = props;
   const { value, error, setValue, registerInput } = useField(props);
+  const textAlign = useValueAlignment();
   return (
     <FieldRow label={label} hint={hint} error={error}>
       <TextInput
@@ -27,9 +31,12 @@ export function TextField<Values extends FieldValues>(
         aria-label={label}
         variant={value ? 'bodyStrong' : 'body'}
         value={value}
-        onChangeText={setValue}
+        onChangeText={(text) => setValue(text.replace(LINE_BREAKS, ' '))}
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
-        style={styles.input}
+        style={[styles.input, { textAlign }]}
         {...inputProps}
       />
     </FieldRow>
@@ -37,5 +44,11 @@ export function TextField<Values extends FieldValues>(
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: 50, textAlign: 'right' },
+  input: {
+    flex: 1,
+    paddingTop: 15,
+    paddingBottom: 15,
+    // Phones size a multiline input to its content natively.
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
 });

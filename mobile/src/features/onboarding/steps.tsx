@@ -26,7 +26,8 @@ export function PayStep() {
       question="How do you get paid?"
       reason="This sets your pay periods: the stretch that each payment has to cover."
       onContinue={async () => {
-        if (await trigger('pay')) router.navigate('/onboarding/tax');
+        if (await trigger('pay', { shouldFocus: true }))
+          router.navigate('/onboarding/tax');
       }}
     >
       <PayFields />
@@ -42,7 +43,8 @@ export function TaxStep() {
       question="How much for tax?"
       reason="This share of each business payment is set aside, so it never looks like money you can spend."
       onContinue={async () => {
-        if (await trigger('reserveRate')) router.navigate('/onboarding/cash');
+        if (await trigger('reserveRate', { shouldFocus: true }))
+          router.navigate('/onboarding/cash');
       }}
     >
       <ReserveRateFields />

@@ -50,7 +50,7 @@ export function WaveIllustration() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 96, maxHeight: 190, alignItems: 'flex-end' },
+  frame: { flexGrow: 1, minHeight: 96, maxHeight: 380, alignItems: 'flex-end' },
   layer: {
     flex: 1,
     width: '26%',

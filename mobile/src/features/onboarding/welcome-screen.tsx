@@ -97,6 +97,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   wordmark: { padding: 22 },
-  pitch: { gap: 8, paddingHorizontal: 22, paddingBottom: 16 },
+  pitch: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 22,
+    paddingBottom: 16,
+  },
   headline: { fontSize: 32, lineHeight: 38 },
 });

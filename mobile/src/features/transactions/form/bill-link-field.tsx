@@ -7,7 +7,12 @@ import {
 } from '@ebbwise/core';
 import { useWatch } from 'react-hook-form';
 
-import { FieldRow, SelectField, Text } from '../../../components';
+import {
+  FieldRow,
+  SelectField,
+  Text,
+  useValueAlignment,
+} from '../../../components';
 import { useLedger, useToday } from '../../../store';
 import { useTransactionForm } from './use-transaction-form';
 
@@ -16,6 +21,7 @@ const LABEL = 'Pays a bill';
 export function BillLinkField({ existing }: { existing?: Transaction }) {
   const ledger = useLedger();
   const today = useToday();
+  const textAlign = useValueAlignment();
   const { control, getValues, setValue, clearErrors } = useTransactionForm();
   const [billId, date] = useWatch({ control, name: ['billId', 'date'] });
   const occurrence = findOccurrenceToSettle(ledger, { billId, date }, existing);
@@ -47,7 +53,11 @@ export function BillLinkField({ existing }: { existing?: Transaction }) {
   ) {
     return (
       <FieldRow label={LABEL} hint={describeLink()}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={1}
+          style={{ flex: 1, textAlign }}
+        >
           {occurrence.name}
         </Text>
       </FieldRow>
