@@ -19,7 +19,7 @@ test.describe('with a bill due before the next income', () => {
       '$60 short on Mar 15',
     );
     await expect(app.getByTestId('outlook-summary')).toHaveText(
-      /\$120 for Phone.*at \$40.*around Mar 18/,
+      /\$120 for Phone.*at \$40.*around Mar\s18/,
     );
   });
 
@@ -63,7 +63,7 @@ test.describe('with every day covered', () => {
       app.getButton('Mar 20: $650 · If it’s late: −$100'),
     ).toBeVisible();
     await expect(app.getByTestId('late-payment-note')).toContainText(
-      /−.?\$100 on Mar 20/,
+      /−.?\$100 on Mar\s20/,
     );
   });
 
@@ -75,7 +75,7 @@ test.describe('with every day covered', () => {
     await app.getInput('Amount').fill('500');
     await expect(result).toContainText('Yes, it fits');
     await app.pickDate('Date', '2027-04-10');
-    await expect(result).toContainText(/−.?\$650 on Apr 20/);
+    await expect(result).toContainText(/−.?\$650 on Apr\s20/);
     await app.tap('Close');
 
     await expect(app.getByTestId('safe-to-spend')).toContainText('$550.00');

@@ -14,13 +14,13 @@ import {
 } from '@ebbwise/core';
 import { compact } from 'es-toolkit/array';
 
-import { formatCount } from '../../components';
+import { formatCount, preventWrapping } from '../../components';
 
 /** `today`, `tomorrow`, `on Jan 19` */
 export function formatOnDate(date: CalendarDate, today: CalendarDate): string {
   return (
     getRelativeDayName(date, today)?.toLowerCase() ??
-    `on ${formatDate(date, today)}`
+    `on ${preventWrapping(formatDate(date, today))}`
   );
 }
 
@@ -35,9 +35,9 @@ export function formatLeadTime(
   );
 }
 
-/** A word joiner stops a sentence from wrapping between the minus and currency signs. */
-function formatBalance(balance: Cents, money: MoneyFormatter): string {
-  return money.formatShort(balance).replace('−', '−\u2060');
+/** Formats `balance` for use in a sentence. */
+export function formatBalance(balance: Cents, money: MoneyFormatter): string {
+  return preventWrapping(money.formatShort(balance));
 }
 
 /** `$40 on Jan 19` */
@@ -85,7 +85,7 @@ function describeRecovery(
       ? `It falls to ${formatBalance(lowestBalance, money)}`
       : null;
   if (!recoveryDate) return decline && `${decline} after that.`;
-  const recovery = formatDate(recoveryDate, today);
+  const recovery = preventWrapping(formatDate(recoveryDate, today));
   return decline
     ? `${decline} before income lifts it around ${recovery}.`
     : `Income should lift it around ${recovery}.`;

@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 
 import { Button, Card, Footnote, Screen, Section } from '../../components';
 import { useAppSelector, useLedger } from '../../store';
+import { useWidthClass } from '../../theme';
 import { PermissionOffer } from '../notifications';
 import { CashFlowRows } from './cash-flow-rows';
 import { NoBalanceState } from './no-balance-state';
@@ -27,6 +28,8 @@ const TITLE = 'Cash outlook';
 export function OutlookScreen() {
   const ledger = useLedger();
   const outlook = useAppSelector(selectLongRangeOutlook);
+  // With large text, a pinned button would take a quarter of the screen.
+  const hasFooter = useWidthClass() !== 'stacked';
   if (!outlook) {
     return (
       <Screen title={TITLE}>
@@ -39,18 +42,16 @@ export function OutlookScreen() {
   const alert = findTightAlert(outlook);
   const lowestDay = findLowestDay(sliceAlertWindow(outlook.days));
   const end = alert?.lowestDay.date ?? addDays(today, ALERT_WINDOW_DAYS);
+  const purchaseButton = (
+    <Button
+      label="Can I afford something?"
+      variant="secondary"
+      onPress={() => router.push('/outlook/afford')}
+    />
+  );
 
   return (
-    <Screen
-      title={TITLE}
-      footer={
-        <Button
-          label="Can I afford something?"
-          variant="secondary"
-          onPress={() => router.push('/outlook/afford')}
-        />
-      }
-    >
+    <Screen title={TITLE} footer={hasFooter && purchaseButton}>
       <OutlookHeadline outlook={outlook} alert={alert} lowestDay={lowestDay} />
       <OutlookChartCard outlook={outlook} markedDay={alert ?? lowestDay} />
       <StaleBalanceBanner />
@@ -69,6 +70,7 @@ export function OutlookScreen() {
           </Footnote>
         )}
       </Section>
+      {!hasFooter && purchaseButton}
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
 import {
+  assessPurchase,
   getOutlookRange,
   getSafeToSpend,
   getLaterDate,
   purchaseInputSchema,
 } from '@ebbwise/core';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import {
   AmountField,
+  Banner,
   DateField,
-  Footnote,
   RowGroup,
   Screen,
   useMoney,
@@ -18,7 +21,7 @@ import {
 import { useAppSelector, useToday } from '../../store';
 import { NoBalanceState } from './no-balance-state';
 import { formatOnDate } from './outlook-labels';
-import { PurchaseResult } from './purchase-result';
+import { PurchaseChartCard, PurchaseVerdict } from './purchase-result';
 import { selectLongRangeOutlook } from './selectors';
 
 export function PurchaseScreen() {
@@ -34,6 +37,7 @@ export function PurchaseScreen() {
   // The picked date is in the past if the screen stays open over midnight.
   const date = getLaterDate(pickedDate, today);
   const { data: purchase } = purchaseInputSchema.safeParse({ amount, date });
+  const assessment = outlook && purchase && assessPurchase(outlook, purchase);
 
   return (
     <Screen kind="form" title="Can I afford it?">
@@ -47,6 +51,19 @@ export function PurchaseScreen() {
             isLead
             autoFocus
           />
+          {/* Directly under the amount, where the keypad does not cover it. */}
+          <View aria-live="polite" testID="purchase-result">
+            {assessment ? (
+              <PurchaseVerdict outlook={outlook} assessment={assessment} />
+            ) : (
+              <Banner
+                tone="action"
+                icon={ShoppingBag}
+                title="Try any amount and date"
+                message="See what it would do to your balance. Nothing here is saved."
+              />
+            )}
+          </View>
           <RowGroup>
             <DateField
               control={control}
@@ -57,8 +74,9 @@ export function PurchaseScreen() {
               maxDate={getOutlookRange(today).end}
             />
           </RowGroup>
-          {purchase && <PurchaseResult outlook={outlook} purchase={purchase} />}
-          <Footnote>Try any amount and date. Nothing here is saved.</Footnote>
+          {assessment && (
+            <PurchaseChartCard outlook={outlook} assessment={assessment} />
+          )}
         </>
       ) : (
         <NoBalanceState />

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Banner, useMoney } from '../../components';
 import { useAppSelector, useToday } from '../../store';
-import { formatOnDate } from './outlook-labels';
+import { formatBalance, formatOnDate } from './outlook-labels';
 import { selectTightAlert } from './selectors';
 
 export function TightBanner() {
@@ -12,6 +12,7 @@ export function TightBanner() {
   const alert = useAppSelector(selectTightAlert);
   if (!alert) return null;
 
+  const balance = formatBalance(alert.balance, money);
   return (
     <Banner
       testID="tight-banner"
@@ -22,7 +23,11 @@ export function TightBanner() {
           ? 'Money is tight today'
           : `Money gets tight ${formatOnDate(alert.date, today)}`
       }
-      message={`Down to ${money.formatShort(alert.balance)}, under your ${money.formatShort(alert.threshold)} threshold`}
+      message={
+        alert.balance < 0
+          ? `Balance down to ${balance}`
+          : `Down to ${balance}, under your ${money.formatShort(alert.threshold)} threshold`
+      }
       onPress={() => router.push('/outlook')}
     />
   );
