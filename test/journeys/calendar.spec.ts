@@ -52,12 +52,11 @@ test.describe('with a balance of 150 and a bill of 120 in 5 days', () => {
   });
 
   test('check 08: that day is red and the banner shows', async ({ app }) => {
-    await expect(getCalendarDay(app, '2027-03-15')).toHaveCSS(
-      'background-color',
-      SOLID_RED,
-    );
+    const dayFill = getCalendarDay(app, '2027-03-15').locator('> div');
+
+    await expect(dayFill).toHaveCSS('background-color', SOLID_RED);
     await expect(getTightBanner(app)).toContainText(
-      /tight on Mar 15.*Down to \$30/,
+      /tight on Mar\s15.*Down to \$30/,
     );
     await expect(app.getByTestId('end-balance')).toHaveText('$30.00');
   });

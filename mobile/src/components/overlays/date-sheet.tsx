@@ -15,10 +15,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, useColors } from '../../theme';
 import { Button, IconButton } from '../button';
-import { Card } from '../card';
-import { MonthGrid } from '../month-grid';
+import { DayButton, MonthCard, MonthGrid } from '../month-grid';
 import { Text } from '../text';
-import { Touchable } from '../touchable';
 import { Sheet } from './sheet';
 
 export interface DateSheetProps {
@@ -58,29 +56,32 @@ export function DateSheet({
   };
 
   const renderDay = (date: CalendarDate) => (
-    <Touchable
+    <DayButton
       aria-label={formatFullDate(date) + (date === value ? ', selected' : '')}
       disabled={!isAllowed(date)}
       onPress={() => selectDate(date)}
-      style={[
-        styles.day,
-        date === today && { backgroundColor: colors.actionTint },
-        date === value && { backgroundColor: colors.action },
-      ]}
     >
-      <Text
-        variant="bodyStrong"
-        color={date === value ? 'onSolid' : 'text'}
-        maxFontSizeMultiplier={1.4}
+      <View
+        style={[
+          styles.day,
+          date === today && { backgroundColor: colors.actionTint },
+          date === value && { backgroundColor: colors.action },
+        ]}
       >
-        {getDayOfMonth(date)}
-      </Text>
-    </Touchable>
+        <Text
+          variant="bodyStrong"
+          color={date === value ? 'onSolid' : 'text'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {getDayOfMonth(date)}
+        </Text>
+      </View>
+    </DayButton>
   );
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Card style={styles.card}>
+      <MonthCard style={styles.card}>
         <View style={styles.monthBar}>
           <IconButton
             label="Previous month"
@@ -92,6 +93,7 @@ export function DateSheet({
             variant="heading"
             align="center"
             aria-live="polite"
+            maxFontSizeMultiplier={1.4}
             testID="picker-month"
             style={styles.monthName}
           >
@@ -105,7 +107,7 @@ export function DateSheet({
           />
         </View>
         <MonthGrid month={month} renderDay={renderDay} />
-      </Card>
+      </MonthCard>
       {isAllowed(today) && (
         <Button
           label="Today"
@@ -122,7 +124,7 @@ export function DateSheet({
 
 const styles = StyleSheet.create({
   // Tall enough for six weeks, so that the month buttons do not move between taps.
-  card: { padding: 8, gap: 0, minHeight: 372 },
+  card: { minHeight: 372 },
   monthBar: { flexDirection: 'row', alignItems: 'center' },
   monthName: { flex: 1 },
   day: {

@@ -39,5 +39,5 @@ export function CalendarLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingHorizontal: 6, paddingVertical: 4 },
+  legend: { padding: 8 },
 });

@@ -14,9 +14,15 @@ import {
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { Card, IconButton, MonthGrid, Screen } from '../../components';
+import {
+  IconButton,
+  MonthCard,
+  MonthGrid,
+  Screen,
+  StaticDay,
+} from '../../components';
 import { useAppSelector, useLedger, useToday } from '../../store';
 import { NoBalanceState, selectOutlook, TightBanner } from '../outlook';
 import { CalendarLegend } from './calendar-legend';
@@ -60,7 +66,9 @@ function CashCalendar({ today }: { today: CalendarDate }) {
         onPress={() => setSelectedDate(date)}
       />
     ) : (
-      <DayNumber date={date} color="muted" />
+      <StaticDay>
+        <DayNumber date={date} color="muted" />
+      </StaticDay>
     );
   };
 
@@ -90,10 +98,10 @@ function CashCalendar({ today }: { today: CalendarDate }) {
       }
     >
       <TightBanner />
-      <Card style={styles.grid}>
+      <MonthCard>
         <MonthGrid month={month} renderDay={renderDay} />
         {outlook && <CalendarLegend />}
-      </Card>
+      </MonthCard>
       {outlook && selectedDay ? (
         <DayDetail day={selectedDay} outlook={outlook} />
       ) : (
@@ -102,7 +110,3 @@ function CashCalendar({ today }: { today: CalendarDate }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { padding: 8 },
-});

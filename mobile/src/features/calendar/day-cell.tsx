@@ -7,7 +7,7 @@ import {
 import { compact } from 'es-toolkit/array';
 import { StyleSheet, View } from 'react-native';
 
-import { fitFontSize, Text, Touchable, useMoney } from '../../components';
+import { DayButton, fitFontSize, Text, useMoney } from '../../components';
 import { useToday } from '../../store';
 import { type ColorName, radius, TONES, useColors } from '../../theme';
 import { getStatusFill, STATUS_TONES, useStatusLabels } from './day-status';
@@ -62,53 +62,51 @@ export function DayCell({ day, isSelected, onPress }: DayCellProps) {
   ]).join(', ');
 
   return (
-    <Touchable
-      testID={`day-${date}`}
-      aria-label={label}
-      hitSlop={2}
-      onPress={onPress}
-      style={[
-        styles.cell,
-        projection && {
-          backgroundColor: colors[getStatusFill(projection.status)],
-        },
-      ]}
-    >
-      <DayNumber
-        date={date}
-        color={inverseColor ?? (projection ? 'text' : 'muted')}
-      />
-      <View style={styles.markers}>
-        {hasPay && <PayMarker color={inverseColor} />}
-        {hasBill && <BillMarker color={inverseColor} />}
+    <DayButton testID={`day-${date}`} aria-label={label} onPress={onPress}>
+      <View
+        style={[
+          styles.cell,
+          projection && {
+            backgroundColor: colors[getStatusFill(projection.status)],
+          },
+        ]}
+      >
+        <DayNumber
+          date={date}
+          color={inverseColor ?? (projection ? 'text' : 'muted')}
+        />
+        <View style={styles.markers}>
+          {hasPay && <PayMarker color={inverseColor} />}
+          {hasBill && <BillMarker color={inverseColor} />}
+        </View>
+        {projection && (
+          <Text
+            variant="smallStrong"
+            color={
+              inverseColor ?? TONES[STATUS_TONES[projection.status]].foreground
+            }
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+            style={[
+              styles.balance,
+              {
+                fontSize: fitFontSize(
+                  balanceText,
+                  BALANCE_FONT_SIZE,
+                  MAX_BALANCE_LENGTH,
+                ),
+              },
+            ]}
+          >
+            {balanceText}
+          </Text>
+        )}
+        {isSelected && (
+          <View style={[styles.selection, { borderColor: colors.text }]} />
+        )}
       </View>
-      {projection && (
-        <Text
-          variant="smallStrong"
-          color={
-            inverseColor ?? TONES[STATUS_TONES[projection.status]].foreground
-          }
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={[
-            styles.balance,
-            {
-              fontSize: fitFontSize(
-                balanceText,
-                BALANCE_FONT_SIZE,
-                MAX_BALANCE_LENGTH,
-              ),
-            },
-          ]}
-        >
-          {balanceText}
-        </Text>
-      )}
-      {isSelected && (
-        <View style={[styles.selection, { borderColor: colors.text }]} />
-      )}
-    </Touchable>
+    </DayButton>
   );
 }
 
