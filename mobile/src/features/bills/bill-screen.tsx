@@ -61,7 +61,11 @@ export function BillScreen() {
         <Section title="Due dates">
           <RowGroup>
             {occurrences.map((occurrence) => (
-              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+              <OccurrenceRow
+                key={occurrence.id}
+                occurrence={occurrence}
+                omitsName
+              />
             ))}
           </RowGroup>
           <Footnote>Tap one to move it, skip it or change its amount.</Footnote>
@@ -74,6 +78,7 @@ export function BillScreen() {
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: 10 },
   pills: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

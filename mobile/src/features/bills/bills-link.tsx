@@ -2,7 +2,7 @@ import { formatDate, isOverdue } from '@ebbwise/core';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import { ListRow, RowGroup } from '../../components';
+import { ListRow, preventWrapping, RowGroup } from '../../components';
 import { selectBillSummaries, useAppSelector, useToday } from '../../store';
 
 export function BillsLink() {
@@ -18,7 +18,7 @@ export function BillsLink() {
         title="Bills"
         subtitle={
           next
-            ? `${prefix}: ${next.name}, ${formatDate(next.dueDate, today)}`
+            ? `${prefix}: ${next.name}, ${preventWrapping(formatDate(next.dueDate, today))}`
             : 'Rent, insurance, subscriptions'
         }
         subtitleColor={isNextOverdue ? 'danger' : 'muted'}

@@ -10,11 +10,17 @@ import { useState } from 'react';
 import { Checkbox, ListRow, useMoney } from '../../components';
 import { useToday } from '../../store';
 import { useCommit } from '../saving';
-import { describeOccurrence } from './bill-labels';
+import { describeOccurrence, describeOccurrenceStatus } from './bill-labels';
 import { OccurrenceSheet } from './occurrence-sheet';
 
+interface OccurrenceRowProps {
+  occurrence: Occurrence;
+  /** Titles the row with its due date, for a list of one bill's occurrences. */
+  omitsName?: boolean;
+}
+
 /** One due date of a bill, with its paid toggle. Pressing it offers the other actions. */
-export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+export function OccurrenceRow({ occurrence, omitsName }: OccurrenceRowProps) {
   const commit = useCommit();
   const money = useMoney();
   const today = useToday();
@@ -33,8 +39,12 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
     <>
       <ListRow
         testID="occurrence-row"
-        title={name}
-        subtitle={describeOccurrence(occurrence, today)}
+        title={omitsName ? formatDate(dueDate, today) : name}
+        subtitle={
+          omitsName
+            ? describeOccurrenceStatus(occurrence, today)
+            : describeOccurrence(occurrence, today)
+        }
         subtitleColor={isOverdue(occurrence, today) ? 'danger' : 'muted'}
         value={money.format(status === 'skipped' ? 0 : -amount)}
         valueColor={status === 'skipped' ? 'muted' : 'text'}

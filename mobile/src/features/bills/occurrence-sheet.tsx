@@ -90,6 +90,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
                 icon={Check}
                 tone="good"
                 title="Mark paid today"
+                hasChevron={false}
                 onPress={() =>
                   setPaid(markOccurrencePaid, `${name} marked paid`)
                 }
@@ -109,6 +110,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
               <ListRow
                 icon={SkipForward}
                 title="Skip this one"
+                hasChevron={false}
                 onPress={() =>
                   saveOverride({ isSkipped: true }, `${name} skipped`)
                 }
@@ -126,6 +128,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
                 icon={Undo}
                 tone="action"
                 title="Don’t skip it"
+                hasChevron={false}
                 onPress={() =>
                   saveOverride({ isSkipped: false }, `${name} is due again`)
                 }
@@ -149,6 +152,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
               <ListRow
                 icon={Undo}
                 title="Mark unpaid"
+                hasChevron={false}
                 onPress={() =>
                   setPaid(markOccurrenceUnpaid, `${name} marked unpaid`)
                 }
