@@ -1,32 +1,14 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  Screen,
-  SheetVisibilityContext,
-} from '../../components';
+import { SheetVisibilityContext } from '../../components';
 import {
   selectIsAppLockEnabled,
   useAppSelector,
   useServices,
 } from '../../store';
+import { LockScreen, UnlockPrompt } from './lock-screen';
 import { useLockState } from './use-lock-state';
-
-function UnlockPrompt({ onUnlock }: { onUnlock: () => Promise<void> }) {
-  useEffect(() => void onUnlock(), [onUnlock]);
-  return (
-    <EmptyState
-      icon={Lock}
-      title="Ebbwise is locked"
-      message="Use your face, fingerprint or passcode to open it."
-    >
-      <Button label="Unlock" onPress={onUnlock} />
-    </EmptyState>
-  );
-}
 
 /** Covers its children while locked. They stay mounted, so an open form keeps its input. */
 export function AppLockGate({ children }: PropsWithChildren) {
@@ -53,11 +35,9 @@ export function AppLockGate({ children }: PropsWithChildren) {
         </SheetVisibilityContext>
       </View>
       {isCovered && (
-        <View style={StyleSheet.absoluteFill}>
-          <Screen>
-            {status === 'locked' && <UnlockPrompt onUnlock={unlock} />}
-          </Screen>
-        </View>
+        <LockScreen>
+          {status === 'locked' && <UnlockPrompt onUnlock={unlock} />}
+        </LockScreen>
       )}
     </>
   );
