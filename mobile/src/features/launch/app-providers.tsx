@@ -36,7 +36,7 @@ export function AppProviders({
             <Provider store={result.store}>{children}</Provider>
           ) : (
             <StorageErrorScreen
-              error={result.error}
+              failure={result}
               onRetry={retry}
               onRecover={recover}
             />

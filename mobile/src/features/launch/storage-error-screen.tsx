@@ -4,10 +4,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
   Button,
   EmptyState,
+  FieldError,
   type PressHandler,
   Screen,
 } from '../../components';
 import { StorageFormatError } from '../../lib/storage';
+import type { LoadFailure } from './use-store-loader';
 
 const MESSAGES = {
   unreadable:
@@ -19,16 +21,17 @@ const MESSAGES = {
 };
 
 export function StorageErrorScreen({
-  error,
+  failure: { error, isRepeated },
   onRetry,
   onRecover,
 }: {
-  error: unknown;
+  failure: LoadFailure;
   onRetry: PressHandler;
   onRecover: PressHandler;
 }) {
   const reason =
     error instanceof StorageFormatError ? error.reason : 'unreadable';
+  const isRecoverable = reason === 'damaged';
   return (
     <SafeAreaProvider>
       <Screen>
@@ -38,13 +41,16 @@ export function StorageErrorScreen({
           title="Your data didn’t open"
           message={MESSAGES[reason]}
         >
-          <Button label="Retry" onPress={onRetry} />
-          {reason === 'damaged' && (
-            <Button
-              label="Open the rest"
-              variant="secondary"
-              onPress={onRecover}
-            />
+          {isRecoverable && (
+            <Button label="Open the rest" onPress={onRecover} />
+          )}
+          <Button
+            label="Retry"
+            variant={isRecoverable ? 'secondary' : 'primary'}
+            onPress={onRetry}
+          />
+          {isRepeated && (
+            <FieldError align="center">It still didn’t open.</FieldError>
           )}
         </EmptyState>
       </Screen>
