@@ -26,7 +26,7 @@ export class DeviceGuard implements CanActivate {
   private readonly deviceQuery: DeviceQuery;
 
   constructor(private readonly database: DatabaseService) {
-    this.deviceQuery = prepareDeviceQuery(database.executor);
+    this.deviceQuery = prepareDeviceQuery(database.admissionExecutor);
   }
 
   async canActivate(context: ExecutionContext) {

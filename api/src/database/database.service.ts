@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import {
   Inject,
   Injectable,
-  Logger,
   type OnApplicationShutdown,
   type OnModuleInit,
 } from '@nestjs/common';
@@ -11,17 +10,17 @@ import { eq } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import type { Pool } from 'pg';
 
 import { CONFIG, type Config } from '../config/config';
 import { ApiError } from '../http/api-error';
-import { describeError } from '../http/describe-error';
+import { createPool } from './create-pool';
 import { type Account, accounts } from './schema';
 
 const MIGRATIONS_DIRECTORY = join(__dirname, '../../migrations');
 const MIGRATION_LOCK_ID = 0xebb;
-const CONNECTION_TIMEOUT_MS = 5000;
-const STATEMENT_TIMEOUT_MS = 30_000;
+const POOL_SIZE = 10;
+const ADMISSION_POOL_SIZE = 5;
 
 /** The connection pool, or one transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
@@ -29,25 +28,19 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 @Injectable()
 export class DatabaseService implements OnModuleInit, OnApplicationShutdown {
   readonly executor: Executor;
+  /**
+   * For the token lookup that starts a request. Under load, new requests queue
+   * here, so that an admitted request never waits behind them a second time.
+   */
+  readonly admissionExecutor: Executor;
   private readonly pool: Pool;
-  private readonly logger = new Logger(DatabaseService.name);
+  private readonly admissionPool: Pool;
 
-  constructor(@Inject(CONFIG) config: Config) {
-    this.pool = new Pool({
-      connectionString: config.DATABASE_URL,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-      statement_timeout: STATEMENT_TIMEOUT_MS,
-      // Releases the row locks of an instance that vanished in mid-transaction.
-      idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
-    });
-    // An unhandled 'error' event ends the process. Each client emits its own,
-    // and the pool repeats those of idle clients.
-    const logConnectionError = (error: Error) =>
-      this.logger.warn({ event: 'connection_lost', ...describeError(error) });
-    this.pool.on('connect', (client) => client.on('error', logConnectionError));
-    this.pool.on('error', () => undefined);
+  constructor(@Inject(CONFIG) { DATABASE_URL }: Config) {
+    this.pool = createPool(DATABASE_URL, POOL_SIZE);
+    this.admissionPool = createPool(DATABASE_URL, ADMISSION_POOL_SIZE);
     this.executor = drizzle(this.pool);
+    this.admissionExecutor = drizzle(this.admissionPool);
   }
 
   /** Applies migrations. The advisory lock serializes instances that start together. */
@@ -66,7 +59,7 @@ export class DatabaseService implements OnModuleInit, OnApplicationShutdown {
   }
 
   async onApplicationShutdown() {
-    await this.pool.end();
+    await Promise.all([this.pool.end(), this.admissionPool.end()]);
   }
 
   /** Runs `operation` in a transaction that holds the row lock of `accountId`. */
