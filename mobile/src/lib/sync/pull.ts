@@ -1,7 +1,8 @@
 import type { EncryptedRecord } from '@ebbwise/contracts';
 import type { CalendarDate, StoredRecord } from '@ebbwise/core';
+import { forEachAsync } from 'es-toolkit/array';
 
-import { getFingerprint } from './account-keys';
+import { CIPHER_LIMIT, getFingerprint } from './account-keys';
 import {
   type LocalRecords,
   planFirstMerge,
@@ -65,7 +66,11 @@ export class Pull {
         checkpoint: this.position?.checkpoint,
       },
     );
-    await Promise.all(records.map((record) => this.addRecord(record)));
+    await forEachAsync(
+      records,
+      (record) => this.addRecord(record),
+      CIPHER_LIMIT,
+    );
     this.position = {
       tokenFingerprint: getFingerprint(token),
       cursor,

@@ -1,7 +1,8 @@
 import { MAX_BATCH_RECORDS } from '@ebbwise/contracts';
 import type { StoredRecord } from '@ebbwise/core';
-import { chunk } from 'es-toolkit/array';
+import { chunk, mapAsync } from 'es-toolkit/array';
 
+import { CIPHER_LIMIT } from './account-keys';
 import { BackendError, hasErrorCode } from './backend-error';
 import type { Session } from './session';
 import type { SyncPosition } from './sync-state';
@@ -12,7 +13,11 @@ async function pushBatch(
   batch: StoredRecord[],
   position: SyncPosition,
 ): Promise<SyncPosition> {
-  const encryptedBatch = await Promise.all(batch.map(keys.encryptRecord));
+  const encryptedBatch = await mapAsync(
+    batch,
+    keys.encryptRecord,
+    CIPHER_LIMIT,
+  );
   const receipt = await backend.pushRecords(token, encryptedBatch, {
     checkpoint: position.checkpoint,
   });
