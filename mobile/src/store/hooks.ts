@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { createContext, use, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import type { Services } from '../ports';
 import { selectLedger, selectSettings, selectToday } from './selectors';
@@ -12,6 +12,13 @@ export const useLedger = () => useAppSelector(selectLedger);
 export const useSettings = () => useAppSelector(selectSettings);
 export const useSyncStatus = () => useAppSelector((state) => state.sync);
 export const useToday = () => useAppSelector(selectToday);
+
+/** Returns the ledger as it was on mount. Later changes cause no render. */
+export function useInitialLedger() {
+  const store = useStore<AppState>();
+  const [ledger] = useState(() => selectLedger(store.getState()));
+  return ledger;
+}
 
 export function useSyncEngine() {
   const dispatch = useAppDispatch();

@@ -25,8 +25,11 @@ import { TransactionRow } from './transaction-row';
 import { SelectionContext } from './use-selection';
 
 /** FlashList lays out every item that it is given, so it gets them in growing pages. */
-const INITIAL_ROW_LIMIT = 200;
+const INITIAL_ROW_LIMIT = 100;
 const DRAW_DISTANCE = 250;
+
+/** By default the first screenful is measured two rows at a time. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 /** A date is the heading of the transactions that follow it. */
 type ListItem = CalendarDate | Transaction;
@@ -151,6 +154,7 @@ export function TransactionList({
         )
       }
       drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       onEndReached={extendList}
       onEndReachedThreshold={4}
       ListHeaderComponent={header}

@@ -11,7 +11,7 @@ import {
   TextField,
   toOptions,
 } from '../../../components';
-import { useLedger, useToday } from '../../../store';
+import { useAppSelector, useToday } from '../../../store';
 import { CATEGORY_OPTIONS, TAG_OPTIONS } from '../../categories';
 import { BackdatedNotice } from './backdated-notice';
 import { BillLinkField } from './bill-link-field';
@@ -25,7 +25,7 @@ const KIND_OPTIONS = toOptions({ income: 'Income', expense: 'Expense' });
 
 export function TransactionFields({ existing }: { existing?: Transaction }) {
   const today = useToday();
-  const hasBills = useLedger().bills.length > 0;
+  const hasBills = useAppSelector(({ ledger }) => ledger.bills.length > 0);
   const { control } = useTransactionForm();
   const [kind, tag, date, isRefund] = useWatch({
     control,

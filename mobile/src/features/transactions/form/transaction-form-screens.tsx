@@ -12,11 +12,10 @@ import {
   transactionSchema,
 } from '@ebbwise/core';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import { FormScreen, NotFoundScreen, useSchemaForm } from '../../../components';
-import { useLedger, useToday } from '../../../store';
+import { useInitialLedger, useToday } from '../../../store';
 import { useCommit, useNewId } from '../../saving';
 import { TransactionFields } from './transaction-fields';
 import { getTransactionTitle } from '../transaction-labels';
@@ -37,7 +36,7 @@ const prefillSchema = z.object({
 export function NewTransactionScreen() {
   const commit = useCommit();
   const today = useToday();
-  const ledger = useLedger();
+  const ledger = useInitialLedger();
   const { kind, amount, date, tag, goalId } = prefillSchema.parse(
     useLocalSearchParams(),
   );
@@ -69,9 +68,8 @@ export function NewTransactionScreen() {
 
 export function EditTransactionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const ledger = useLedger();
   // Read once, so that the form stays up while it closes after a deletion.
-  const [transaction] = useState(() => findTransaction(ledger, id));
+  const transaction = findTransaction(useInitialLedger(), id);
   return transaction ? (
     <EditTransactionForm transaction={transaction} />
   ) : (
@@ -81,7 +79,7 @@ export function EditTransactionScreen() {
 
 function EditTransactionForm({ transaction }: { transaction: Transaction }) {
   const commit = useCommit();
-  const ledger = useLedger();
+  const ledger = useInitialLedger();
   const { id, amount, billLink } = transaction;
   const form = useSchemaForm(transactionInputSchema, {
     ...transaction,
