@@ -13,8 +13,10 @@ import {
   useColors,
   useWidthClass,
 } from '../../theme';
+import { CrashScreen } from './crash-screen';
 import { FocusedStoreProvider } from './focused-store-provider';
 import { HideWhenCovered } from './hide-when-covered';
+import { PreloadedTab } from './preloaded-tab';
 
 const TABS = [
   { name: 'index', label: 'Overview', icon: Waves },
@@ -23,6 +25,14 @@ const TABS = [
   { name: 'goals', label: 'Goals', icon: Target },
   { name: 'taxes', label: 'Taxes', icon: Landmark },
 ];
+
+const PRELOAD_INTERVAL_MS = 250;
+
+/** Preloads the tabs one by one, from left to right. */
+function getPreloadDelay(tabName: string): number {
+  const index = TABS.findIndex(({ name }) => name === tabName);
+  return (index + 1) * PRELOAD_INTERVAL_MS;
+}
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
@@ -70,12 +80,16 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 export function TabsLayout() {
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <HideWhenCovered>
-          <FocusedStoreProvider>{children}</FocusedStoreProvider>
-        </HideWhenCovered>
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => (
+        <PreloadedTab delayMs={getPreloadDelay(route.name)}>
+          <HideWhenCovered>
+            <FocusedStoreProvider>{children}</FocusedStoreProvider>
+          </HideWhenCovered>
+        </PreloadedTab>
       )}
+      // A tab that crashes, even while hidden, must leave the others usable.
+      unstable_screenErrorBoundary={CrashScreen}
       tabBar={(props) => <TabBar {...props} />}
     />
   );
