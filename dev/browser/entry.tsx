@@ -6,7 +6,7 @@ import { DevLayout } from '../panel/dev-layout';
 import { DevPanel } from '../panel/dev-panel';
 import { LedgerLock } from './ledger-lock';
 import { browserServices } from './services';
-import { SystemSheetHost } from './system-sheet';
+import { ShareSheet } from './share-sheet';
 import { TestInvoiceSender } from './test-invoices';
 
 registerRootComponent(() => (
@@ -18,6 +18,6 @@ registerRootComponent(() => (
         </AppRoot>
       </LedgerLock>
     </DevLayout>
-    <SystemSheetHost />
+    <ShareSheet />
   </ThemeProvider>
 ));

@@ -1,6 +1,34 @@
-import type { Files, PickedFile } from '@ebbwise/mobile/src/ports';
+import type { Files, PickedFile, SharedFile } from '@ebbwise/mobile/src/ports';
 
-import { shareFile } from './share-sheet';
+export interface ShareRequest {
+  file: SharedFile;
+  /** An object URL, valid until `close` is called. */
+  url: string;
+  close: () => void;
+}
+
+const listeners = new Set<(request: ShareRequest | null) => void>();
+
+/** Calls `listener` with each new request, and with null when it closes. */
+export function subscribeToShareRequests(
+  listener: (request: ShareRequest | null) => void,
+): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function publishShareRequest(request: ShareRequest | null): void {
+  for (const listener of listeners) listener(request);
+}
+
+async function shareFile(file: SharedFile): Promise<void> {
+  const url = URL.createObjectURL(
+    new Blob([file.content.slice()], { type: file.mimeType }),
+  );
+  await new Promise<void>((close) => publishShareRequest({ file, url, close }));
+  publishShareRequest(null);
+  URL.revokeObjectURL(url);
+}
 
 async function pickFile(): Promise<PickedFile | null> {
   const input = document.createElement('input');

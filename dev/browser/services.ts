@@ -2,7 +2,6 @@ import type { Services } from '@ebbwise/mobile/src/ports';
 
 import { browserAppLock } from './app-lock';
 import { createShiftedClock } from './clock';
-import { openEventEditor } from './event-editor';
 import { browserFiles } from './files';
 import { createIndexedDbStore } from './indexed-db-store';
 import { loadPdfFonts } from './load-pdf-fonts';
@@ -29,7 +28,6 @@ export const browserServices: Services = {
   keyValueStore,
   loadPdfFonts,
   loadSkia,
-  openEventEditor,
   qrScanner: pastingQrScanner,
   notifier: localNotifier,
 };

@@ -5,20 +5,15 @@ import {
   Sheet,
   Text,
 } from '@ebbwise/mobile/src/components';
-import type { SharedFile } from '@ebbwise/mobile/src/ports';
 import { radius } from '@ebbwise/mobile/src/theme';
 import Download from 'lucide-react-native/icons/download';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { presentSystemSheet } from './system-sheet';
+import { type ShareRequest, subscribeToShareRequests } from './files';
 
 const PREVIEW_LENGTH = 2000;
-
-interface ShareRequest {
-  file: SharedFile;
-  /** An object URL, valid while the sheet is open. */
-  url: string;
-}
 
 function downloadFile({ file, url }: ShareRequest): void {
   const link = document.createElement('a');
@@ -52,27 +47,29 @@ function FilePreview({ file, url }: ShareRequest) {
 }
 
 /** Shows the file that a phone would pass to its share sheet, and downloads it. */
-export async function shareFile(file: SharedFile): Promise<void> {
-  const url = URL.createObjectURL(
-    new Blob([file.content.slice()], { type: file.mimeType }),
+export function ShareSheet() {
+  const [request, setRequest] = useState<ShareRequest | null>(null);
+  useEffect(() => subscribeToShareRequests(setRequest), []);
+
+  if (!request) return null;
+  return (
+    <SafeAreaProvider style={StyleSheet.absoluteFill}>
+      <Sheet
+        title="Share"
+        onClose={request.close}
+        footer={
+          <Button
+            label="Download"
+            icon={Download}
+            onPress={() => downloadFile(request)}
+          />
+        }
+      >
+        <Text variant="bodyStrong">{request.file.name}</Text>
+        <FilePreview {...request} />
+      </Sheet>
+    </SafeAreaProvider>
   );
-  await presentSystemSheet((close) => (
-    <Sheet
-      title="Share"
-      onClose={close}
-      footer={
-        <Button
-          label="Download"
-          icon={Download}
-          onPress={() => downloadFile({ file, url })}
-        />
-      }
-    >
-      <Text variant="bodyStrong">{file.name}</Text>
-      <FilePreview file={file} url={url} />
-    </Sheet>
-  ));
-  URL.revokeObjectURL(url);
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,5 @@ export const deviceServices: Services = {
   // Skia is linked into the native binary.
   loadSkia: () => Promise.resolve(),
   notifier: createDeviceNotifier(),
-  openEventEditor: async (event) =>
-    (await import('./event-editor')).openEventEditor(event),
   qrScanner,
 };

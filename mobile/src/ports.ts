@@ -1,4 +1,4 @@
-import type { CalendarEvent, Timestamp } from '@ebbwise/core';
+import type { Timestamp } from '@ebbwise/core';
 import type { ComponentType } from 'react';
 
 import type { SyncServices } from './sync-ports';
@@ -18,7 +18,8 @@ export interface KeyValueStore {
 
 export interface SharedFile {
   name: string;
-  mimeType: 'application/json' | 'application/pdf' | 'text/csv';
+  mimeType:
+    'application/json' | 'application/pdf' | 'text/calendar' | 'text/csv';
   /** A string is written as UTF-8. */
   content: string | Uint8Array;
 }
@@ -105,8 +106,6 @@ export interface Services extends SyncServices {
   loadPdfFonts: () => Promise<PdfFontFiles>;
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
-  notifier: Notifier;
-  /** Opens the system's editor, in which the user saves or discards `event`. */
-  openEventEditor: (event: CalendarEvent) => Promise<void>;
   qrScanner: QrScanner;
+  notifier: Notifier;
 }

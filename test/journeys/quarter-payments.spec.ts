@@ -1,3 +1,4 @@
+import { takeSharedFile } from '../pages/files';
 import { completeOnboarding } from '../pages/onboarding';
 import { markQuarterPaid } from '../pages/quarters';
 import { addIncome, fillTransactionForm } from '../pages/transactions';
@@ -15,8 +16,7 @@ test('the January payment belongs to the previous tax year', async ({
   await expect(app.getText('tax year 2027')).toBeVisible();
 
   await app.tap('Add to my calendar');
-  await expect(app.getText('January 15, 2028 at 9:00 AM')).toBeVisible();
-  await app.tap('Close');
+  expect((await takeSharedFile(app)).name).toBe('estimated-tax-2027.ics');
 
   await markQuarterPaid(app);
   await app.tap('Back');

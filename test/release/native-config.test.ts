@@ -17,18 +17,14 @@ describe('iOS', () => {
     expect(ios.entitlements).toEqual({});
   });
 
-  test('has usage descriptions only for EventKit, the camera and Face ID', () => {
+  test('asks only for the camera and Face ID', () => {
     const usageKeys = Object.keys(ios.infoPlist).filter((key) =>
       key.endsWith('UsageDescription'),
     );
 
     expect(usageKeys.sort()).toEqual([
-      'NSCalendarsFullAccessUsageDescription',
-      'NSCalendarsUsageDescription',
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
-      'NSRemindersFullAccessUsageDescription',
-      'NSRemindersUsageDescription',
     ]);
   });
 

@@ -48,17 +48,12 @@ export function getRelativeDayName(
   return RELATIVE_DAY_NAMES.get(countDaysBetween(today, date));
 }
 
-/** `4:05 PM`, in the device's time zone. */
-export function formatTime(instant: Date | number): string {
-  return format(instant, 'h:mm a');
-}
-
 /** `today at 4:05 PM`, or `Jan 7 at 4:05 PM`, in the device's time zone. */
 export function formatInstant(instant: number, today: CalendarDate): string {
   const date = toCalendarDate(instant);
   const day =
     getRelativeDayName(date, today)?.toLowerCase() ?? formatDate(date, today);
-  return `${day} at ${formatTime(instant)}`;
+  return `${day} at ${format(instant, 'h:mm a')}`;
 }
 
 /** `Jan 4 – Jan 21`, or `Jan 4 – Jan 21, 2025` for a distant range. */
@@ -83,12 +78,12 @@ export function formatShortMonth(month: CalendarMonth): string {
 
 /** `9:00 AM` */
 export function formatHour(hour: number): string {
-  return formatTime(new Date(2000, 0, 1, hour));
+  return format(new Date(2000, 0, 1, hour), 'h:mm a');
 }
 
 /** `Apr 8 at 9:00 AM`, in the device's time zone. */
 export function formatDateTime(instant: number, today: CalendarDate): string {
-  return `${formatDate(toCalendarDate(instant), today)} at ${formatTime(instant)}`;
+  return `${formatDate(toCalendarDate(instant), today)} at ${format(instant, 'h:mm a')}`;
 }
 
 /** `15th`, or `last day` */

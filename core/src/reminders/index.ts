@@ -1,4 +1,4 @@
-export * from './calendar-event';
+export * from './calendar-file';
 export * from './notification-id';
 export * from './notification-plan';
 export * from './reminder-settings';

@@ -1,7 +1,6 @@
 import {
-  createDueDateEvent,
+  createCalendarFile,
   formatWeekdayDate,
-  type QuarterKey,
   type QuarterSummary,
 } from '@ebbwise/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -13,29 +12,29 @@ import {
   Footnote,
   Pill,
   Section,
-  useErrorToast,
   useMoney,
   ValueLine,
 } from '../../components';
 import { useServices, useSettings, useToday } from '../../store';
+import { useFileShare } from '../sharing';
 import { formatIncomePeriod, STATUS_APPEARANCES } from './quarter-labels';
 
-function CalendarButton({ quarterKey }: { quarterKey: QuarterKey }) {
-  const { openEventEditor } = useServices();
+function CalendarButton({ taxYear }: { taxYear: number }) {
+  const { clock } = useServices();
   const settings = useSettings();
-  const showError = useErrorToast(
-    'Your calendar didn’t open. Check that you have a calendar app, and that Ebbwise may use it.',
+  const { share } = useFileShare(() =>
+    Promise.resolve({
+      name: `estimated-tax-${taxYear}.ics`,
+      mimeType: 'text/calendar',
+      content: createCalendarFile(taxYear, settings, clock.now()),
+    }),
   );
   return (
     <Button
       label="Add to my calendar"
       icon={CalendarPlus}
       variant="secondary"
-      onPress={() =>
-        openEventEditor(createDueDateEvent(quarterKey, settings)).catch(
-          showError,
-        )
-      }
+      onPress={share}
     />
   );
 }
@@ -73,7 +72,7 @@ export function PeriodSection({ summary }: { summary: QuarterSummary }) {
           the next business day.
         </Footnote>
       )}
-      {dueDate >= today && <CalendarButton quarterKey={summary} />}
+      {today <= deadline && <CalendarButton taxYear={summary.taxYear} />}
     </Section>
   );
 }
