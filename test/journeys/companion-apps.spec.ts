@@ -11,6 +11,9 @@ test.beforeEach(async ({ phone, server }) => {
   await completeOnboarding(phone);
   await phone.tap('Settings');
   await phone.tap(/^Companion apps/);
+  // The button moves when the list of keys replaces its spinner.
+  await expect(phone.getButton('Make a key')).toBeVisible();
+  await expect(phone.page.getByLabel('Loading')).toBeHidden();
   await phone.tap('Make a key');
   await phone.getInput('App name').fill('Invoicer');
   await phone.tap('Make key');
