@@ -1,3 +1,5 @@
+import { difference, dropWhile } from 'es-toolkit/array';
+
 import { compareStrings } from '../collections';
 import {
   addDays,
@@ -5,6 +7,7 @@ import {
   type DateRange,
   getEarlierDate,
   MAX_DATE,
+  toCalendarDate,
 } from '../dates';
 import {
   type Change,
@@ -79,15 +82,24 @@ function getCloseRange({ date, end }: PeriodClose): DateRange {
   return { start: date, end };
 }
 
-/** True if `plans` give any goal another amount than `closes` did. */
-function changesPayouts(
-  plans: readonly ClosePlan[],
+/**
+ * Returns the ascending `closes` that Overview must report again: all from the
+ * first that `plans` change, or that an earlier import of `today` changed.
+ */
+function listRevisedCloses(
   closes: readonly PeriodClose[],
-): boolean {
-  return closes.some(({ date, allocations }) => {
+  plans: readonly ClosePlan[],
+  today: CalendarDate,
+): PeriodClose[] {
+  const isUnchanged = ({ date, allocations }: PeriodClose) => {
     const plan = plans.find(({ range }) => range.start === date);
-    return !hasSamePayouts(allocations, plan?.allocations ?? []);
-  });
+    return hasSamePayouts(allocations, plan?.allocations ?? []);
+  };
+  if (closes.every(isUnchanged)) return [];
+  return dropWhile(
+    closes,
+    (close) => isUnchanged(close) && toCalendarDate(close.postedAt) !== today,
+  );
 }
 
 /**
@@ -110,12 +122,13 @@ export function closeEndedPeriods(
   if (ranges.length + spentCloses.length === 0) return {};
 
   const plans = planCloses(ledger, ranges, { today, previousCloses });
-  // Overview reports closes by postedAt, so a run that moves no money keeps it.
-  const isRevised = changesPayouts(plans, previousCloses);
+  const revisedCloses = listRevisedCloses(previousCloses, plans, today);
+  // Overview reports the closes with the latest postedAt.
   const keptPostingTimes = new Map(
-    isRevised
-      ? []
-      : previousCloses.map(({ date, postedAt }) => [date, postedAt]),
+    difference(previousCloses, revisedCloses).map(({ date, postedAt }) => [
+      date,
+      postedAt,
+    ]),
   );
   const drafts = plans.map((plan) => ({
     ...createCloseDraft(plan, {
@@ -138,7 +151,7 @@ export function closeEndedPeriods(
   return {
     ...mergeChanges([
       { put: [...drafts, ...keptCloses] },
-      isRevised ? restoreCloseNotice(ledger, previousCloses) : {},
+      restoreCloseNotice(ledger, revisedCloses),
     ]),
     isAutomatic: true,
     // A device that is behind on sync has fewer transactions, so its close loses.

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { sliceByDate } from '../collections';
@@ -136,10 +137,9 @@ function differsFromCloses(
   plan: ClosePlan,
   closes: readonly PeriodClose[],
 ): boolean {
-  const hasSameFigures = closes.some(
-    ({ leftover, otherSpending }) =>
-      leftover === plan.leftover && otherSpending === plan.otherSpending,
-  );
+  const hasSameFigures =
+    sumBy(closes, ({ leftover }) => leftover) === plan.leftover &&
+    sumBy(closes, ({ otherSpending }) => otherSpending) === plan.otherSpending;
   const allocations = closes.flatMap((close) => close.allocations);
   return !hasSameFigures && !hasSamePayouts(allocations, plan.allocations);
 }
@@ -162,6 +162,8 @@ export function getCloseStatus(
 
   const isUndone = closes.some(({ status }) => status === 'undone');
   const isOutdated =
-    isClosed && !isUndone && differsFromCloses(plan, plan.replacedCloses);
+    isClosed &&
+    !isUndone &&
+    differsFromCloses(plan, listEffectiveCloses(plan.replacedCloses));
   return { isClosed, closes, plan, isOutdated };
 }

@@ -1,6 +1,7 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
 import {
   addTransfer,
+  createManualBuilder,
   createWeeklyBuilder,
   getBalanceToday,
   getSaved,
@@ -10,6 +11,7 @@ import {
   START_DATE,
 } from '../../../test/support/goal-ledgers';
 import { recordBalanceCheck } from '../balance';
+import { answerWeeklyOffer } from '../periods';
 import { closePeriod, recalculatePeriod } from './close-rules';
 import {
   getCloseStatus,
@@ -74,6 +76,19 @@ describe('closing early in Manual mode', () => {
 
     expect(getSaved(builder, goalId)).toBe(350_00 + 150_00);
   });
+});
+
+test('a week of unedited daily closes is not outdated after a switch to weekly periods', () => {
+  builder = createManualBuilder();
+  builder.addGoal(10_000_00);
+  for (const date of ['2027-03-01', '2027-03-04', '2027-03-08']) {
+    builder.today = date;
+    builder.addIncome(200_00);
+    openAppOn(builder, date);
+  }
+  builder.commit(answerWeeklyOffer, { isAccepted: true });
+
+  expect(getStatus()).toMatchObject({ isClosed: true, isOutdated: false });
 });
 
 describe('with weekly periods', () => {

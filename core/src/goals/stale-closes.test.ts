@@ -166,6 +166,13 @@ describe('a period that closed with 200 from part of its rows', () => {
       expect(getNotice()).toBeNull();
     });
 
+    test('is not reported again with a later close that the import changes', () => {
+      openAppOn(builder, '2027-03-16');
+      importRows('2027-03-09,Rides payout,100.00');
+
+      expect(getNotice().total).toBe(50_00);
+    });
+
     test('does not bring back the dismissed notice of a later close', () => {
       builder.addIncome(100_00);
       openAppOn(builder, '2027-03-15');
