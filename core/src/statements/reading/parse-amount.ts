@@ -32,7 +32,7 @@ const CURRENCY_SYMBOLS = Object.entries({
 
 /** Returns the currency that an amount or a column name states. */
 export function findCurrency(text: string): string | undefined {
-  if (PLAIN_AMOUNT.test(text)) return undefined;
+  if (text === '' || PLAIN_AMOUNT.test(text)) return undefined;
   return (
     CURRENCY_CODES.exec(text.toUpperCase())?.[1] ??
     CURRENCY_SYMBOLS.find(([symbol]) => text.includes(symbol))?.[1]

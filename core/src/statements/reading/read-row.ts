@@ -130,6 +130,7 @@ export function createRowReader(
       counterparty,
       currency:
         findCurrency(getAmountText(raw)) ??
+        findCurrency(fields.currency ?? '') ??
         /^[A-Z]{3}$/.exec(fields.currency?.toUpperCase() ?? '')?.[0] ??
         null,
       account: normalizeLabel(fields.account ?? ''),

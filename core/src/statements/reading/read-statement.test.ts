@@ -183,3 +183,13 @@ describe('refusals', () => {
     expect(rows.at(-1).line).toBe(MAX_STATEMENT_ROWS + 1);
   });
 });
+
+test.each(['eur', 'EUR.', '€'])(
+  'reads %s in a currency column as EUR',
+  (currency) => {
+    const { rows } = readStatement(
+      `Date,Description,Amount,Currency\n2026-11-02,Deli,-18.00,${currency}`,
+    );
+    expect(rows[0].currency).toBe('EUR');
+  },
+);

@@ -14,7 +14,7 @@ export const STATEMENT_REFUSALS = {
   tooManyRows:
     'This file has over 100,000 rows. Download a shorter date range and import it in parts.',
   notStatement:
-    'This does not look like a statement. Choose a CSV, OFX, QFX or QBO file from your bank, not a PDF or an Excel workbook.',
+    'This does not look like a statement. Choose a CSV, OFX, QFX or QBO file from your bank, not a PDF. From a spreadsheet, save as “CSV UTF-8”.',
 };
 
 export type StatementRefusal = keyof typeof STATEMENT_REFUSALS;
