@@ -18,7 +18,7 @@ import type { Allocation, PeriodClose } from './goal-records';
 
 const MAX_NOTICE_AGE_DAYS = 7;
 
-/** What the latest run of automatic closes put where. */
+/** What the latest day's automatic closes put where. */
 interface CloseNotice {
   closeIds: string[];
   range: DateRange;
@@ -45,14 +45,18 @@ export function findCloseNotice(
   if (!latest) return null;
 
   const closes = unseenCloses.filter(
-    ({ postedAt }) => postedAt === latest.postedAt,
+    ({ postedAt }) =>
+      toCalendarDate(postedAt) === toCalendarDate(latest.postedAt),
   );
   const allocations = listPaidAllocations(ledger, closes);
   const total = sumAmounts(allocations);
   if (total === 0) return null;
   return {
     closeIds: closes.map(({ id }) => id),
-    range: { start: latest.date, end: (closes.at(-1) ?? latest).end },
+    range: {
+      start: (closes[0] ?? latest).date,
+      end: (closes.at(-1) ?? latest).end,
+    },
     allocations,
     total,
   };

@@ -7,7 +7,6 @@ import {
   type DateRange,
   getEarlierDate,
   MAX_DATE,
-  toCalendarDate,
 } from '../dates';
 import {
   type Change,
@@ -82,24 +81,15 @@ function getCloseRange({ date, end }: PeriodClose): DateRange {
   return { start: date, end };
 }
 
-/**
- * Returns the ascending `closes` that Overview must report again: all from the
- * first that `plans` change, or that an earlier import of `today` changed.
- */
+/** Returns the ascending `closes`, from the first whose payouts `plans` change. */
 function listRevisedCloses(
   closes: readonly PeriodClose[],
   plans: readonly ClosePlan[],
-  today: CalendarDate,
 ): PeriodClose[] {
-  const isUnchanged = ({ date, allocations }: PeriodClose) => {
+  return dropWhile(closes, ({ date, allocations }) => {
     const plan = plans.find(({ range }) => range.start === date);
     return hasSamePayouts(allocations, plan?.allocations ?? []);
-  };
-  if (closes.every(isUnchanged)) return [];
-  return dropWhile(
-    closes,
-    (close) => isUnchanged(close) && toCalendarDate(close.postedAt) !== today,
-  );
+  });
 }
 
 /**
@@ -122,8 +112,8 @@ export function closeEndedPeriods(
   if (ranges.length + spentCloses.length === 0) return {};
 
   const plans = planCloses(ledger, ranges, { today, previousCloses });
-  const revisedCloses = listRevisedCloses(previousCloses, plans, today);
-  // Overview reports the closes with the latest postedAt.
+  const revisedCloses = listRevisedCloses(previousCloses, plans);
+  // Overview reports closes by postedAt, and must not repeat unchanged ones.
   const keptPostingTimes = new Map(
     difference(previousCloses, revisedCloses).map(({ date, postedAt }) => [
       date,

@@ -151,6 +151,14 @@ describe('a period that closed with 200 from part of its rows', () => {
     expect(closeEndedPeriods(builder.ledger, undefined, builder)).toEqual({});
   });
 
+  test('is reported together with the closes of a second import on that day', () => {
+    openAppOn(builder, '2027-03-16');
+    importRows(LATE_PAYOUT);
+    importRows('2027-03-14,Delivery payout,100.00');
+
+    expect(getNotice().total).toBe(550_00);
+  });
+
   describe('after its notice was dismissed', () => {
     beforeEach(() => builder.commit(dismissCloseNotice, getNotice()));
 
