@@ -116,9 +116,8 @@ test('paying the amounts due sends exactly the reserve, whichever earlier quarte
 });
 
 describe('with a tax profile', () => {
-  /** 1,000 is reserved, and Q1's minimum is a quarter of `priorYearTax`. */
-  function createProfileBuilder(priorYearTax, overrides = {}) {
-    const builder = createEarnerBuilder('2027-04-08');
+  /** Q1's minimum is a quarter of `priorYearTax`. */
+  function addProfile(builder, priorYearTax, overrides) {
     builder.commit(saveTaxProfile, {
       ...createTaxProfile(2027),
       profitOverride: 100_000_00,
@@ -127,6 +126,12 @@ describe('with a tax profile', () => {
       isIncomeComplete: true,
       ...overrides,
     });
+  }
+
+  /** 1,000 is reserved. */
+  function createProfileBuilder(priorYearTax, overrides = {}) {
+    const builder = createEarnerBuilder('2027-04-08');
+    addProfile(builder, priorYearTax, overrides);
     return builder;
   }
 
@@ -208,6 +213,20 @@ describe('with a tax profile', () => {
 
     expect(getSummary(builder, Q1).status).toBe('notNeeded');
   });
+
+  test.each([
+    ['is 0 once the period has ended', '2027-04-08', true, 0],
+    ['stands until the period has ended', '2027-03-31', true, 1500_00],
+    ['stands while income may be missing', '2027-04-08', false, 1500_00],
+  ])(
+    'with no income the minimum %s',
+    (_, today, isIncomeComplete, expected) => {
+      const builder = new LedgerBuilder(today);
+      addProfile(builder, 6000_00, { isIncomeComplete });
+
+      expect(getSummary(builder, Q1).amountDue).toBe(expected);
+    },
+  );
 
   test('a state rate splits the amount in proportion to the two taxes', () => {
     const builder = createProfileBuilder(2000_00, { stateRate: 5_00 });

@@ -103,7 +103,14 @@ export function getQuarterAmounts(
     (payment) => payment.taxYear === taxYear && payment.quarter <= quarter,
   );
   const estimate = estimateYearTax(ledger, taxYear, today);
-  const safeHarbor = estimate && getSafeHarbor(estimate, quarter, payments);
+  const warnings = estimate && getForecastWarnings(ledger, estimate, today);
+  const isBeforeFirstIncome =
+    income.incomeToDate === 0 &&
+    today > getQuarterRange(key).end &&
+    !warnings?.midYearStart;
+  const safeHarbor =
+    estimate &&
+    getSafeHarbor(estimate, quarter, payments, { isBeforeFirstIncome });
 
   const netAdjustment = getNetAdjustment(ledger, key);
   const adjustment = safeHarbor ? netAdjustment : Math.max(0, netAdjustment);
@@ -126,8 +133,7 @@ export function getQuarterAmounts(
     paidAhead: Math.max(0, paidToDate - reserve),
     safeHarbor,
     isForecastUncertain:
-      estimate !== null &&
-      Object.values(getForecastWarnings(ledger, estimate, today)).some(Boolean),
+      warnings !== null && Object.values(warnings).some(Boolean),
     safeHarborTopUp: amountDue - unpaidReserve,
     amountDue,
     federalDue: amountDue - stateDue,

@@ -25,6 +25,8 @@ interface AnnualRequirement {
 export interface SafeHarbor extends AnnualRequirement {
   /** True if the year's tax less withholding is under `ESTIMATED_TAX_THRESHOLD`. */
   isUnderThreshold: boolean;
+  /** True if the quarter's period ended before the year's first income, so that it requires no installment. */
+  isBeforeFirstIncome: boolean;
   withholding: Cents;
   /** The installments through this quarter, net of withholding. */
   requiredToDate: Cents;
@@ -66,14 +68,16 @@ export function getSafeHarbor(
   estimate: YearEstimate,
   quarter: Quarter,
   paymentsToDate: readonly TaxPayment[],
+  { isBeforeFirstIncome = false } = {},
 ): SafeHarbor {
   const { household, withholding } = estimate;
   const requirement = getAnnualRequirement(estimate);
   const isUnderThreshold =
     household.totalTax - withholding < ESTIMATED_TAX_THRESHOLD;
-  const installmentTotal = isUnderThreshold
-    ? 0
-    : Math.max(0, requirement.annualPayment - withholding);
+  const installmentTotal =
+    isUnderThreshold || isBeforeFirstIncome
+      ? 0
+      : Math.max(0, requirement.annualPayment - withholding);
   const sumInstallments = (count: number) =>
     Math.ceil((installmentTotal * count) / QUARTERS.length);
   const paidToDate = sumBy(paymentsToDate, (payment) => payment.federalAmount);
@@ -81,6 +85,7 @@ export function getSafeHarbor(
   return {
     ...requirement,
     isUnderThreshold,
+    isBeforeFirstIncome,
     withholding,
     requiredToDate: sumInstallments(quarter),
     paidToDate,

@@ -2,6 +2,7 @@ import {
   addQuarters,
   formatDate,
   getQuarterRange,
+  getYear,
   isAwaitingPayment,
   isPaymentUrgent,
   type QuarterKey,
@@ -41,11 +42,12 @@ function PriorYearNotice({ firstQuarter }: { firstQuarter: QuarterKey }) {
   );
 }
 
-/** Until the lead date a gap is normal, since the quarter's income is still arriving. */
+/** A gap is no cause for a warning while the tax year's income can still close it. */
 function UncoveredNotice({ summary }: { summary: QuarterSummary }) {
   const amountText = useMoney().formatShort(summary.uncoveredAmount);
-  const dueDay = formatDate(summary.dueDate, useToday());
-  return isPaymentUrgent(summary.status) ? (
+  const today = useToday();
+  const { status, taxYear, dueDate } = summary;
+  return isPaymentUrgent(status) || taxYear < getYear(today) ? (
     <Banner
       tone="caution"
       icon={TriangleAlert}
@@ -57,7 +59,7 @@ function UncoveredNotice({ summary }: { summary: QuarterSummary }) {
       tone="tax"
       icon={Landmark}
       title={`${amountText} still to set aside`}
-      message={`Business income before ${dueDay} adds to your reserve. Anything missing then comes out of your balance.`}
+      message={`Business income in ${taxYear} keeps adding to your reserve. Anything missing on ${formatDate(dueDate, today)} comes out of your balance.`}
     />
   );
 }

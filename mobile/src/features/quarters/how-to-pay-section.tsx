@@ -23,13 +23,6 @@ export function HowToPaySection({ summary }: { summary: QuarterSummary }) {
   return (
     <Section title="How to pay">
       <Card>
-        <Text>
-          On the IRS’s payment page, choose{' '}
-          <Text variant="bodyStrong">Estimated tax</Text> and{' '}
-          <Text variant="bodyStrong">tax year {taxYear}</Text>
-          {taxYear < currentYear && `, even though it’s ${currentYear} now`}.
-          Then come back and mark the quarter paid.
-        </Text>
         {stateDue > 0 && (
           <Text>
             Send the IRS{' '}
@@ -37,6 +30,13 @@ export function HowToPaySection({ summary }: { summary: QuarterSummary }) {
             the other {money.format(stateDue)} on your state’s tax site.
           </Text>
         )}
+        <Text>
+          On the IRS’s payment page, choose{' '}
+          <Text variant="bodyStrong">Estimated tax</Text> and{' '}
+          <Text variant="bodyStrong">tax year {taxYear}</Text>
+          {taxYear < currentYear && `, even though it’s ${currentYear} now`}.
+          Then come back and mark the quarter paid.
+        </Text>
         <Button
           role="link"
           label="Pay at irs.gov"

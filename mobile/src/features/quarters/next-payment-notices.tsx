@@ -20,6 +20,7 @@ import {
 import { useAppSelector, useToday } from '../../store';
 import {
   describeTimeLeft,
+  getDisplayedDueDate,
   isApproaching,
   STATUS_APPEARANCES,
 } from './quarter-labels';
@@ -44,7 +45,7 @@ export function QuarterBanner() {
   const money = useMoney();
   const today = useToday();
   const summary = useAppSelector(selectNextTaxPayment);
-  const { status, quarter, dueDate } = summary;
+  const { status, quarter } = summary;
   if (!isPaymentUrgent(status)) return null;
 
   const { icon, tone } = STATUS_APPEARANCES[status];
@@ -58,7 +59,7 @@ export function QuarterBanner() {
       tone={tone}
       icon={icon}
       title={`Q${quarter} estimated tax is ${timing}`}
-      message={`${formatDate(dueDate, today)} · ${describeFunding(summary, money)}`}
+      message={`${formatDate(getDisplayedDueDate(summary, today), today)} · ${describeFunding(summary, money)}`}
       onPress={() => openQuarter(summary)}
     />
   );

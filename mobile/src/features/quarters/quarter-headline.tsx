@@ -15,15 +15,14 @@ import { useToday } from '../../store';
 import {
   describeAmountDue,
   getCarryoverTarget,
+  getDisplayedDueDate,
   STATUS_APPEARANCES,
 } from './quarter-labels';
 
-function describeTiming(
-  { status, dueDate, deadline }: QuarterSummary,
-  today: CalendarDate,
-): string {
-  if (status === 'paid') return 'paid';
-  return today > deadline
+function describeTiming(summary: QuarterSummary, today: CalendarDate): string {
+  if (summary.status === 'paid') return 'paid';
+  const dueDate = getDisplayedDueDate(summary, today);
+  return today > dueDate
     ? `was due ${formatDate(dueDate, today)}`
     : `due ${formatWeekdayDate(dueDate, today)}`;
 }

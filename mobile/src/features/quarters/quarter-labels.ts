@@ -52,6 +52,14 @@ export function formatIncomePeriod(key: QuarterKey): string {
   return formatDateRange(range, range.end);
 }
 
+/** The due date, or the later legal deadline while only that can still be met. */
+export function getDisplayedDueDate(
+  { dueDate, deadline }: QuarterSummary,
+  today: CalendarDate,
+): CalendarDate {
+  return today > dueDate && today <= deadline ? deadline : dueDate;
+}
+
 /** `today`, `tomorrow`, `in 7 days`, or `by Apr 18` between the due date and a later deadline. */
 export function describeTimeLeft(
   { dueDate, deadline }: QuarterSummary,

@@ -39,7 +39,7 @@ interface SafeHarborProps {
 
 function getNoPaymentTitle({ amountDue, paid }: QuarterSummary): string {
   if (paid > 0) return 'Nothing more is needed now';
-  return amountDue > 0 ? 'This payment can wait' : 'No payment is needed';
+  return amountDue > 0 ? 'The IRS payment can wait' : 'No payment is needed';
 }
 
 function explainNoPayment(
@@ -48,6 +48,8 @@ function explainNoPayment(
 ): string {
   if (safeHarbor.isUnderThreshold)
     return `You’re set to owe the IRS under ${money.formatShort(ESTIMATED_TAX_THRESHOLD)} for ${taxYear}, so it can wait until you file.`;
+  if (safeHarbor.isBeforeFirstIncome)
+    return `You logged no business income for ${taxYear} through Q${quarter}. If the IRS asks, Form 2210 shows when it began.`;
   if (safeHarbor.annualPayment === 0)
     return `You had no tax for ${taxYear - 1}, so this year’s can wait until you file.`;
   return safeHarbor.requiredToDate === 0
@@ -132,7 +134,7 @@ export function SafeHarborSection({ summary }: { summary: QuarterSummary }) {
           tone="caution"
           icon={Info}
           title="This could be off"
-          message={`It rests on a guess at your ${taxYear} profit. Check that before you send less than your reserve.`}
+          message={`It rests on a guess at your ${taxYear} profit. Check that before you rely on it.`}
           onPress={() => router.push({ pathname: '/reserve/check', params })}
         />
       )}

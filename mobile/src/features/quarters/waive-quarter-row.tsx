@@ -32,7 +32,7 @@ export function WaiveQuarterRow({
       icon={BellOff}
       tone="action"
       title="Skip this quarter"
-      subtitle="Stops its reminders"
+      subtitle="Stops reminders. Any tax is still owed."
       hasChevron={false}
       onPress={waiveQuarter}
     />

@@ -49,7 +49,7 @@ export function ReserveScreen() {
           icon={Percent}
           tone="tax"
           title="Rate on new income"
-          subtitle={`${money.formatShort(exampleReserve)} of ${money.formatShort(EXAMPLE_INCOME)}`}
+          subtitle={`${money.formatShort(exampleReserve)} per ${money.formatShort(EXAMPLE_INCOME)}`}
           value={formatRate(reserveRate)}
           hasChevron
           onPress={() => router.push('/reserve/rate')}

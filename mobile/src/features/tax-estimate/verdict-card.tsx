@@ -73,7 +73,7 @@ function ComparisonBars({ check }: { check: RateCheck }) {
 const ADVICE: Record<RateCheck['status'], string> = {
   short: 'As things stand, you’d have to find this much when you file.',
   onTrack: 'Over the whole year, you set aside about what you’ll owe.',
-  over: 'As things stand, this much more is set aside than you’ll owe.',
+  over: 'As things stand, you’d have this much to spare when you file.',
   noIncome: 'No business income is logged for this year.',
   settled: 'The estimate below is for comparing with your return.',
 };
