@@ -94,7 +94,7 @@ export function DeleteAllScreen() {
           control={form.control}
           name="confirmation"
           label="Confirm"
-          placeholder={`Type ${CONFIRMATION_WORD} here`}
+          placeholder={`Type ${CONFIRMATION_WORD}`}
           autoCapitalize="characters"
           autoCorrect={false}
         />

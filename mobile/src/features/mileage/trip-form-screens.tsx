@@ -93,7 +93,7 @@ function TripForm({ defaultValues, isNew }: TripFormProps) {
           control={control}
           name="purpose"
           label="Purpose"
-          placeholder="Where to, and why"
+          placeholder="Where and why"
         />
         <DateField
           control={control}

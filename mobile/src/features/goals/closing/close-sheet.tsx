@@ -18,6 +18,7 @@ import {
   ValueLine,
 } from '../../../components';
 import { useLedger, useToday } from '../../../store';
+import { useWidthClass } from '../../../theme';
 import { useCommit } from '../../saving';
 import { AllocationList } from './allocation-list';
 
@@ -49,6 +50,8 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
   const ledger = useLedger();
   const money = useMoney();
   const today = useToday();
+  // With large text, totals in the footer would leave no room for the goals.
+  const isStacked = useWidthClass() === 'stacked';
   const [ignoresBalanceLimit, setIgnoresBalanceLimit] = useState(false);
   const { allocations, total, resultingBalance } = useMemo(
     () => planManualClose(ledger, period, { today, ignoresBalanceLimit }),
@@ -74,19 +77,25 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
     );
   };
 
+  const totals = (
+    <>
+      <ValueLine isTotal label="To goals" value={money.format(total)} />
+      <ValueLine
+        label={`Balance after this and unpaid bills${balanceDateNote}`}
+        value={money.format(resultingBalance)}
+        valueColor={resultingBalance < 0 ? 'danger' : 'text'}
+        testID="resulting-balance"
+      />
+    </>
+  );
+
   return (
     <Sheet
       title={title}
       onClose={onClose}
       footer={
         <>
-          <ValueLine isTotal label="To goals" value={money.format(total)} />
-          <ValueLine
-            label={`Balance after this and unpaid bills${balanceDateNote}`}
-            value={money.format(resultingBalance)}
-            valueColor={resultingBalance < 0 ? 'danger' : 'text'}
-            testID="resulting-balance"
-          />
+          {!isStacked && totals}
           <Button label={buttonLabel} onPress={confirmClose} />
         </>
       }
@@ -103,6 +112,7 @@ export function CloseSheet({ period, status, onClose }: CloseSheetProps) {
           />
         </RowGroup>
       )}
+      {isStacked && totals}
     </Sheet>
   );
 }

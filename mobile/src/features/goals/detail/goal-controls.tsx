@@ -60,7 +60,7 @@ export function GoalControls({ goal }: { goal: Goal }) {
           <ListRow
             title={`Priority ${position} of ${unfinished.length}`}
             subtitle="Higher goals fill first."
-            trailing={
+            accessory={
               <>
                 <IconButton
                   label="Move up"
