@@ -38,7 +38,7 @@ export interface QuarterAmounts extends QuarterIncome {
   paidAhead: Cents;
   /** Null without a tax profile. */
   safeHarbor: SafeHarbor | null;
-  /** True if the profit forecast behind `safeHarbor` has a warning. */
+  /** True if `safeHarbor` depends on a profit forecast that has a warning. */
   isForecastUncertain: boolean;
   /** What the safe harbor requires beyond the unpaid reserve. */
   safeHarborTopUp: Cents;
@@ -133,7 +133,9 @@ export function getQuarterAmounts(
     paidAhead: Math.max(0, paidToDate - reserve),
     safeHarbor,
     isForecastUncertain:
-      warnings !== null && Object.values(warnings).some(Boolean),
+      !isBeforeFirstIncome &&
+      warnings !== null &&
+      Object.values(warnings).some(Boolean),
     safeHarborTopUp: amountDue - unpaidReserve,
     amountDue,
     federalDue: amountDue - stateDue,

@@ -35,7 +35,7 @@ function PriorYearNotice({ firstQuarter }: { firstQuarter: QuarterKey }) {
     <Banner
       tone="caution"
       icon={TriangleAlert}
-      title={`${money.formatShort(amountDue)} from ${key.taxYear} is unpaid too`}
+      title={`${money.formatShort(amountDue)} from ${key.taxYear} is still unpaid`}
       message={`Send it separately, with your ${key.taxYear} tax return. That’s due on the same day.`}
       onPress={() => openQuarter(key)}
     />

@@ -1,7 +1,6 @@
 import {
   type CalendarDate,
   countDaysBetween,
-  formatDate,
   formatDateRange,
   getQuarterRange,
   isPaymentOptional,
@@ -60,14 +59,13 @@ export function getDisplayedDueDate(
   return today > dueDate && today <= deadline ? deadline : dueDate;
 }
 
-/** `today`, `tomorrow`, `in 7 days`, or `by Apr 18` between the due date and a later deadline. */
+/** `today`, `tomorrow` or `in 7 days`. */
 export function describeTimeLeft(
-  { dueDate, deadline }: QuarterSummary,
+  summary: QuarterSummary,
   today: CalendarDate,
 ): string {
-  if (today === dueDate || today === deadline) return 'today';
-  if (today > dueDate) return `by ${formatDate(deadline, today)}`;
-  const dayCount = countDaysBetween(today, dueDate);
+  const dayCount = countDaysBetween(today, getDisplayedDueDate(summary, today));
+  if (dayCount === 0) return 'today';
   return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }
 

@@ -18,6 +18,7 @@ import { useAppSelector, useLedger, useToday } from '../../store';
 import { radius, TONES, useColors, useWidthClass } from '../../theme';
 import {
   describeTimeLeft,
+  getDisplayedDueDate,
   isApproaching,
   STATUS_APPEARANCES,
 } from './quarter-labels';
@@ -60,7 +61,8 @@ function TimelineStep({ summary, isNext }: TimelineStepProps) {
   const today = useToday();
   const widthClass = useWidthClass();
   const isOneRow = widthClass !== 'stacked';
-  const { quarter, status, dueDate } = summary;
+  const { quarter, status } = summary;
+  const dueDate = getDisplayedDueDate(summary, today);
   const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground, background } =
     TONES[isNext && status === 'upcoming' ? 'tax' : tone];
