@@ -2,7 +2,11 @@ import { BackendError } from '@ebbwise/mobile/src/lib/sync';
 
 import { FakeBackend } from './support/fake-backend';
 import { addExpenses, HOUR_MS } from './support/samples';
-import { createDevicePair, syncInOrder } from './support/test-device';
+import {
+  createDevicePair,
+  createFirstDevice,
+  syncInOrder,
+} from './support/test-device';
 
 let backend, phone, tablet;
 
@@ -140,4 +144,19 @@ describe('a long sync', () => {
       expect(pullCount).toBe(4);
     });
   });
+});
+
+test('a queue gets through an uplink that times out on full batches', async () => {
+  phone = await createFirstDevice({
+    ...backend.client,
+    pushRecords: (token, records, query) =>
+      records.length > 150
+        ? Promise.reject(new BackendError('unreachable'))
+        : backend.client.pushRecords(token, records, query),
+  });
+  await phone.commit(addExpenses, 400);
+
+  const results = [await phone.sync(), await phone.sync(), await phone.sync()];
+
+  expect(results).toEqual([false, false, true]);
 });

@@ -8,6 +8,14 @@ import type { Session } from './session';
 import type { SyncPosition } from './sync-state';
 import type { SyncProgress } from './sync-status';
 
+const MIN_BATCH_RECORDS = 20;
+
+interface PushOptions {
+  /** How many pushes in a row got no answer before this one. */
+  failureCount: number;
+  onProgress: (progress: SyncProgress) => void;
+}
+
 async function pushBatch(
   { backend, replica, keys, token }: Session,
   batch: StoredRecord[],
@@ -32,6 +40,14 @@ async function pushBatch(
   return nextPosition;
 }
 
+/** Shrinks with each failure, so that a slow uplink finishes a batch before the timeout. */
+function getBatchSize(failureCount: number): number {
+  return Math.max(
+    MIN_BATCH_RECORDS,
+    Math.floor(MAX_BATCH_RECORDS / 2 ** failureCount),
+  );
+}
+
 /**
  * Pushes the queue, halving any batch that exceeds the server's limits. A record
  * that is too large by itself stays queued, and fails the push after the rest.
@@ -39,10 +55,10 @@ async function pushBatch(
 export async function pushQueuedRecords(
   session: Session,
   startPosition: SyncPosition,
-  onProgress: (progress: SyncProgress) => void,
+  { failureCount, onProgress }: PushOptions,
 ): Promise<void> {
   const records = session.replica.listQueuedRecords();
-  const batches = chunk(records, MAX_BATCH_RECORDS);
+  const batches = chunk(records, getBatchSize(failureCount));
   let position = startPosition;
   let completedCount = 0;
 

@@ -12,7 +12,7 @@ import { importInvoiceFeed, type InvoiceImporter } from './invoice-feed';
 import { Pull } from './pull';
 import { pushQueuedRecords } from './push';
 import type { Session } from './session';
-import type { Suspension } from './sync-state';
+import type { Suspension, SyncPosition } from './sync-state';
 import {
   classifyFailure,
   createSyncStatus,
@@ -44,6 +44,7 @@ export class SyncEngine {
   private readonly enqueue = createTaskQueue();
   private unfinishedPull: Pull | null = null;
   private failure: SyncFailure | null = null;
+  private pushFailureCount = 0;
 
   constructor(dependencies: EngineDependencies) {
     this.dependencies = dependencies;
@@ -123,11 +124,27 @@ export class SyncEngine {
       hasInvoices && invoiceImporter.isEnabled()
         ? await importInvoiceFeed(session, invoiceImporter)
         : undefined;
-    await pushQueuedRecords(session, position, this.publishStatus);
+    await this.pushChanges(session, position);
     // Only now does the server hold these invoices as encrypted records.
     if (invoiceCursor)
       await session.backend.deleteInvoices(session.token, invoiceCursor);
     await this.recordSyncTime(session, clock.now());
+  }
+
+  private async pushChanges(
+    session: Session,
+    position: SyncPosition,
+  ): Promise<void> {
+    try {
+      await pushQueuedRecords(session, position, {
+        failureCount: this.pushFailureCount,
+        onProgress: this.publishStatus,
+      });
+      this.pushFailureCount = 0;
+    } catch (error) {
+      if (hasErrorCode(error, 'unreachable')) this.pushFailureCount++;
+      throw error;
+    }
   }
 
   private async recordSyncTime(
