@@ -1,5 +1,4 @@
 import { AUTOMATIC_RULES } from '@ebbwise/core';
-import { noop } from 'es-toolkit/function';
 
 import { applyRule } from './apply-rule';
 import type { AppThunk } from './state';
@@ -8,7 +7,9 @@ export function applyAutomaticRules(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     for (const rule of AUTOMATIC_RULES) {
       // A failed write loses nothing: the next run derives the same records.
-      await dispatch(applyRule(rule, undefined)).catch(noop);
+      await dispatch(applyRule(rule, undefined)).catch((error: unknown) =>
+        console.warn(`Failed to apply automatic rule ${rule.name}`, error),
+      );
     }
   };
 }

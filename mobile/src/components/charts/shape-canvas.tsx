@@ -23,9 +23,10 @@ export function SkiaProvider({
 }: PropsWithChildren<{ loadSkia: () => Promise<void> }>) {
   const [skiaModule, setSkiaModule] = useState<SkiaModule | null>(null);
   useEffect(() => {
-    void loadSkia()
+    loadSkia()
       .then(() => import('./skia-canvas'))
-      .then(setSkiaModule);
+      .then(setSkiaModule)
+      .catch((error: unknown) => console.warn('Failed to load Skia', error));
   }, [loadSkia]);
   return <SkiaContext value={skiaModule}>{children}</SkiaContext>;
 }
