@@ -3,6 +3,21 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new window would spend a second of CPU on loading these.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's own, so it repeats the entries that stop
+  // background requests and dropped input.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ??
@@ -21,6 +36,7 @@ export const launchOptions: LaunchOptions = {
   args: [
     '--disable-background-networking',
     '--disable-component-update',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     '--disable-sync',
   ],
 };
