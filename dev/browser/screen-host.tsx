@@ -1,20 +1,28 @@
+import type { ScreenHost } from '@ebbwise/mobile/src/ports';
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 
-/** On the web, takes a covered screen out of painting and keyboard focus. Phones do that natively. */
-export function HideWhenCovered({ children }: PropsWithChildren) {
+/** Takes a covered screen out of painting and keyboard focus, as a phone does. */
+function ScreenContainer({ children }: PropsWithChildren) {
+  const visibility = useIsFocused() ? undefined : 'hidden';
   return (
-    <View style={[styles.screen, !useIsFocused() && styles.covered]}>
+    <div
+      style={{
+        display: 'flex',
+        flexDirection: 'column',
+        flex: 1,
+        minHeight: 0,
+        visibility,
+      }}
+    >
       {children}
-    </View>
+    </div>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  covered: Platform.select<object>({
-    web: { visibility: 'hidden' },
-    default: {},
-  }),
-});
+export const browserScreenHost: ScreenHost = {
+  // Under a web `card`, the covered screen loses its layout. Its FlashList then
+  // measures rows as 0 high, and renders every one of them.
+  presentation: 'transparentModal',
+  ScreenContainer,
+};

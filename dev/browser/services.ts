@@ -9,6 +9,7 @@ import { loadSkia } from './load-skia';
 import { createBrowserNotifier } from './notifier';
 import { devOptions } from './options';
 import { pastingQrScanner } from './qr-scanner';
+import { browserScreenHost } from './screen-host';
 import { createSyncServices } from './sync-services';
 
 /** Each sample has its own database, so loading one never touches the user's ledger. */
@@ -30,4 +31,5 @@ export const browserServices: Services = {
   loadSkia,
   qrScanner: pastingQrScanner,
   notifier: localNotifier,
+  screenHost: browserScreenHost,
 };

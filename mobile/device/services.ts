@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Fragment } from 'react';
 
 import type { Services } from '../src/ports';
 import { deviceAppLock } from './app-lock';
@@ -20,4 +21,5 @@ export const deviceServices: Services = {
   loadSkia: () => Promise.resolve(),
   notifier: createDeviceNotifier(),
   qrScanner,
+  screenHost: { presentation: 'card', ScreenContainer: Fragment },
 };

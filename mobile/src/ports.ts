@@ -1,5 +1,5 @@
 import type { Timestamp } from '@ebbwise/core';
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { SyncServices } from './sync-ports';
 
@@ -95,6 +95,13 @@ export interface PdfFontFiles {
   bold: Uint8Array;
 }
 
+/** How the platform shows one screen over another. */
+export interface ScreenHost {
+  presentation: 'card' | 'transparentModal';
+  /** Wraps each screen of a stack, and each tab. */
+  ScreenContainer: ComponentType<PropsWithChildren>;
+}
+
 /** Everything that an entry point hands to the app. */
 export interface Services extends SyncServices {
   appLock: AppLock;
@@ -106,6 +113,7 @@ export interface Services extends SyncServices {
   loadPdfFonts: () => Promise<PdfFontFiles>;
   /** Resolves once Skia can be imported. */
   loadSkia: () => Promise<void>;
-  qrScanner: QrScanner;
   notifier: Notifier;
+  qrScanner: QrScanner;
+  screenHost: ScreenHost;
 }

@@ -7,6 +7,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../components';
+import { useServices } from '../../store';
 import {
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
@@ -15,7 +16,6 @@ import {
 } from '../../theme';
 import { CrashScreen } from './crash-screen';
 import { FocusedStoreProvider } from './focused-store-provider';
-import { HideWhenCovered } from './hide-when-covered';
 import { PreloadedTab } from './preloaded-tab';
 
 const TABS = [
@@ -78,14 +78,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
+  const { ScreenContainer } = useServices().screenHost;
   return (
     <Tabs
       screenOptions={{ headerShown: false, lazy: false }}
       screenLayout={({ route, children }) => (
         <PreloadedTab delayMs={getPreloadDelay(route.name)}>
-          <HideWhenCovered>
+          <ScreenContainer>
             <FocusedStoreProvider>{children}</FocusedStoreProvider>
-          </HideWhenCovered>
+          </ScreenContainer>
         </PreloadedTab>
       )}
       // A tab that crashes, even while hidden, must leave the others usable.
