@@ -59,6 +59,16 @@ test('resuming does not bring back the paused periods', () => {
   ]);
 });
 
+test('resuming an autopay bill does not bring back a date that passed in this period', () => {
+  const builder = createLedgerWithRent('2027-03-05');
+  const autopayRent = { id: 'rent', isAutopay: true };
+  builder.addBill(800_00, '2027-03-05', { ...autopayRent, isActive: false });
+  builder.today = '2027-03-09';
+  builder.addBill(800_00, '2027-04-05', autopayRent);
+
+  expect(listDue(builder, '2027-04-30')).toEqual([['2027-04-05', 800_00]]);
+});
+
 test('a new due day does not make a paid month due again', () => {
   const builder = createLedgerWithRent('2027-02-05');
   builder.commit(markOccurrencePaid, { billId: 'rent', cycle: 0 });

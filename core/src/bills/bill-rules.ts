@@ -43,13 +43,23 @@ function getTermsFrom(bill: Bill, cycle: number): BillTerms {
   };
 }
 
-/** An edit reaches back to the start of the current period and no further. */
+/**
+ * An edit reaches back to the start of the current period and no further. It
+ * skips due dates that passed with autopay paused, or resuming would pay them.
+ */
 function findFirstEditableCycle(
   ledger: Ledger,
   bill: Bill,
   today: CalendarDate,
 ): number {
-  return findCycleFrom(bill, getCurrentPeriod(ledger, today).start);
+  const isAutopayPaused = (cycle: number) => {
+    const { isAutopay, isActive } = getTermsFrom(bill, cycle);
+    return isAutopay && !isActive;
+  };
+  const upcomingCycle = findCycleFrom(bill, today);
+  let cycle = findCycleFrom(bill, getCurrentPeriod(ledger, today).start);
+  while (cycle < upcomingCycle && isAutopayPaused(cycle)) cycle += 1;
+  return cycle;
 }
 
 /** Returns the terms from the first editable cycle that is neither paid nor skipped. */
