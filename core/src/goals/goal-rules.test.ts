@@ -56,6 +56,17 @@ test('a later balance check includes a starting amount once', () => {
   expect(getBalanceToday(builder)).toBe(1000_00);
 });
 
+test.each([0, 100_00, 450_00])(
+  'editing an amount kept elsewhere to %d after a balance check leaves the balance unchanged',
+  (startingAmount) => {
+    const id = builder.addGoal(500_00, OUTSIDE_SAVINGS);
+    builder.commit(recordBalanceCheck, { statedCash: 1300_00 });
+    builder.addGoal(500_00, { ...OUTSIDE_SAVINGS, id, startingAmount });
+
+    expect(getBalanceToday(builder)).toBe(1000_00);
+  },
+);
+
 test('editing the starting amount replaces it', () => {
   const id = builder.addGoal(500_00, { startingAmount: 300_00 });
   builder.addGoal(500_00, { id, startingAmount: 30_00 });

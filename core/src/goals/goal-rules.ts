@@ -1,13 +1,10 @@
 import { type Change, mergeChanges, type Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { getCurrentPeriod } from '../periods/periods';
-import {
-  findStartingTransfer,
-  getStartingTransferId,
-  type GoalInput,
-} from './goal-input';
+import type { GoalInput } from './goal-input';
 import type { Goal } from './goal-records';
 import { getAvailableShare, summarizeGoals } from './goal-states';
+import { saveStartingAmount } from './starting-amount';
 
 function findGoal({ goals }: Ledger, id: string): Goal | undefined {
   return goals.find((goal) => goal.id === id);
@@ -21,29 +18,6 @@ function updateGoal(
   const goal = findGoal(ledger, id);
   return goal ? { put: [{ ...goal, ...updates }] } : {};
 }
-
-const saveStartingAmount: Rule<GoalInput> = (ledger, input, { today, now }) => {
-  const existing = findStartingTransfer(ledger, input.id);
-  const amount = input.startingAmount;
-  const addsCash = !input.isStartingAmountInBalance;
-  if (amount === 0) return { remove: existing ? [existing] : [] };
-  if (amount === existing?.amount && addsCash === existing.addsCash) return {};
-  return {
-    put: [
-      {
-        type: 'goalTransfer',
-        id: getStartingTransferId(input.id),
-        goalId: input.id,
-        kind: 'startingAmount',
-        amount,
-        target: Math.max(amount, input.target),
-        addsCash,
-        date: existing?.date ?? today,
-        postedAt: existing?.postedAt ?? now,
-      },
-    ],
-  };
-};
 
 /** Creates the goal with `input.id`, last in priority, or updates it if it exists. */
 export const saveGoal: Rule<GoalInput> = (ledger, input, context) => {
