@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import {
   addDays,
@@ -25,6 +26,8 @@ interface CloseNotice {
   /** One per goal, summed over the closes. */
   allocations: Allocation[];
   total: Cents;
+  /** The part of `total` that these closes had allocated before they ran again. */
+  earlierTotal: Cents;
 }
 
 /** Returns null if no recent automatic close has moved money since the last dismissal. */
@@ -59,6 +62,10 @@ export function findCloseNotice(
     },
     allocations,
     total,
+    earlierTotal: Math.min(
+      total,
+      sumBy(closes, ({ earlierTotal = 0 }) => earlierTotal),
+    ),
   };
 }
 

@@ -35,6 +35,8 @@ export function CloseNoticeCard() {
       <HeadingRow title={`${total} went to your goals`} />
       <Text variant="caption" color="muted">
         From the leftover of {formatDateRange(notice.range, today)}
+        {notice.earlierTotal > 0 &&
+          `, including ${money.formatShort(notice.earlierTotal)} from before`}
       </Text>
       {notice.allocations.map((allocation) => (
         <AllocationRow
