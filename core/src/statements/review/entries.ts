@@ -70,7 +70,6 @@ export function* createEntries(
   const entries: ImportEntry[] = [];
   const repeatCounts = new Map<string, number>();
   const getPayee = memoize(createPayee);
-  const getDayNumber = memoize(toDayNumber);
   const feeNote = getFeeNote(fileProcessor);
 
   yield* visitInBatches(rows, (row) => {
@@ -87,7 +86,7 @@ export function* createEntries(
       id: `row:${identity}:${repeatIndex}`,
       row,
       date,
-      dayNumber: getDayNumber(date),
+      dayNumber: toDayNumber(date),
       amount,
       note: row.description,
       payee: isTax ? IRS_PAYEE : getPayee(extractPayeeName(row.counterparty)),

@@ -67,6 +67,7 @@ export interface ReviewedFile {
 
 const TAX_POSTING_DELAY_DAYS = 10;
 const LATE_INCOME_DAYS = 30;
+const EARLY_INCOME_DAYS = 6;
 
 /** Under half a cycle, so that a charge never settles the neighboring occurrence. */
 const BILL_WINDOW_DAYS: Record<Recurrence, number> = {
@@ -163,7 +164,7 @@ function createTransactionCandidate(
   if (transaction.isExpected) {
     const match = toMatch('expectedIncome', transaction);
     return {
-      ...createCandidate(match, BILL_WINDOW_DAYS.biweekly),
+      ...createCandidate(match, EARLY_INCOME_DAYS),
       endDay: toDayNumber(match.date) + LATE_INCOME_DAYS,
     };
   }

@@ -66,13 +66,14 @@ export function* matchEntries(
   entries: readonly ImportEntry[],
   candidates: Iterable<MatchCandidate>,
 ): IncrementalTask<Map<string, Match>> {
+  yield 0;
   const listPairs = createPairFinder(entries);
   const pairLists: Pair[][] = [];
   for (const candidate of candidates) {
-    pairLists.push(listPairs(candidate));
     if (pairLists.length % BATCH_SIZE === 0) {
       yield Math.min(1, pairLists.length / entries.length);
     }
+    pairLists.push(listPairs(candidate));
   }
 
   const matches = new Map<string, Match>();

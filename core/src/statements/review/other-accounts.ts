@@ -5,6 +5,11 @@ import { type DateRange, expandRange } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
 import type { Cents } from '../../money';
 import type { DatedAmount } from '../../periods/income-projection';
+import {
+  type IncrementalTask,
+  scaleProgress,
+  visitInBatches,
+} from '../../tasks';
 import type { ImportEntry } from './entries';
 import {
   findImportId,
@@ -103,20 +108,20 @@ function findIdenticalRows(ledger: Ledger, entryId: string) {
 }
 
 /** Returns the ids of the earlier imports that share too many rows with `entries` for chance. */
-function findSameAccountImports(
+function* findSameAccountImports(
   ledger: Ledger,
   entries: readonly ImportEntry[],
-): Set<string> {
+): IncrementalTask<Set<string>> {
   const importIds = new Set<string>();
   const amountsByImport = new Map<string, Set<Cents>>();
-  for (const { id, amount } of entries) {
+  yield* visitInBatches(entries, ({ id, amount }) => {
     for (const { importId } of findIdenticalRows(ledger, id).rows) {
       if (importIds.has(importId)) continue;
       const amounts = amountsByImport.get(importId) ?? new Set();
       amountsByImport.set(importId, amounts.add(Math.abs(amount)));
       if (amounts.size >= MIN_SHARED_AMOUNT_COUNT) importIds.add(importId);
     }
-  }
+  });
   return importIds;
 }
 
@@ -135,14 +140,22 @@ function createIdenticalRowMatch(
  * unused one. If the files do not show whether that row is of the same account,
  * the entry also gets a match, which the user confirms or rejects.
  */
-export function assignAccountRowIds(
+export function* assignAccountRowIds(
   ledger: Ledger,
   rawEntries: readonly ImportEntry[],
   otherImportIds: ReadonlySet<string>,
-): { entries: ImportEntry[]; identicalRowMatches: Map<string, Match> } {
-  const sameImportIds = findSameAccountImports(ledger, rawEntries);
+): IncrementalTask<{
+  entries: ImportEntry[];
+  identicalRowMatches: Map<string, Match>;
+}> {
+  const sameImportIds = yield* scaleProgress(
+    0,
+    0.5,
+    findSameAccountImports(ledger, rawEntries),
+  );
   const identicalRowMatches = new Map<string, Match>();
-  const entries = rawEntries.map((entry) => {
+  const entries: ImportEntry[] = [];
+  const addEntry = (entry: ImportEntry) => {
     const { rows, freeId } = findIdenticalRows(ledger, entry.id);
     const candidates = rows.filter((row) => !otherImportIds.has(row.importId));
     const isIdentified = Boolean(entry.row.account || entry.row.externalId);
@@ -155,7 +168,8 @@ export function assignAccountRowIds(
       identicalRowMatches.set(freeId, match);
     }
     const id = ownRow?.id ?? freeId;
-    return id === entry.id ? entry : { ...entry, id };
-  });
+    entries.push(id === entry.id ? entry : { ...entry, id });
+  };
+  yield* scaleProgress(0.5, 1, visitInBatches(rawEntries, addEntry));
   return { entries, identicalRowMatches };
 }

@@ -87,6 +87,7 @@ function* findMatches(
     });
   }
 
+  yield 1;
   const paidOutInvoices = allocateInvoices(
     ledger,
     entries.filter(({ id, kind }) => kind === 'income' && !matches.has(id)),
@@ -129,7 +130,7 @@ export function* reviewStatement(
   );
   const rawEntries = yield* scaleProgress(
     0,
-    0.5,
+    0.4,
     createEntries(rows, processor),
   );
   const range = {
@@ -140,10 +141,10 @@ export function* reviewStatement(
   const otherImportIds = processor
     ? new Set<string>()
     : findOtherAccountImports(ledger, rawEntries, { layoutKey, range });
-  const { entries, identicalRowMatches } = assignAccountRowIds(
-    ledger,
-    rawEntries,
-    otherImportIds,
+  const { entries, identicalRowMatches } = yield* scaleProgress(
+    0.4,
+    0.5,
+    assignAccountRowIds(ledger, rawEntries, otherImportIds),
   );
 
   const getStatus = createStatusLookup(ledger, entries);

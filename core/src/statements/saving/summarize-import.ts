@@ -64,6 +64,7 @@ function* previewImport(
   today: CalendarDate,
 ): IncrementalTask<Ledger> {
   const importedLedger = yield* previewChange(ledger, change, today);
+  yield 1;
   const closes = closeEndedPeriods(importedLedger, undefined, {
     today,
     now: 0,
@@ -79,6 +80,8 @@ export function* summarizeImport(
   const { put = [], remove = [] } = change;
   const before = getBalance(ledger, today);
   const after = getBalance(yield* previewImport(ledger, change, today), today);
+  yield 1;
+  const excludedCount = countExcludedEntries(input) + review.foreignRows.length;
   yield 1;
 
   const added = put
@@ -126,7 +129,7 @@ export function* summarizeImport(
       matches.length -
       settledBillCount -
       receivedIncomeCount,
-    excludedCount: countExcludedEntries(input) + review.foreignRows.length,
+    excludedCount,
     supersededCount: remove.filter(({ type }) => type === 'transaction').length,
     goalChange: after.goalSavings - before.goalSavings,
     balanceBefore: before.balance,
