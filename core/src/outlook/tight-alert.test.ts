@@ -7,7 +7,7 @@ import {
   getOutlook,
 } from '../../../test/support/outlook-ledgers';
 import { projectOutlook } from './projection';
-import { findTightAlert, getDayStatus, listAlertMornings } from './tight-alert';
+import { findTightAlert, getDayStatus, listDatedAlerts } from './tight-alert';
 
 function createWithBill(amount, dueInDays) {
   const builder = createBuilder(150_00);
@@ -73,9 +73,9 @@ describe('getDayStatus', () => {
   });
 });
 
-describe('listAlertMornings', () => {
+describe('listDatedAlerts', () => {
   const listMorningDates = ({ ledger }, dayCount) =>
-    listAlertMornings(ledger, {
+    listDatedAlerts(ledger, {
       start: getDateIn(1),
       end: getDateIn(dayCount),
     }).map(({ date }) => date);
@@ -100,7 +100,7 @@ describe('listAlertMornings', () => {
         builderArbitrary,
         fc.nat(30).map(getDateIn),
         ({ ledger }, date) => {
-          const [morning] = listAlertMornings(ledger, {
+          const [morning] = listDatedAlerts(ledger, {
             start: date,
             end: date,
           });

@@ -62,7 +62,7 @@ export function getDayStatus(
   return balance < 0 ? 'belowZero' : 'underThreshold';
 }
 
-interface AlertMorning {
+interface DatedAlert {
   date: CalendarDate;
   alert: TightAlert;
 }
@@ -72,10 +72,10 @@ interface AlertMorning {
  * opened with `ledger` unchanged. Each date is projected afresh, so income that
  * is late by then no longer counts, and a notification agrees with the screen.
  */
-export function listAlertMornings(
+export function listDatedAlerts(
   ledger: Ledger,
   range: DateRange,
-): AlertMorning[] {
+): DatedAlert[] {
   return listDates(range).flatMap((date) => {
     const alert = findAlertOn(ledger, date);
     return alert ? { date, alert } : [];

@@ -1,7 +1,7 @@
 import { memoizeByDate } from '../collections';
 import { addDays, type CalendarDate, formatDate } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { listAlertMornings } from '../outlook/tight-alert';
+import { listDatedAlerts } from '../outlook/tight-alert';
 import type { NotificationCandidate } from './notification-candidate';
 import { getTightAlertId } from './notification-id';
 
@@ -16,7 +16,7 @@ function projectTightNotifications(
   today: CalendarDate,
 ): NotificationCandidate[] {
   const end = addDays(today, LOOKAHEAD_DAYS);
-  return listAlertMornings(ledger, { start: today, end })
+  return listDatedAlerts(ledger, { start: today, end })
     .slice(0, MAX_NOTIFICATION_COUNT)
     .map(({ date, alert }) => ({
       id: getTightAlertId(date),
