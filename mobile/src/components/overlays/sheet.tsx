@@ -5,11 +5,18 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_OVERLAY_WIDTH, radius, spacing, useColors } from '../../theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_OVERLAY_WIDTH,
+  radius,
+  spacing,
+  useColors,
+} from '../../theme';
 import { IconButton } from '../button';
 import { Text } from '../text';
 import { SheetModal } from './sheet-modal';
@@ -26,6 +33,8 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // On a tablet, the screen's footer would show on both sides of a bottom sheet.
+  const isCentered = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   return (
     <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -33,6 +42,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
         style={[
           styles.overlay,
           { backgroundColor: colors.scrim, paddingTop: insets.top + 24 },
+          isCentered && styles.centeredOverlay,
         ]}
       >
         <Pressable
@@ -50,6 +60,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
               borderColor: colors.border,
               paddingBottom: insets.bottom,
             },
+            isCentered && styles.centeredSheet,
           ]}
         >
           <View style={styles.header}>
@@ -87,6 +98,13 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopLeftRadius: radius.deepCard,
     borderTopRightRadius: radius.deepCard,
+  },
+  centeredOverlay: { justifyContent: 'center' },
+  centeredSheet: {
+    marginBottom: 24,
+    paddingBottom: 0,
+    borderWidth: 1,
+    borderRadius: radius.deepCard,
   },
   header: {
     flexDirection: 'row',
