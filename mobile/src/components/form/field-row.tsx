@@ -77,7 +77,13 @@ export function PickedValue({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+  },
   label: { flexShrink: 1, maxWidth: '60%', paddingVertical: 8 },
   stackedLabel: { paddingTop: 10 },
   controlRow: { flexDirection: 'row' },

@@ -56,7 +56,7 @@ export function BillLinkField({ existing }: { existing?: Transaction }) {
         <Text
           variant="bodyStrong"
           numberOfLines={1}
-          style={{ flex: 1, textAlign }}
+          style={{ flex: 1, paddingVertical: 8, textAlign }}
         >
           {occurrence.name}
         </Text>
