@@ -14,7 +14,12 @@ import Receipt from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
-import { type IconSource, ListRow, useMoney } from '../../components';
+import {
+  type IconSource,
+  ListRow,
+  preventWrapping,
+  useMoney,
+} from '../../components';
 import { useSettings, useToday } from '../../store';
 import type { Tone } from '../../theme';
 import { OccurrenceSheet } from '../bills';
@@ -96,7 +101,7 @@ export function KnownItemRow({ item, showsDate }: KnownItemRowProps) {
         title={name}
         subtitle={
           showsDate
-            ? `${formatDate(date, today)} · leaves ${money.formatRounded(balanceAfter)}`
+            ? `${formatDate(date, today)} · leaves ${preventWrapping(money.formatRounded(balanceAfter))}`
             : detail
         }
         value={money.formatSigned(amount)}

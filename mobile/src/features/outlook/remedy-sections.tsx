@@ -22,7 +22,7 @@ import {
 } from '../../components';
 import { useLedger, useToday } from '../../store';
 import { useCommit } from '../saving';
-import { formatOnDate } from './outlook-labels';
+import { formatBalance, formatOnDate } from './outlook-labels';
 
 /** A longer name would push the date out of a row's two-line title. */
 const MAX_NAME_LENGTH = 22;
@@ -42,7 +42,7 @@ function describeRemedy(
   const effect =
     remedy.clearsAlert && remedy.tightDate
       ? `Covers you until ${formatDate(remedy.tightDate, today)}`
-      : `Lowest balance becomes ${money.formatShort(remedy.lowestBalance)}`;
+      : `Lowest balance becomes ${formatBalance(remedy.lowestBalance, money)}`;
   switch (remedy.kind) {
     case 'moveBill':
       return {
