@@ -59,7 +59,7 @@ test('an overdue banner ends when the quarter is skipped, and Undo brings it bac
   await addIncome(app, '2400');
   await app.launch({ today: '2027-04-16' });
   await banner.click();
-  await app.tap(/^Skip this quarter/);
+  await app.tap(/^Nothing due this quarter/);
   await app.tap('Back');
   await expect(app.getByTestId('period-card')).toBeVisible();
   await expect(banner).toBeHidden();
@@ -109,7 +109,7 @@ test('a quarter with no amount due can be waived from the payment form', async (
   await completeOnboarding(app, { today: '2027-04-08' });
   await app.openTab('Taxes');
   await app.tap('Mark quarter paid');
-  await app.tap(/^Skip this quarter/);
+  await app.tap(/^Nothing due this quarter/);
 
   await expect(app.getByTestId('next-payment')).toContainText('Q2 2027');
 });

@@ -31,8 +31,8 @@ export function WaiveQuarterRow({
     <ListRow
       icon={BellOff}
       tone="action"
-      title="Skip this quarter"
-      subtitle="Stops reminders. Any tax is still owed."
+      title="Nothing due this quarter"
+      subtitle="Stops its reminders. Unpaid tax carries over."
       hasChevron={false}
       onPress={waiveQuarter}
     />
