@@ -12,13 +12,8 @@ import {
   useSubmit,
   useToast,
 } from '../../components';
-import {
-  deleteAllData,
-  useAppDispatch,
-  useLedger,
-  useServices,
-  useSyncStatus,
-} from '../../store';
+import { useLedger, useServices, useSyncStatus } from '../../store';
+import { useDeleteAllData } from '../saving';
 import { ExportAllRow } from './export-rows';
 import { RecordCounts } from './record-counts';
 
@@ -41,7 +36,7 @@ const confirmationSchema = z.object({
 });
 
 export function DeleteAllScreen() {
-  const dispatch = useAppDispatch();
+  const deleteAllData = useDeleteAllData();
   const showToast = useToast();
   const ledger = useLedger();
   const { backend } = useServices();
@@ -52,9 +47,7 @@ export function DeleteAllScreen() {
 
   const deleteData = async () => {
     try {
-      await dispatch(deleteAllData());
-      // An earlier toast's Undo would write deleted records again.
-      showToast(null);
+      await deleteAllData();
       return true;
     } catch (error) {
       console.warn('Failed to delete all data', error);

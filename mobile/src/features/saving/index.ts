@@ -1,2 +1,4 @@
 export { SAVE_FAILED_TOAST, useCommit } from './use-commit';
+export { useDeleteAllData } from './use-delete-all-data';
 export { useNewId } from './use-new-id';
+export { useSingleFlight } from './use-single-flight';

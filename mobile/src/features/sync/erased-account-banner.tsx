@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 
 import { Banner, ConfirmSheet, LinkButton } from '../../components';
-import { deleteAllData, useAppDispatch } from '../../store';
+import { useDeleteAllData } from '../saving';
 import { useSyncAction } from './use-sync-action';
 
 export function ErasedAccountBanner() {
-  const dispatch = useAppDispatch();
+  const deleteAllData = useDeleteAllData();
   const runAction = useSyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -35,7 +35,7 @@ export function ErasedAccountBanner() {
           title="Erase this device?"
           message="This may be the last copy of your records. Erasing it can’t be undone."
           confirmLabel="Erase everything"
-          onConfirm={() => runAction(() => dispatch(deleteAllData()))}
+          onConfirm={() => runAction(deleteAllData)}
           onClose={() => setIsConfirming(false)}
         />
       )}
