@@ -180,7 +180,7 @@ describe('a device restored from backup without its secrets', () => {
   });
 
   test('can start over under a new key with all its records', async () => {
-    await tablet.engine.account.startOver();
+    await tablet.engine.account.resetAccount();
     await tablet.sync();
 
     const newPhone = await createJoinedDevice(backend.client, tablet);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, dayOfMonthSchema } from '../dates';
 import { createRecordSchema } from '../ledger/record';
+import { createTextSchema } from '../ledger/text-schema';
 import { positiveCentsSchema } from '../money';
 import { classificationSchema } from '../transactions/classification';
 
@@ -32,14 +33,7 @@ export const billTermsSchema = z.object({
 export type BillTerms = z.infer<typeof billTermsSchema>;
 
 export const billSchema = createRecordSchema('bill', {
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .max(
-      MAX_BILL_NAME_LENGTH,
-      `Keep the name to ${MAX_BILL_NAME_LENGTH} characters`,
-    ),
+  name: createTextSchema('name', MAX_BILL_NAME_LENGTH).min(1, 'Enter a name'),
   ...classificationSchema.shape,
   /** Ascending by `firstCycle`. An edit appends, so that past periods keep their figures. */
   terms: z.array(billTermsSchema).min(1),

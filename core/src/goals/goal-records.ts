@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../dates';
 import { createRecordSchema, timestampSchema } from '../ledger/record';
+import { createTextSchema } from '../ledger/text-schema';
 import { centsSchema, FULL_RATE, positiveCentsSchema } from '../money';
 
 const MAX_GOAL_NAME_LENGTH = 40;
@@ -10,14 +11,7 @@ const shareSchema = z.int().min(0).max(FULL_RATE);
 
 /** What a goal holds, and whether it is done, are derived in `goal-movements.ts`. */
 export const goalSchema = createRecordSchema('goal', {
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .max(
-      MAX_GOAL_NAME_LENGTH,
-      `Keep the name to ${MAX_GOAL_NAME_LENGTH} characters`,
-    ),
+  name: createTextSchema('name', MAX_GOAL_NAME_LENGTH).min(1, 'Enter a name'),
   target: positiveCentsSchema,
   /** The goal's part of each leftover, in basis points. */
   share: shareSchema,

@@ -3,3 +3,4 @@ export * from './ledger';
 export * from './prepare-change';
 export * from './record';
 export * from './tables';
+export * from './text-schema';

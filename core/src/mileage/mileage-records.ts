@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../dates';
 import { createRecordSchema } from '../ledger/record';
+import { createTextSchema } from '../ledger/text-schema';
 
 /** An integer number of hundredths of a mile. */
 export type Distance = number;
@@ -16,14 +17,10 @@ const MAX_PURPOSE_LENGTH = 200;
 export const tripSchema = createRecordSchema('trip', {
   date: calendarDateSchema,
   distance: z.int().positive().max(MAX_TRIP_DISTANCE),
-  purpose: z
-    .string()
-    .trim()
-    .min(1, 'Say what the trip was for')
-    .max(
-      MAX_PURPOSE_LENGTH,
-      `Keep the purpose to ${MAX_PURPOSE_LENGTH} characters`,
-    ),
+  purpose: createTextSchema('purpose', MAX_PURPOSE_LENGTH).min(
+    1,
+    'Say what the trip was for',
+  ),
 });
 
 export type Trip = z.infer<typeof tripSchema>;

@@ -67,6 +67,11 @@ export function formatAmountInput(amount: Cents): string {
   return stripZeroCents(inputFormat.format(amount / 100));
 }
 
+/** For a field in which blank means 0. */
+export function formatAmountOrZeroInput(amount: Cents): string {
+  return amount === 0 ? '' : formatAmountInput(amount);
+}
+
 /** Returns the text that prefills a percentage field: `27.5`. */
 export function formatRateInput(rate: BasisPoints): string {
   return String(rate / 100);

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { memoizeByReference } from '../collections';
 import { calendarDateSchema } from '../dates';
 import { createRecordSchema, timestampSchema } from '../ledger/record';
+import { createTextSchema } from '../ledger/text-schema';
 import { nonNegativeCentsSchema, positiveCentsSchema } from '../money';
 import { payScheduleSchema } from '../periods/pay-schedule';
 import { reminderSettingsShape } from '../reminders/reminder-settings';
@@ -15,13 +16,10 @@ export type PayMode = z.infer<typeof payModeSchema>;
 
 const MAX_BUSINESS_NAME_LENGTH = 60;
 
-export const businessNameSchema = z
-  .string()
-  .trim()
-  .max(
-    MAX_BUSINESS_NAME_LENGTH,
-    `Keep the name to ${MAX_BUSINESS_NAME_LENGTH} characters`,
-  );
+export const businessNameSchema = createTextSchema(
+  'name',
+  MAX_BUSINESS_NAME_LENGTH,
+);
 
 export const settingsSchema = z.object({
   /** The recent writes that `throttleRewrites` does not repeat. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type CalendarDate, calendarDateSchema } from '../dates';
 import type { Draft } from '../ledger/change';
 import { createRecordSchema, timestampSchema } from '../ledger/record';
+import { createTextSchema } from '../ledger/text-schema';
 import {
   type Cents,
   nonNegativeCentsSchema,
@@ -19,10 +20,7 @@ export const transactionSchema = createRecordSchema('transaction', {
   amount: positiveCentsSchema,
   date: calendarDateSchema,
   ...classificationSchema.shape,
-  note: z
-    .string()
-    .trim()
-    .max(MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters`),
+  note: createTextSchema('note', MAX_NOTE_LENGTH),
   source: z.enum(['manual', 'invoice', 'statement']),
   externalInvoiceId: z.string().nullable(),
   /** When the cash movement was entered. Orders it against others of its day. */

@@ -1,3 +1,4 @@
+import { createTextSchema } from '@ebbwise/core';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -14,11 +15,10 @@ import { createCompanionKey, MAX_NAME_LENGTH } from '../../lib/sync';
 import { SecretCard, useSyncAction } from '../sync';
 
 const keyFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter the app’s name')
-    .max(MAX_NAME_LENGTH, `Keep the name to ${MAX_NAME_LENGTH} characters`),
+  name: createTextSchema('name', MAX_NAME_LENGTH).min(
+    1,
+    'Enter the app’s name',
+  ),
 });
 
 interface NewKeySheetProps {

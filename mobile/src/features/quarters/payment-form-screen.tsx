@@ -1,7 +1,6 @@
 import {
-  type Cents,
   deleteTaxPayment,
-  formatAmountInput,
+  formatAmountOrZeroInput,
   formatQuarter,
   getDefaultPaymentDate,
   getYearRange,
@@ -35,10 +34,6 @@ interface PaymentFormProps {
   existing: TaxPayment | undefined;
 }
 
-function toFieldText(amount: Cents): string {
-  return amount === 0 ? '' : formatAmountInput(amount);
-}
-
 function PaymentForm({ summary, existing }: PaymentFormProps) {
   const commit = useCommit();
   const today = useToday();
@@ -50,8 +45,10 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
     taxYear,
     quarter,
     date: existing?.date ?? getDefaultPaymentDate(summary, today),
-    federalAmount: toFieldText(existing?.federalAmount ?? federalDue),
-    stateAmount: toFieldText(existing?.stateAmount ?? stateDue),
+    federalAmount: formatAmountOrZeroInput(
+      existing?.federalAmount ?? federalDue,
+    ),
+    stateAmount: formatAmountOrZeroInput(existing?.stateAmount ?? stateDue),
   });
   const canWaive =
     isAwaitingPayment(summary.status) &&

@@ -22,7 +22,7 @@ import { formatIncomePeriod, STATUS_APPEARANCES } from './quarter-labels';
 function CalendarButton({ taxYear }: { taxYear: number }) {
   const { clock } = useServices();
   const settings = useSettings();
-  const { share } = useFileShare(() =>
+  const { shareFile } = useFileShare(() =>
     Promise.resolve({
       name: `estimated-tax-${taxYear}.ics`,
       mimeType: 'text/calendar',
@@ -34,7 +34,7 @@ function CalendarButton({ taxYear }: { taxYear: number }) {
       label="Add to my calendar"
       icon={CalendarPlus}
       variant="secondary"
-      onPress={share}
+      onPress={shareFile}
     />
   );
 }

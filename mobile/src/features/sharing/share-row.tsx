@@ -9,13 +9,13 @@ export function ShareRow({
   subtitle,
   ...props
 }: ListRowProps & { buildFile: FileBuilder }) {
-  const { share, progressLabel } = useFileShare(buildFile);
+  const { shareFile, progressLabel } = useFileShare(buildFile);
   return (
     <ListRow
       subtitle={progressLabel ?? subtitle}
       actionIcon={Share}
       aria-busy={progressLabel !== null}
-      onPress={share}
+      onPress={shareFile}
       {...props}
     />
   );

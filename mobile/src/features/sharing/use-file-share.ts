@@ -1,15 +1,16 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useErrorToast } from '../../components';
 import type { SharedFile } from '../../ports';
 import { useServices } from '../../store';
+import { useSingleFlight } from '../saving';
 
 export type FileBuilder = (
   onProgress: (fraction: number) => void,
 ) => Promise<SharedFile>;
 
 /**
- * `share` builds a file and opens the share sheet, once even if tapped twice.
+ * `shareFile` builds a file and opens the share sheet, once even if tapped twice.
  * `progressLabel` is null except during the build.
  */
 export function useFileShare(buildFile: FileBuilder) {
@@ -17,12 +18,9 @@ export function useFileShare(buildFile: FileBuilder) {
   const showError = useErrorToast(
     'The file couldn’t be made. Check that your phone has free space, then try again.',
   );
-  const isLocked = useRef(false);
   const [progress, setProgress] = useState<number | null>(null);
 
-  const share = async () => {
-    if (isLocked.current) return;
-    isLocked.current = true;
+  const shareFile = useSingleFlight(async () => {
     setProgress(0);
     try {
       const file = await buildFile(setProgress).finally(() =>
@@ -31,11 +29,9 @@ export function useFileShare(buildFile: FileBuilder) {
       await files.share(file);
     } catch (error) {
       showError(error);
-    } finally {
-      isLocked.current = false;
     }
-  };
+  });
   const progressLabel =
     progress === null ? null : `Preparing… ${Math.floor(progress * 100)}%`;
-  return { share, progressLabel };
+  return { shareFile, progressLabel };
 }

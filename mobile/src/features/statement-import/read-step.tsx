@@ -13,7 +13,7 @@ import {
 import { useCallback, useState } from 'react';
 
 import { type PressHandler, Screen } from '../../components';
-import { useLedger, useToday } from '../../store';
+import { useInitialLedger, useToday } from '../../store';
 import type { StatementFile } from './choose/pick-statement';
 import { RefusalStep } from './choose/refusal-step';
 import { ProgressState } from './progress-state';
@@ -57,7 +57,7 @@ export function ReadStep({
   onRestart,
 }: ReadStepProps) {
   // Snapshots: a sync or midnight must not restart a review in progress.
-  const [ledger] = useState(useLedger());
+  const ledger = useInitialLedger();
   const [today] = useState(useToday());
   const [remembered] = useState(() =>
     getRememberedOptions(ledger, readPreview(file.text, {}).layoutKey),

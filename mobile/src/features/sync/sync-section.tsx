@@ -8,7 +8,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 
 import { ListRow, RowGroup, Section } from '../../components';
 import { useServices, useSettings, useSyncStatus } from '../../store';
-import { StartOverRow } from './start-over-row';
+import { NewKeyRow } from './new-key-row';
 import { SyncBanner } from './sync-banner';
 import { SyncNowButton } from './sync-now-button';
 import { useIsSyncOn } from './use-is-sync-on';
@@ -61,7 +61,7 @@ export function SyncSection() {
           />
         )}
         {hasServer && (suspension === 'off' || suspension === 'needsKey') && (
-          <StartOverRow />
+          <NewKeyRow />
         )}
         {hasServer && (
           <ListRow

@@ -1,6 +1,6 @@
 import { countUserRecords } from '@ebbwise/core';
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { goBack, useSchemaForm, useToast } from '../../components';
@@ -10,6 +10,7 @@ import {
   recoveryKeyInputSchema,
 } from '../../lib/sync';
 import { useLedger, useSyncEngine } from '../../store';
+import { useSingleFlight } from '../saving';
 import { getErrorMessage } from './error-messages';
 
 const joinFormSchema = z.object({ recoveryKey: recoveryKeyInputSchema });
@@ -25,13 +26,10 @@ export function useJoinFlow() {
   const form = useSchemaForm(joinFormSchema, { recoveryKey: '' });
   const [keyToConfirm, setKeyToConfirm] = useState<RecoveryKey | null>(null);
   const [isJoining, setIsJoining] = useState(false);
-  // A camera reports one code many times before the next render.
-  const isLocked = useRef(false);
   const localRecordCount = countUserRecords(ledger);
 
-  const joinAccount = async (recoveryKey: RecoveryKey) => {
-    if (isLocked.current) return;
-    isLocked.current = true;
+  // A camera reports one code many times before the next render.
+  const joinAccount = useSingleFlight(async (recoveryKey: RecoveryKey) => {
     setIsJoining(true);
     try {
       await engine.account.join(recoveryKey);
@@ -47,9 +45,8 @@ export function useJoinFlow() {
           : getErrorMessage(error),
       });
     }
-    isLocked.current = false;
     setIsJoining(false);
-  };
+  });
 
   const submitKey = () =>
     form.handleSubmit(async ({ recoveryKey }) => {

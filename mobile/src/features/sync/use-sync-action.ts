@@ -1,8 +1,7 @@
-import { useRef } from 'react';
-
 import { useToast } from '../../components';
 import type { SyncEngine } from '../../lib/sync';
 import { useSyncEngine } from '../../store';
+import { useSingleFlight } from '../saving';
 import { getErrorMessage } from './error-messages';
 
 /**
@@ -12,13 +11,10 @@ import { getErrorMessage } from './error-messages';
 export function useSyncAction() {
   const engine = useSyncEngine();
   const showToast = useToast();
-  const isRunning = useRef(false);
 
-  return async (
+  const runAction = async (
     action: (engine: SyncEngine) => Promise<unknown>,
   ): Promise<boolean> => {
-    if (isRunning.current) return false;
-    isRunning.current = true;
     try {
       await action(engine);
       return true;
@@ -26,9 +22,9 @@ export function useSyncAction() {
       showToast({ isError: true, message: getErrorMessage(error) });
       return false;
     } finally {
-      isRunning.current = false;
       engine.publishStatus();
       void engine.sync();
     }
   };
+  return useSingleFlight(runAction);
 }

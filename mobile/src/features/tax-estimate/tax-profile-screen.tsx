@@ -2,6 +2,7 @@ import {
   type Cents,
   deleteTaxProfiles,
   formatAmountInput,
+  formatAmountOrZeroInput,
   formatRateInput,
   getTaxProfileDefaults,
   saveTaxProfile,
@@ -31,22 +32,22 @@ import {
 
 const formatUnlessNull = (amount: Cents | null) =>
   amount === null ? '' : formatAmountInput(amount);
-const formatUnlessZero = (amount: Cents) =>
-  amount === 0 ? '' : formatAmountInput(amount);
 
 function toFormValues(profile: TaxProfile): TaxProfileFormValues {
   return {
     ...profile,
     stateRate:
       profile.stateRate === 0 ? '' : formatRateInput(profile.stateRate),
-    ownWages: formatUnlessZero(profile.ownWages),
+    ownWages: formatAmountOrZeroInput(profile.ownWages),
     ownWithholding: formatUnlessNull(profile.ownWithholding),
-    spouseWages: formatUnlessZero(profile.spouseWages),
+    spouseWages: formatAmountOrZeroInput(profile.spouseWages),
     spouseWithholding: formatUnlessNull(profile.spouseWithholding),
     priorYearTax: formatUnlessNull(profile.priorYearTax),
     priorYearAgi: formatUnlessNull(profile.priorYearAgi),
-    healthPremiums: formatUnlessZero(profile.healthPremiums),
-    retirementContributions: formatUnlessZero(profile.retirementContributions),
+    healthPremiums: formatAmountOrZeroInput(profile.healthPremiums),
+    retirementContributions: formatAmountOrZeroInput(
+      profile.retirementContributions,
+    ),
   };
 }
 

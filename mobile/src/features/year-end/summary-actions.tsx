@@ -22,12 +22,12 @@ export function SummaryActions({ year }: { year: number }) {
         variant="secondary"
         icon={Share}
         aria-busy={pdf.progressLabel !== null}
-        onPress={pdf.share}
+        onPress={pdf.shareFile}
       />
       <LinkRow>
         <LinkButton
           label={csv.progressLabel ?? 'Share as CSV'}
-          onPress={csv.share}
+          onPress={csv.shareFile}
         />
         <LinkButton
           label={businessName ? 'Edit business name' : 'Add business name'}

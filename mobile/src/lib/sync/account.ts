@@ -88,7 +88,7 @@ export class Account {
   async suspend(suspension: Suspension): Promise<void> {
     const isKeyLost = suspension !== 'disconnected';
     // The iOS keychain outlives an uninstall, so a fresh install can be refused too.
-    if (isKeyLost && this.replica.isEmpty()) return this.startOver();
+    if (isKeyLost && this.replica.isEmpty()) return this.resetAccount();
 
     const replica = this.replaceReplica();
     await replica.updateState({ suspension });
@@ -96,7 +96,7 @@ export class Account {
   }
 
   /** Makes the next session create an account under a new recovery key. */
-  async startOver(): Promise<void> {
+  async resetAccount(): Promise<void> {
     const replica = this.replaceReplica();
     await replica.updateCredentials(() => ({ account: null }));
     await replica.updateState(INITIAL_SYNC_STATE);

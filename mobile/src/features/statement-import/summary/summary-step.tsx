@@ -11,7 +11,7 @@ import { delay } from 'es-toolkit/promise';
 import { useCallback, useRef, useState } from 'react';
 
 import { Button, formatCount, Screen } from '../../../components';
-import { useLedger, useToday } from '../../../store';
+import { useInitialLedger, useToday } from '../../../store';
 import { useCommit } from '../../saving';
 import { ProgressState } from '../progress-state';
 import { useTask } from '../use-task';
@@ -38,7 +38,7 @@ export function SummaryStep({ title, input, onSaved }: SummaryStepProps) {
   const commit = useCommit();
   const today = useToday();
   // A snapshot, or saving would start the summary again. confirmImport handles later changes.
-  const [ledger] = useState(useLedger());
+  const ledger = useInitialLedger();
   const [isSaving, setIsSaving] = useState(false);
   const isLocked = useRef(false);
   const { progress, result } = useTask(

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ConfirmSheet, ListRow } from '../../components';
 import { useSyncAction } from './use-sync-action';
 
-export function StartOverRow() {
+export function NewKeyRow() {
   const runAction = useSyncAction();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -22,7 +22,7 @@ export function StartOverRow() {
           message="You get a new recovery key for the records here. Your other devices and companion apps will need to be added again."
           confirmLabel="Turn on sync"
           confirmVariant="primary"
-          onConfirm={() => runAction(({ account }) => account.startOver())}
+          onConfirm={() => runAction(({ account }) => account.resetAccount())}
           onClose={() => setIsConfirming(false)}
         />
       )}
