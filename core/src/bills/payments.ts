@@ -46,24 +46,33 @@ const groupPayments = memoizeByItems((payments: readonly Payment[]) => {
   const groupsByBill = new Map<string, Map<number, PaymentGroup>>();
   for (const payment of payments) {
     const link = payment.billLink;
-    const groups =
+    const groupsByCycle =
       groupsByBill.get(link.billId) ?? new Map<number, PaymentGroup>();
-    const earlierPayments = groups.get(link.cycle)?.payments ?? [];
-    groups.set(link.cycle, { link, payments: [payment, ...earlierPayments] });
-    groupsByBill.set(link.billId, groups);
+    const earlierPayments = groupsByCycle.get(link.cycle)?.payments ?? [];
+    groupsByCycle.set(link.cycle, {
+      link,
+      payments: [payment, ...earlierPayments],
+    });
+    groupsByBill.set(link.billId, groupsByCycle);
   }
-  return groupsByBill;
+  const groups = [...groupsByBill.values()].flatMap((groupsByCycle) => [
+    ...groupsByCycle.values(),
+  ]);
+  return { groupsByBill, groups };
 });
 
-/** Indexes bill payments by bill id, then by cycle. */
-export const indexPayments = memoizeByReference(
+const getPaymentIndex = memoizeByReference(
   (transactions: readonly Transaction[]) =>
     groupPayments(listPayments(transactions)),
 );
 
-export const listPaymentGroups = memoizeByReference(
-  (transactions: readonly Transaction[]) =>
-    [...indexPayments(transactions).values()].flatMap((groups) => [
-      ...groups.values(),
-    ]),
-);
+/** Indexes bill payments by bill id, then by cycle. */
+export function indexPayments(transactions: readonly Transaction[]) {
+  return getPaymentIndex(transactions).groupsByBill;
+}
+
+export function listPaymentGroups(
+  transactions: readonly Transaction[],
+): readonly PaymentGroup[] {
+  return getPaymentIndex(transactions).groups;
+}

@@ -5,8 +5,8 @@ import { countDaysBetween, expandRange } from '../dates';
 import type { Change, Draft } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { listIncomes } from '../periods/income-projection';
 import { POSTING_DELAY_DAYS } from '../statements/review/imported-rows';
+import { listIncomes, listInvoiceIncomes } from '../transactions/incomes';
 import {
   createTransactionDraft,
   sumReserves,
@@ -58,8 +58,8 @@ export function getInvoiceInbox(ledger: Ledger): InvoiceInbox {
   const matches: InvoiceMatch[] = [];
   const unmatched: Transaction[] = [];
   const incomes = listIncomes(ledger.transactions);
-  for (const imported of incomes) {
-    if (imported.source !== 'invoice' || reviewedIds.has(imported.id)) continue;
+  for (const imported of listInvoiceIncomes(ledger.transactions)) {
+    if (reviewedIds.has(imported.id)) continue;
     const existing = findMatchingIncome(incomes, imported);
     if (existing) matches.push({ imported, existing });
     else unmatched.push(imported);
@@ -136,13 +136,13 @@ export function mergeInvoiceDeposits({
   transactions,
   importLinks,
 }: Ledger): Change {
-  const incomes = listIncomes(transactions);
-  let deposits = incomes.filter(isMergeableDeposit);
+  const invoiceIncomes = listInvoiceIncomes(transactions);
+  if (invoiceIncomes.length === 0) return {};
+  let deposits = listIncomes(transactions).filter(isMergeableDeposit);
   if (deposits.length === 0) return {};
   const linkedIds = new Set(importLinks.flatMap(({ recordIds }) => recordIds));
-  const invoices = incomes.filter(
-    ({ id, source, statementOrigin }) =>
-      source === 'invoice' && !statementOrigin && !linkedIds.has(id),
+  const invoices = invoiceIncomes.filter(
+    ({ id, statementOrigin }) => !statementOrigin && !linkedIds.has(id),
   );
   const matches: InvoiceMatch[] = [];
   for (const imported of invoices) {

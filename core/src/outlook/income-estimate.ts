@@ -8,12 +8,12 @@ import {
   type DatedAmount,
   type IncomeProjection,
   listGaps,
-  listIncomes,
   projectIncome,
   sumByDate,
 } from '../periods/income-projection';
 import { splitIncome } from '../tax/reserve-rate';
 import { isExtraIncome } from '../transactions/extra-income';
+import { listIncomes } from '../transactions/incomes';
 import { hasEnoughHistory } from './estimation';
 import { estimateReliableIncome } from './reliable-income';
 import { getActiveUsualPay } from './scheduled-pay';

@@ -10,7 +10,7 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { sumAmounts } from '../money';
-import { type DatedAmount, listIncomes } from '../periods/income-projection';
+import { type DatedAmount } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
 import { getActiveSchedule, getCurrentPeriod } from '../periods/periods';
 import type { Settings } from '../settings/settings';
@@ -18,6 +18,7 @@ import { splitIncome } from '../tax/reserve-rate';
 import type { Tag } from '../transactions/classification';
 import { isLateIncome } from '../transactions/transaction';
 import { isExtraIncome } from '../transactions/extra-income';
+import { listIncomes } from '../transactions/incomes';
 
 /** Covers pay moved by a long weekend, without overlap between weekly pay dates. */
 const PAY_DATE_TOLERANCE_DAYS = 3;

@@ -5,6 +5,7 @@ import { addDays, type CalendarDate, toDayNumber } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { isExtraIncome } from '../transactions/extra-income';
+import { listIncomes } from '../transactions/incomes';
 import {
   isReceivedIncome,
   type Transaction,
@@ -74,11 +75,6 @@ export function projectIncome(
     sampleCount: samples.length,
   };
 }
-
-export const listIncomes = memoizeByMonth(
-  (transactions: readonly Transaction[]) =>
-    transactions.filter(({ kind }) => kind === 'income'),
-);
 
 const sumReceivedIncomeByDate = memoizeByMonth(
   (transactions: readonly Transaction[]) =>

@@ -11,8 +11,8 @@ import {
 import { type CalendarDate, type DateRange, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { listIncomes } from '../periods/income-projection';
 import type { Settings } from '../settings/settings';
+import {} from '../transactions/incomes';
 import {
   isReceivedIncome,
   type Transaction,

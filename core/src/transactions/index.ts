@@ -1,4 +1,5 @@
 export * from './classification';
+export * from './incomes';
 export * from './retag';
 export * from './search';
 export * from './transaction';

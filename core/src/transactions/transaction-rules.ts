@@ -6,7 +6,7 @@ import {
   isGeneratedPayment,
   toBillLink,
 } from '../bills/payments';
-import type { Change, Rule } from '../ledger/change';
+import type { Change, Rule, RuleContext } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { amountInputSchema } from '../money';
 import { hasRequiredCategory, MISSING_CATEGORY_ISSUE } from './classification';
@@ -58,13 +58,12 @@ export function getDefaultReserveRate(
     : settings.reserveRate;
 }
 
-/** Creates the transaction with `input.id`, or updates it if it exists. */
-export const saveTransaction: Rule<TransactionInput> = (
-  ledger,
-  input,
-  { today, now },
-) => {
-  const existing = findTransaction(ledger, input.id);
+function planSave(
+  ledger: Ledger,
+  input: TransactionInput,
+  { today, now }: RuleContext,
+  existing?: Transaction,
+): Change {
   const occurrence = findOccurrenceToSettle(ledger, input, existing);
   const hasMovedCash =
     existing && !existing.isExpected && existing.date <= today;
@@ -84,7 +83,21 @@ export const saveTransaction: Rule<TransactionInput> = (
       ? occurrence?.payments.filter(isGeneratedPayment)
       : [],
   };
-};
+}
+
+/** Creates a transaction whose `input.id` is new, without searching the ledger for it. */
+export const addTransaction: Rule<TransactionInput> = (
+  ledger,
+  input,
+  context,
+) => planSave(ledger, input, context);
+
+/** Creates the transaction with `input.id`, or updates it if it exists. */
+export const saveTransaction: Rule<TransactionInput> = (
+  ledger,
+  input,
+  context,
+) => planSave(ledger, input, context, findTransaction(ledger, input.id));
 
 export function deleteTransaction(ledger: Ledger, id: string): Change {
   const transaction = findTransaction(ledger, id);

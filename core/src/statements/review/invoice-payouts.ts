@@ -3,7 +3,7 @@ import { addDays } from '../../dates';
 import { type Change, type Draft, mergeChanges } from '../../ledger/change';
 import type { Ledger } from '../../ledger/ledger';
 import { applyRate, type Cents, sumAmounts } from '../../money';
-import { listIncomes } from '../../periods/income-projection';
+import { listIncomes, listInvoiceIncomes } from '../../transactions/incomes';
 import {
   createTransactionDraft,
   type Transaction,
@@ -44,10 +44,9 @@ export function allocateInvoices(
   const payouts = bankRows.filter(
     ({ processor, amount }) => processor && amount > 0,
   );
-  const invoices = listIncomes(transactions).filter(
+  const invoices = listInvoiceIncomes(transactions).filter(
     // One that was merged with a row has already reached an account.
-    ({ source, isExpected, statementOrigin }) =>
-      source === 'invoice' && !isExpected && !statementOrigin,
+    ({ isExpected, statementOrigin }) => !isExpected && !statementOrigin,
   );
   if (payouts.length === 0 || invoices.length === 0) return allocations;
 
@@ -95,6 +94,7 @@ export function createPayoutFees(
 
 /** Replaces each imported payout with its fee once its invoice has arrived. */
 export function reconcileInvoicePayouts(ledger: Ledger): Change {
+  if (listInvoiceIncomes(ledger.transactions).length === 0) return {};
   const payouts = listIncomes(ledger.transactions).filter(
     ({ source, statementOrigin }) =>
       source === 'statement' && statementOrigin?.processor,

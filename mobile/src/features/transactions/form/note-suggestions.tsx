@@ -2,14 +2,14 @@ import { listNoteSuggestions, type Transaction } from '@ebbwise/core';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipRow } from '../../../components';
-import { selectTransactions, useAppSelector } from '../../../store';
+import { useInitialLedger } from '../../../store';
 import { useTransactionForm } from './use-transaction-form';
 
 export function NoteSuggestions() {
   const { control, setValue, clearErrors } = useTransactionForm();
   const [kind, typedNote] = useWatch({ control, name: ['kind', 'note'] });
   const suggestions = listNoteSuggestions(
-    useAppSelector(selectTransactions),
+    useInitialLedger().transactions,
     kind,
     typedNote,
   );

@@ -1,4 +1,5 @@
 import {
+  addTransaction,
   calendarDateSchema,
   deleteTransaction,
   findGoalState,
@@ -59,7 +60,7 @@ export function NewTransactionScreen() {
     <FormScreen
       title="Add transaction"
       form={form}
-      onSubmit={(input) => commit(saveTransaction, input)}
+      onSubmit={(input) => commit(addTransaction, input)}
     >
       <TransactionFields />
     </FormScreen>
