@@ -1,6 +1,7 @@
 export * from './app-lock';
 export * from './apply-rule';
 export * from './data-export';
+export * from './deferred-store-provider';
 export * from './delete-all-data';
 export * from './hooks';
 export * from './notifications';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { IconButton, Screen, TileRow } from '../../components';
+import { DeferredStoreProvider } from '../../store';
 import { OverdueBillsCard } from '../bills';
 import { CloseNoticeCard } from '../goals';
 import { PermissionOffer } from '../notifications';
@@ -35,26 +36,31 @@ export function OverviewScreen() {
         </>
       }
     >
-      <TightBanner />
+      {/* After a save, the leftover does not wait for the projections. */}
+      <DeferredStoreProvider>
+        <TightBanner />
+      </DeferredStoreProvider>
       <LeftoverCard />
-      <ClockBanner />
-      <QuarterBanner />
-      <UnloggedPayRow />
-      <FirstStepsCard />
-      <TileRow>
-        <BalanceTile />
-        <NextIncomeTile />
-      </TileRow>
-      <OverdueBillsCard />
-      <ExpectedIncomeRow />
-      <UpcomingQuarterRow />
-      <WeeklyOffer />
-      <InvoiceBanner />
-      <SyncBanner />
-      <SkippedItemsBanner />
-      <CloseNoticeCard />
-      <PermissionOffer />
-      <TrendCard />
+      <DeferredStoreProvider>
+        <ClockBanner />
+        <QuarterBanner />
+        <UnloggedPayRow />
+        <FirstStepsCard />
+        <TileRow>
+          <BalanceTile />
+          <NextIncomeTile />
+        </TileRow>
+        <OverdueBillsCard />
+        <ExpectedIncomeRow />
+        <UpcomingQuarterRow />
+        <WeeklyOffer />
+        <InvoiceBanner />
+        <SyncBanner />
+        <SkippedItemsBanner />
+        <CloseNoticeCard />
+        <PermissionOffer />
+        <TrendCard />
+      </DeferredStoreProvider>
     </Screen>
   );
 }

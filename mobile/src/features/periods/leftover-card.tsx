@@ -26,6 +26,7 @@ import {
 } from '../../components';
 import {
   createLedgerSelector,
+  DeferredStoreProvider,
   selectCurrentPeriodSummary,
   useAppSelector,
   useToday,
@@ -43,6 +44,18 @@ function describeTimeLeft({ end }: PayPeriod, today: CalendarDate): string {
     : `${formatCount(countDaysBetween(today, end), 'day')} to go`;
 }
 
+function CloseNote({ isInline }: { isInline: boolean }) {
+  const money = useMoney();
+  const total = useAppSelector(selectClosePreview)?.total ?? 0;
+  if (total <= 0) return null;
+  const estimate = `about ${money.formatRounded(total)} at close`;
+  return (
+    <Text variant="caption" color="onDeepMuted">
+      {isInline ? ` · ${estimate}` : `Goals get ${estimate}`}
+    </Text>
+  );
+}
+
 /** The current period's leftover and its parts. Pressing it opens the period. */
 export function LeftoverCard() {
   const colors = useColors();
@@ -51,7 +64,6 @@ export function LeftoverCard() {
   const widthClass = useWidthClass();
   const isRegular = widthClass === 'regular';
   const hasRollingEnd = useAppSelector(selectHasRollingEnd);
-  const closeTotal = useAppSelector(selectClosePreview)?.total ?? 0;
   const summary = useAppSelector(selectCurrentPeriodSummary);
   const { period, income, leftover, otherExpenses, leftoverAfterSpending } =
     summary;
@@ -75,12 +87,10 @@ export function LeftoverCard() {
     isRegular && !hasRollingEnd
       ? upperFirst(captions.join(' · '))
       : captions.map(upperFirst).join('\n');
-  const closeNote = closeTotal > 0 && (
-    <Text variant="caption" color="onDeepMuted">
-      {isRegular
-        ? ` · about ${money.formatRounded(closeTotal)} at close`
-        : `Goals get about ${money.formatRounded(closeTotal)} at close`}
-    </Text>
+  const closeNote = (
+    <DeferredStoreProvider>
+      <CloseNote isInline={isRegular} />
+    </DeferredStoreProvider>
   );
   const lineColors = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
 

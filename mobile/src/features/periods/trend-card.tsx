@@ -5,7 +5,6 @@ import {
   listRecentPeriods,
   summarizePeriod,
 } from '@ebbwise/core';
-import { useDeferredValue, useMemo } from 'react';
 
 import {
   Card,
@@ -16,24 +15,17 @@ import {
   Text,
   useMoney,
 } from '../../components';
-import { useLedger, useToday } from '../../store';
+import { createLedgerSelector, useAppSelector, useToday } from '../../store';
 import { type Colors, useColors } from '../../theme';
 import { openPeriod } from './open-period';
 
 const TREND_PERIOD_COUNT = 12;
 
-/** Deferred, so that a save shows its figures before twelve periods are summed again. */
-function useTrend() {
-  const ledger = useDeferredValue(useLedger());
-  const today = useToday();
-  return useMemo(
-    () =>
-      listRecentPeriods(ledger, today, TREND_PERIOD_COUNT).map((period) =>
-        summarizePeriod(ledger, period),
-      ),
-    [ledger, today],
-  );
-}
+const selectTrend = createLedgerSelector((ledger, today) =>
+  listRecentPeriods(ledger, today, TREND_PERIOD_COUNT).map((period) =>
+    summarizePeriod(ledger, period),
+  ),
+);
 
 function createTrendShapes(
   leftovers: readonly Cents[],
@@ -81,7 +73,7 @@ export function TrendCard() {
   const colors = useColors();
   const money = useMoney();
   const today = useToday();
-  const trend = useTrend();
+  const trend = useAppSelector(selectTrend);
 
   if (trend.length < 2) {
     return (
