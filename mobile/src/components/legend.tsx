@@ -15,7 +15,7 @@ export function LegendItem({
   return (
     <View style={styles.item}>
       {children}
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -29,6 +29,7 @@ export function Swatch({ style }: Pick<ViewProps, 'style'>) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 6 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  label: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -19,7 +19,7 @@ export interface ListRowProps extends Omit<
   tone?: Tone;
   value?: string;
   valueColor?: ColorName;
-  /** Decoration inside the pressable area, such as a Pill. */
+  /** Follows the labels, and wraps under them. In a pressable row it must not be a control. */
   accessory?: ReactNode;
   /** Replaces the chevron, for a row that acts instead of navigating. */
   actionIcon?: IconSource;
@@ -54,7 +54,7 @@ export function ListRow({
 }: ListRowProps) {
   const widthClass = useWidthClass();
   const isStacked = widthClass === 'stacked';
-  const endsInValue = value !== undefined && !hasChevron;
+  const endsInValue = (value ?? accessory) !== undefined && !hasChevron;
   const hasRoomForIcon =
     widthClass === 'regular' || (!isStacked && !endsInValue);
 

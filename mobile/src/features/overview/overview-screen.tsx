@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { IconButton, Screen, TileRow } from '../../components';
-import { DeferredStoreProvider } from '../../store';
+import { DeferredStoreProvider, useAppSelector } from '../../store';
 import { OverdueBillsCard } from '../bills';
 import { CloseNoticeCard } from '../goals';
 import { PermissionOffer } from '../notifications';
@@ -21,6 +21,9 @@ import { UnloggedPayRow } from './unlogged-pay-row';
 import { WeeklyOffer } from './weekly-offer';
 
 export function OverviewScreen() {
+  const needsSyncDecision = useAppSelector(
+    ({ sync }) => sync.suspension !== null,
+  );
   return (
     <Screen
       kind="tab"
@@ -43,7 +46,9 @@ export function OverviewScreen() {
       <LeftoverCard />
       <DeferredStoreProvider>
         <ClockBanner />
+        {needsSyncDecision && <SyncBanner />}
         <QuarterBanner />
+        <InvoiceBanner />
         <UnloggedPayRow />
         <FirstStepsCard />
         <TileRow>
@@ -53,11 +58,10 @@ export function OverviewScreen() {
         <OverdueBillsCard />
         <ExpectedIncomeRow />
         <UpcomingQuarterRow />
-        <WeeklyOffer />
-        <InvoiceBanner />
-        <SyncBanner />
+        {!needsSyncDecision && <SyncBanner />}
         <SkippedItemsBanner />
         <CloseNoticeCard />
+        <WeeklyOffer />
         <PermissionOffer />
         <TrendCard />
       </DeferredStoreProvider>

@@ -53,16 +53,19 @@ export function TransactionsScreen() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
-  const header = isFiltered ? (
-    <Card>
-      <ValueLine
-        label={formatCount(matches.length, 'transaction')}
-        value={money.formatSigned(sumCashFlow(matches))}
-        testID="filter-total"
-      />
-    </Card>
-  ) : (
-    <BillsLink />
+  const header = (
+    <>
+      {isFiltered && matches.length > 0 && (
+        <Card>
+          <ValueLine
+            label={formatCount(matches.length, 'transaction')}
+            value={money.formatSigned(sumCashFlow(matches))}
+            testID="filter-total"
+          />
+        </Card>
+      )}
+      {!isFiltered && !selectedIds && <BillsLink />}
+    </>
   );
   const emptyState = isFiltered ? (
     <EmptyState
