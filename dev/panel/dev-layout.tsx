@@ -18,13 +18,13 @@ export function DevLayout({
   const isWide =
     useWindowDimensions().width >= MAX_OVERLAY_WIDTH + 2 * MIN_PANEL_WIDTH;
   return (
-    <View style={[styles.window, { backgroundColor: colors.well }]}>
+    <View style={[styles.window, { backgroundColor: colors.surfaceInset }]}>
       {isWide && <View style={styles.fill} />}
       <View
         role="main"
         style={[
           isWide ? styles.phone : styles.fill,
-          { backgroundColor: colors.ground, borderColor: colors.border },
+          { backgroundColor: colors.background, borderColor: colors.border },
         ]}
       >
         {children}

@@ -3,10 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { lightColors } from '@ebbwise/mobile/src/theme/colors';
 import { Resvg } from '@resvg/resvg-js';
 
-const { deep, deepBills, deepReserve, deepLeftover, onDeep } = lightColors;
+const { hero, heroBills, heroReserve, heroLeftover, onHero } = lightColors;
 
 /** The mark is three waves in the colors of bills, reserve and leftover. */
-const WAVE_COLORS = [deepBills, deepReserve, deepLeftover];
+const WAVE_COLORS = [heroBills, heroReserve, heroLeftover];
 
 interface IconSpec {
   pixelSize: number;
@@ -33,10 +33,10 @@ function createSvg({
   const background =
     cornerRadius === undefined
       ? ''
-      : `<rect x="-50" y="-50" width="100" height="100" rx="${cornerRadius}" fill="${deep}"/>`;
+      : `<rect x="-50" y="-50" width="100" height="100" rx="${cornerRadius}" fill="${hero}"/>`;
   const waves = WAVE_COLORS.map(
     (color, index) =>
-      `<path stroke="${isMonochrome ? onDeep : color}" d="M-27 ${(index - 1) * 18 + 1}c9-9 18-8 27-1s18 8 27-1"/>`,
+      `<path stroke="${isMonochrome ? onHero : color}" d="M-27 ${(index - 1) * 18 + 1}c9-9 18-8 27-1s18 8 27-1"/>`,
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">${background}
     <g transform="scale(${markScale})" fill="none" stroke-width="9" stroke-linecap="round">${waves.join('')}</g>

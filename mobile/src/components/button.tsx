@@ -16,7 +16,7 @@ const VARIANTS = {
   secondary: { foreground: 'action', background: 'actionTint' },
   plain: { foreground: 'action', background: null },
   danger: { foreground: 'danger', background: 'dangerTint' },
-  onDeep: { foreground: 'deep', background: 'onDeep' },
+  onHero: { foreground: 'hero', background: 'onHero' },
 } satisfies Record<
   string,
   { foreground: ColorName; background: ColorName | null }

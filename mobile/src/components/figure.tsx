@@ -13,7 +13,7 @@ export function fitFontSize(
   return fontSize * Math.min(1, maxLength / text.length);
 }
 
-/** The main amount of a deep card, with smaller cents. */
+/** The main amount of a hero card, with smaller cents. */
 export function LeadAmount({
   amount,
   ...props
@@ -24,7 +24,7 @@ export function LeadAmount({
   return (
     <Text
       variant="lead"
-      color={isNegative ? 'onDeepDanger' : 'onDeep'}
+      color={isNegative ? 'onHeroDanger' : 'onHero'}
       numberOfLines={1}
       adjustsFontSizeToFit
       style={{ fontSize }}
@@ -33,7 +33,7 @@ export function LeadAmount({
       {text.slice(0, -3)}
       <Text
         variant="lead"
-        color={isNegative ? 'onDeepDanger' : 'onDeepMuted'}
+        color={isNegative ? 'onHeroDanger' : 'onHeroMuted'}
         style={{ fontSize: fontSize * 0.54, letterSpacing: -0.3 }}
       >
         {text.slice(-3)}

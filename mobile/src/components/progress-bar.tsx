@@ -25,7 +25,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percent)}
-      style={[styles.bar, { backgroundColor: colors.well }]}
+      style={[styles.bar, { backgroundColor: colors.surfaceInset }]}
     >
       <View
         style={[

@@ -33,7 +33,7 @@ export function Screen({
   return (
     <SafeAreaView
       edges={kind === 'tab' ? EDGES_ABOVE_TAB_BAR : ALL_EDGES}
-      style={[styles.fill, { backgroundColor: useColors().ground }]}
+      style={[styles.fill, { backgroundColor: useColors().background }]}
     >
       {/* Android draws edge to edge and does not resize, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>

@@ -16,7 +16,7 @@ interface SearchBoxProps {
 export function SearchBox({ label, value, onChange }: SearchBoxProps) {
   const hasRoomForLabel = useWidthClass() === 'regular';
   return (
-    <View style={[styles.box, { backgroundColor: useColors().well }]}>
+    <View style={[styles.box, { backgroundColor: useColors().surfaceInset }]}>
       <Icon source={Search} size={18} />
       <TextInput
         role="searchbox"

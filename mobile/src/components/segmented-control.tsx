@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.well }]}
+      style={[styles.track, { backgroundColor: colors.surfaceInset }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -17,8 +17,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
   // react-native-web reads the "on" color from activeThumbColor.
   const thumbProps = {
-    thumbColor: colors.onDeep,
-    activeThumbColor: colors.onDeep,
+    thumbColor: colors.onHero,
+    activeThumbColor: colors.onHero,
   };
   const toggleSwitch = () => {
     playHaptic();

@@ -4,12 +4,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** The app's mark and name, for a deep card. */
+/** The app's mark and name, for a hero card. */
 export function Wordmark({ style }: Pick<ViewProps, 'style'>) {
   return (
     <View style={[styles.wordmark, style]}>
-      <Icon source={Waves} color="deepLeftover" size={28} />
-      <Text variant="figure" color="onDeep">
+      <Icon source={Waves} color="heroLeftover" size={28} />
+      <Text variant="figure" color="onHero">
         Ebbwise
       </Text>
     </View>

@@ -1,20 +1,20 @@
-const deepCardColors = {
-  onDeep: '#FFFFFF',
-  onDeepMuted: '#B9C8DF',
-  onDeepDanger: '#FFB3AC',
-  onDeepFaint: '#FFFFFF14',
-  deepBills: '#5B9DFF',
-  deepReserve: '#B49BFF',
-  deepGoals: '#F7A8CF',
-  deepLeftover: '#5BE3B5',
+const heroCardColors = {
+  onHero: '#FFFFFF',
+  onHeroMuted: '#B9C8DF',
+  onHeroDanger: '#FFB3AC',
+  onHeroFaint: '#FFFFFF14',
+  heroBills: '#5B9DFF',
+  heroReserve: '#B49BFF',
+  heroGoals: '#F7A8CF',
+  heroLeftover: '#5BE3B5',
 };
 
 export const lightColors = {
-  ...deepCardColors,
-  ground: '#F4F7FB',
+  ...heroCardColors,
+  background: '#F4F7FB',
   card: '#FFFFFF',
   border: '#DDE4EF',
-  well: '#E7EDF6',
+  surfaceInset: '#E7EDF6',
   raised: '#FFFFFF',
   outline: '#7C8AA3',
   scrim: '#0A122080',
@@ -31,18 +31,18 @@ export const lightColors = {
   dangerTint: '#FCE8E6',
   tax: '#6440D0',
   taxTint: '#EFEAFD',
-  deep: '#0B2747',
+  hero: '#0B2747',
 };
 
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
-  ...deepCardColors,
-  ground: '#0A1220',
+  ...heroCardColors,
+  background: '#0A1220',
   card: '#131E31',
   border: '#24324B',
-  well: '#1C2940',
+  surfaceInset: '#1C2940',
   raised: '#33456A',
   outline: '#66779A',
   scrim: '#000000A6',
@@ -59,12 +59,12 @@ export const darkColors: Colors = {
   dangerTint: '#3B1818',
   tax: '#BBA6FF',
   taxTint: '#251D47',
-  deep: '#12335C',
+  hero: '#12335C',
 };
 
 /** A foreground color and the background that it is legible on. */
 export const TONES = {
-  neutral: { foreground: 'muted', background: 'well' },
+  neutral: { foreground: 'muted', background: 'surfaceInset' },
   action: { foreground: 'action', background: 'actionTint' },
   good: { foreground: 'good', background: 'goodTint' },
   caution: { foreground: 'caution', background: 'cautionTint' },

@@ -1,6 +1,6 @@
 export const spacing = { margin: 18, gap: 12, cardPadding: 16 };
 
-export const radius = { control: 10, card: 14, deepCard: 20, pill: 999 };
+export const radius = { control: 10, card: 14, heroCard: 20, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 

@@ -56,7 +56,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
           style={[
             styles.sheet,
             {
-              backgroundColor: colors.ground,
+              backgroundColor: colors.background,
               borderColor: colors.border,
               paddingBottom: insets.bottom,
             },
@@ -96,15 +96,15 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_OVERLAY_WIDTH,
     borderTopWidth: 1,
-    borderTopLeftRadius: radius.deepCard,
-    borderTopRightRadius: radius.deepCard,
+    borderTopLeftRadius: radius.heroCard,
+    borderTopRightRadius: radius.heroCard,
   },
   centeredOverlay: { justifyContent: 'center' },
   centeredSheet: {
     marginBottom: 24,
     paddingBottom: 0,
     borderWidth: 1,
-    borderRadius: radius.deepCard,
+    borderRadius: radius.heroCard,
   },
   header: {
     flexDirection: 'row',

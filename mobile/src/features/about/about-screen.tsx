@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
 
 import {
-  DeepCard,
+  HeroCard,
   ListRow,
   RowGroup,
   Screen,
@@ -15,12 +15,12 @@ import { ABOUT_SECTIONS } from './about-content';
 export function AboutScreen() {
   return (
     <Screen title="About">
-      <DeepCard style={styles.card}>
+      <HeroCard style={styles.card}>
         <Wordmark />
-        <Text color="onDeepMuted">
+        <Text color="onHeroMuted">
           Version {Constants.expoConfig?.version} · Bought once, no subscription
         </Text>
-      </DeepCard>
+      </HeroCard>
       {ABOUT_SECTIONS.map(({ title, rows }) => (
         <Section key={title} title={title}>
           <RowGroup>

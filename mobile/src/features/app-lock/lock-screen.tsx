@@ -14,7 +14,7 @@ export function LockScreen({ children }: PropsWithChildren) {
       style={[
         StyleSheet.absoluteFill,
         styles.screen,
-        { backgroundColor: useColors().deep },
+        { backgroundColor: useColors().hero },
       ]}
     >
       <StatusBar style="light" />
@@ -29,16 +29,16 @@ export function UnlockPrompt({ onUnlock }: { onUnlock: () => Promise<void> }) {
   useEffect(() => void onUnlock(), [onUnlock]);
   return (
     <View style={styles.prompt}>
-      <Text variant="heading" color="onDeep" align="center" role="heading">
+      <Text variant="heading" color="onHero" align="center" role="heading">
         Ebbwise is locked
       </Text>
-      <Text color="onDeepMuted" align="center">
+      <Text color="onHeroMuted" align="center">
         Use your face, fingerprint or passcode.
       </Text>
       <Button
         label="Unlock"
         icon={Lock}
-        variant="onDeep"
+        variant="onHero"
         onPress={onUnlock}
         style={styles.button}
       />

@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 
 import {
   Button,
-  DeepCard,
+  HeroCard,
   EmptyState,
   IconButton,
   LeadAmount,
@@ -58,12 +58,12 @@ export function BillsScreen() {
           <Button label="Add a bill" onPress={openNewBill} />
         </EmptyState>
       ) : (
-        <DeepCard>
-          <Text variant="caption" color="onDeepMuted">
+        <HeroCard>
+          <Text variant="caption" color="onHeroMuted">
             Repeating bills in an average month
           </Text>
           <LeadAmount amount={getMonthlyBillCost(summaries)} />
-        </DeepCard>
+        </HeroCard>
       )}
       <OverdueSection />
       <BillSection title="Active bills" summaries={dueSummaries} />

@@ -9,7 +9,7 @@ import Animated, {
 import { useColors } from '../../theme';
 
 const PIECE_COUNT = 24;
-const PIECE_COLORS = ['good', 'action', 'deepGoals', 'deepLeftover'] as const;
+const PIECE_COLORS = ['good', 'action', 'heroGoals', 'heroLeftover'] as const;
 const FALL_DISTANCE = 26;
 
 /** Consecutive multiples of this angle spread evenly without forming a pattern. */

@@ -1,20 +1,20 @@
 import { formatMiles } from '@ebbwise/core';
 
-import { DeepCard, formatCount, LeadAmount, Text } from '../../components';
+import { HeroCard, formatCount, LeadAmount, Text } from '../../components';
 import type { VehicleYearProps } from './vehicle-year-props';
 
 export function DeductionCard({ year, vehicleYear }: VehicleYearProps) {
   const { trips, distance, method, deductionByMethod } = vehicleYear;
   return (
-    <DeepCard>
-      <Text variant="caption" color="onDeepMuted">
+    <HeroCard>
+      <Text variant="caption" color="onHeroMuted">
         Car deduction · {year}
       </Text>
       <LeadAmount amount={deductionByMethod[method]} testID="car-deduction" />
-      <Text variant="caption" color="onDeepMuted">
+      <Text variant="caption" color="onHeroMuted">
         {formatMiles(distance)} in {formatCount(trips.length, 'trip')}
         {method === 'actual' && ' · using actual costs'}
       </Text>
-    </DeepCard>
+    </HeroCard>
   );
 }

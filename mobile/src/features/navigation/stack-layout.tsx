@@ -6,7 +6,7 @@ import { useColors } from '../../theme';
 
 export function StackLayout({ children }: PropsWithChildren) {
   const { presentation, ScreenContainer } = useServices().screenHost;
-  const contentStyle = { backgroundColor: useColors().ground };
+  const contentStyle = { backgroundColor: useColors().background };
   return (
     <Stack
       screenOptions={{ headerShown: false, presentation, contentStyle }}

@@ -7,17 +7,17 @@ import { useColors } from '../../theme';
 const LAYERS = [
   {
     label: 'Yours',
-    color: 'deepLeftover',
+    color: 'heroLeftover',
     crest: 'M0 30C14 30 18 6 32 6S48 34 60 34 74 2 88 2 104 20 116 20',
   },
   {
     label: 'Tax',
-    color: 'deepReserve',
+    color: 'heroReserve',
     crest: 'M0 54C14 54 18 42 32 42S48 56 60 56 74 39 88 39 104 48 116 48',
   },
   {
     label: 'Bills',
-    color: 'deepBills',
+    color: 'heroBills',
     crest: 'M0 71C14 71 18 67 32 67S48 72 60 72 74 67 88 67 104 70 116 70',
   },
 ] as const;
@@ -40,7 +40,7 @@ export function WaveIllustration() {
       </Svg>
       {LAYERS.map(({ label }) => (
         <View key={label} style={styles.layer}>
-          <Text variant="badge" color="deep" allowFontScaling={false}>
+          <Text variant="badge" color="hero" allowFontScaling={false}>
             {label}
           </Text>
         </View>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
-  DeepCard,
+  HeroCard,
   LinkButton,
   LinkRow,
   ListRow,
@@ -49,21 +49,21 @@ export function WelcomeScreen() {
 
   return (
     <Screen footer={hasFooter && actions}>
-      <DeepCard style={styles.hero}>
+      <HeroCard style={styles.hero}>
         <Wordmark style={styles.wordmark} />
         <View style={styles.pitch}>
           <Text
             variant="lead"
-            color="onDeep"
+            color="onHero"
             role="heading"
             style={styles.headline}
           >
             Know what’s really yours to spend.
           </Text>
-          <Text color="onDeepMuted">Made for income that comes in waves.</Text>
+          <Text color="onHeroMuted">Made for income that comes in waves.</Text>
         </View>
         <WaveIllustration />
-      </DeepCard>
+      </HeroCard>
       {!hasFooter && actions}
       <RowGroup>
         <ListRow

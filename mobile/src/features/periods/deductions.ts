@@ -1,9 +1,9 @@
 import type { PeriodSummary } from '@ebbwise/core';
 
 const DEDUCTIONS = [
-  { key: 'bills', label: 'Bills due', color: 'deepBills' },
-  { key: 'reserve', label: 'Tax reserve', color: 'deepReserve' },
-  { key: 'goals', label: 'Goals', color: 'deepGoals' },
+  { key: 'bills', label: 'Bills due', color: 'heroBills' },
+  { key: 'reserve', label: 'Tax reserve', color: 'heroReserve' },
+  { key: 'goals', label: 'Goals', color: 'heroGoals' },
 ] as const;
 
 /** Returns the terms that the leftover formula subtracts from income, in display order. */

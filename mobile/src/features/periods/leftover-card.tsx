@@ -13,7 +13,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  DeepCard,
+  HeroCard,
   formatCount,
   Icon,
   LeadAmount,
@@ -50,7 +50,7 @@ function CloseNote({ isInline }: { isInline: boolean }) {
   if (total <= 0) return null;
   const estimate = `about ${money.formatRounded(total)} at close`;
   return (
-    <Text variant="caption" color="onDeepMuted">
+    <Text variant="caption" color="onHeroMuted">
       {isInline ? ` · ${estimate}` : `Goals get ${estimate}`}
     </Text>
   );
@@ -70,7 +70,7 @@ export function LeftoverCard() {
   const deductions = listDeductions(summary);
   const segments = [
     ...deductions,
-    { label: 'Leftover', amount: leftover, color: 'deepLeftover' } as const,
+    { label: 'Leftover', amount: leftover, color: 'heroLeftover' } as const,
   ];
   const captions = compact([
     otherExpenses.length > 0 &&
@@ -92,19 +92,19 @@ export function LeftoverCard() {
       <CloseNote isInline={isRegular} />
     </DeferredStoreProvider>
   );
-  const lineColors = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
+  const lineColors = { labelColor: 'onHero', valueColor: 'onHero' } as const;
 
   return (
     <Touchable testID="period-card" onPress={() => openPeriod(period)}>
-      <DeepCard>
+      <HeroCard>
         <View style={styles.header}>
-          <Text variant="caption" color="onDeepMuted" style={styles.title}>
+          <Text variant="caption" color="onHeroMuted" style={styles.title}>
             {title}
           </Text>
-          <Icon source={ChevronRight} color="onDeepMuted" size={18} />
+          <Icon source={ChevronRight} color="onHeroMuted" size={18} />
         </View>
         <LeadAmount amount={leftover} testID="leftover" />
-        <Text variant="caption" color="onDeepMuted" style={styles.caption}>
+        <Text variant="caption" color="onHeroMuted" style={styles.caption}>
           {caption}
         </Text>
         <StackedBar
@@ -112,12 +112,12 @@ export function LeftoverCard() {
             .map(({ label, amount }) => `${label} ${money.formatShort(amount)}`)
             .join(', ')}
           segments={segments}
-          emptyColor="onDeepFaint"
+          emptyColor="onHeroFaint"
         />
         <View style={styles.lines}>
           <ValueLine
             leading={
-              <Swatch style={{ borderWidth: 1, borderColor: colors.onDeep }} />
+              <Swatch style={{ borderWidth: 1, borderColor: colors.onHero }} />
             }
             label="Income"
             value={money.format(income)}
@@ -141,7 +141,7 @@ export function LeftoverCard() {
           ))}
           {!isRegular && closeNote}
         </View>
-      </DeepCard>
+      </HeroCard>
     </Touchable>
   );
 }

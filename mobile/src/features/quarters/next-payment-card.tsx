@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, DeepCard, Touchable } from '../../components';
+import { Button, HeroCard, Touchable } from '../../components';
 import { useAppSelector } from '../../store';
 import { QuarterHeadline } from './quarter-headline';
 import { openPaymentForm, openQuarter } from './quarter-routes';
@@ -9,16 +9,16 @@ import { selectNextTaxPayment } from './selectors';
 export function NextPaymentCard() {
   const summary = useAppSelector(selectNextTaxPayment);
   return (
-    <DeepCard style={styles.card}>
+    <HeroCard style={styles.card}>
       <Touchable testID="next-payment" onPress={() => openQuarter(summary)}>
         <QuarterHeadline summary={summary} hasChevron />
       </Touchable>
       <Button
         label="Mark quarter paid"
-        variant="onDeep"
+        variant="onHero"
         onPress={() => openPaymentForm(summary)}
       />
-    </DeepCard>
+    </HeroCard>
   );
 }
 

@@ -73,7 +73,7 @@ interface QuarterHeadlineProps {
   hasChevron?: boolean;
 }
 
-/** The top of a deep card: the due date, the amount or the outcome, and why. */
+/** The top of a hero card: the due date, the amount or the outcome, and why. */
 export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
   const today = useToday();
   const money = useMoney();
@@ -83,13 +83,13 @@ export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
       <View style={styles.header}>
         <Text
           variant="caption"
-          color={status === 'overdue' ? 'onDeepDanger' : 'onDeepMuted'}
+          color={status === 'overdue' ? 'onHeroDanger' : 'onHeroMuted'}
           style={styles.title}
         >
           {formatQuarter(summary)} · {describeTiming(summary, today)}
         </Text>
         {hasChevron && (
-          <Icon source={ChevronRight} color="onDeepMuted" size={18} />
+          <Icon source={ChevronRight} color="onHeroMuted" size={18} />
         )}
       </View>
       {status === 'paid' || isAwaitingPayment(status) ? (
@@ -98,11 +98,11 @@ export function QuarterHeadline({ summary, hasChevron }: QuarterHeadlineProps) {
           testID="quarter-amount"
         />
       ) : (
-        <Text variant="title" color="onDeep" style={styles.outcome}>
+        <Text variant="title" color="onHero" style={styles.outcome}>
           {STATUS_APPEARANCES[status].label}
         </Text>
       )}
-      <Text variant="caption" color="onDeepMuted">
+      <Text variant="caption" color="onHeroMuted">
         {getCaption(summary, today, money)}
       </Text>
     </>

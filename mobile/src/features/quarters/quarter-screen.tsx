@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
-  DeepCard,
+  HeroCard,
   NotFoundScreen,
   Screen,
 } from '../../components';
@@ -37,15 +37,15 @@ export function QuarterScreen() {
     summary.status !== 'notNeeded' && summary.status !== 'untracked';
   return (
     <Screen title={`${formatQuarter(summary)} estimated tax`}>
-      <DeepCard>
+      <HeroCard>
         <QuarterHeadline summary={summary} />
         <Button
           label={getPaymentButtonLabel(summary.status)}
-          variant="onDeep"
+          variant="onHero"
           style={styles.button}
           onPress={() => openPaymentForm(summary)}
         />
-      </DeepCard>
+      </HeroCard>
       {summary.status === 'overdue' && (
         <Banner
           tone="tax"

@@ -2,14 +2,14 @@ import type { ReserveYear } from '@ebbwise/core';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  DeepCard,
+  HeroCard,
   LeadAmount,
   Text,
   useMoney,
   ValueLine,
 } from '../../components';
 
-const LINE_COLORS = { labelColor: 'onDeep', valueColor: 'onDeep' } as const;
+const LINE_COLORS = { labelColor: 'onHero', valueColor: 'onHero' } as const;
 
 export function HeldCard({
   year,
@@ -22,13 +22,13 @@ export function HeldCard({
   const { held, heldForOtherYears, reserved, paid, paidFromBalance, released } =
     reserve;
   return (
-    <DeepCard>
-      <Text variant="caption" color="onDeepMuted">
+    <HeroCard>
+      <Text variant="caption" color="onHeroMuted">
         Held for {year} tax
       </Text>
       <LeadAmount amount={held} testID="reserve-held" />
       {heldForOtherYears > 0 && (
-        <Text variant="caption" color="onDeepMuted">
+        <Text variant="caption" color="onHeroMuted">
           Plus {money.format(heldForOtherYears)} for other years
         </Text>
       )}
@@ -61,7 +61,7 @@ export function HeldCard({
           />
         )}
       </View>
-    </DeepCard>
+    </HeroCard>
   );
 }
 

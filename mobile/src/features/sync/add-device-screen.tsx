@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { DeepCard, Screen, Section, Text } from '../../components';
+import { HeroCard, Screen, Section, Text } from '../../components';
 import { formatRecoveryKey } from '../../lib/sync';
 import { spacing } from '../../theme';
 import { QrCode } from './qr-code';
@@ -15,13 +15,13 @@ export function AddDeviceScreen() {
       <RecoveryKeyLoader>
         {(recoveryKey) => (
           <>
-            <DeepCard style={styles.card}>
+            <HeroCard style={styles.card}>
               <QrCode text={recoveryKey} label="QR code of your recovery key" />
-              <Text color="onDeep" align="center">
+              <Text color="onHero" align="center">
                 On the new device, tap “Join your other device” on the first
                 screen or in Settings. Then scan this code.
               </Text>
-            </DeepCard>
+            </HeroCard>
             <Section title="Or type this key">
               <SecretCard secret={formatRecoveryKey(recoveryKey)} />
             </Section>

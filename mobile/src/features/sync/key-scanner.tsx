@@ -46,7 +46,7 @@ export function KeyScanner({ onScan }: KeyScannerProps) {
           }
         />
       ) : (
-        <View style={[styles.viewfinder, { backgroundColor: colors.deep }]}>
+        <View style={[styles.viewfinder, { backgroundColor: colors.hero }]}>
           {isPermitted && <qrScanner.Viewfinder onScan={readCode} />}
         </View>
       )}
@@ -58,7 +58,7 @@ export function KeyScanner({ onScan }: KeyScannerProps) {
 const styles = StyleSheet.create({
   viewfinder: {
     aspectRatio: 4 / 3,
-    borderRadius: radius.deepCard,
+    borderRadius: radius.heroCard,
     overflow: 'hidden',
   },
 });

@@ -26,7 +26,7 @@ function ComparisonBars({ check }: { check: RateCheck }) {
   const maxAmount = Math.max(1, projectedReserve, requiredReserve);
   const getWidth = (amount: Cents) =>
     ({ width: `${(100 * amount) / maxAmount}%` }) as const;
-  const trackStyle = [styles.track, { backgroundColor: colors.well }];
+  const trackStyle = [styles.track, { backgroundColor: colors.surfaceInset }];
   const coveredStyle = { backgroundColor: colors.tax };
   const remainingStyle = [coveredStyle, styles.remaining];
 

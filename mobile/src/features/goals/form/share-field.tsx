@@ -49,9 +49,9 @@ export function ShareField() {
         segments={[
           { amount: otherShares, color: 'outline' },
           { amount: share, color: freeShare < 0 ? 'danger' : 'action' },
-          { amount: freeShare, color: 'well' },
+          { amount: freeShare, color: 'surfaceInset' },
         ]}
-        emptyColor="well"
+        emptyColor="surfaceInset"
       />
     </View>
   );

@@ -16,7 +16,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import {
   Button,
-  DeepCard,
+  HeroCard,
   EmptyState,
   IconButton,
   LeadAmount,
@@ -73,15 +73,15 @@ function GoalsContent({ unfinished, done, saved, activeShare }: GoalsSummary) {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-      <DeepCard>
-        <Text variant="caption" color="onDeepMuted">
+      <HeroCard>
+        <Text variant="caption" color="onHeroMuted">
           Saved in your goals
         </Text>
         <LeadAmount amount={saved} testID="goal-savings" />
-        <Text variant="caption" color="onDeepMuted">
+        <Text variant="caption" color="onHeroMuted">
           {describeActiveShare(activeShare)}
         </Text>
-      </DeepCard>
+      </HeroCard>
       {done.filter(isCelebrationDue).map(({ goal }) => (
         <Celebration key={goal.id} goal={goal} />
       ))}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  DeepCard,
+  HeroCard,
   ListRow,
   type PressHandler,
   RowGroup,
@@ -24,14 +24,14 @@ export function ChooseFileStep({
       title="Import a statement"
       footer={<Button label="Choose a file" onPress={onChooseFile} />}
     >
-      <DeepCard style={styles.introduction}>
-        <Text variant="figure" color="onDeep">
+      <HeroCard style={styles.introduction}>
+        <Text variant="figure" color="onHero">
           Months of history, in minutes
         </Text>
-        <Text color="onDeepMuted">
+        <Text color="onHeroMuted">
           The file is read on this phone. Ebbwise never connects to your bank.
         </Text>
-      </DeepCard>
+      </HeroCard>
       <RowGroup>
         <ListRow
           icon={Download}

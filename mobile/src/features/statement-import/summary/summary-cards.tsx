@@ -5,7 +5,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import {
   Banner,
   Card,
-  DeepCard,
+  HeroCard,
   Footnote,
   formatCount,
   LeadAmount,
@@ -46,17 +46,17 @@ export function SummaryCards({ summary, problemCount }: SummaryCardsProps) {
 
   return (
     <>
-      <DeepCard>
-        <Text variant="caption" color="onDeepMuted">
+      <HeroCard>
+        <Text variant="caption" color="onHeroMuted">
           Balance after this import
         </Text>
         <LeadAmount amount={balanceAfter} testID="balance-after-import" />
-        <Text variant="caption" color="onDeepMuted">
+        <Text variant="caption" color="onHeroMuted">
           {balanceAfter === balanceBefore
             ? 'The same as now'
             : `It’s ${money.format(balanceBefore)} now`}
         </Text>
-      </DeepCard>
+      </HeroCard>
       {reserve > 0 && (
         <Banner
           tone="tax"
