@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import { setUpApi } from '../../test/support/api-fixture';
 import {
   createAccount,
@@ -41,4 +43,22 @@ describe.each([
 
 test('a device token cannot deliver an invoice', async () => {
   expect((await deliverInvoice(server.api, token)).status).toBe(401);
+});
+
+test('requests that arrive together are each authorized by their own token', async () => {
+  const tokens = await Promise.all(
+    range(12).map(() => createAccount(server.api)),
+  );
+  tokens.splice(5, 0, 'unknown-token');
+  const listDevices = async (deviceToken) => {
+    const { status, body } = await sendRequest(server.api, 'GET /devices', {
+      token: deviceToken,
+    });
+    return { status, deviceIds: body.devices?.map(({ id }) => id) };
+  };
+  const expected = [];
+  for (const deviceToken of tokens)
+    expected.push(await listDevices(deviceToken));
+
+  expect(await Promise.all(tokens.map(listDevices))).toEqual(expected);
 });

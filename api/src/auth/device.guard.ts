@@ -8,7 +8,7 @@ import { eq } from 'drizzle-orm';
 import { DatabaseService } from '../database/database.service';
 import { devices, retiredTokens } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { type DeviceQuery, prepareDeviceQuery } from './device-query';
+import { createDeviceLoader, type DeviceLoader } from './device-loader';
 import type { AuthenticatedRequest } from './principal';
 import { hashBearerToken } from './secrets';
 
@@ -23,16 +23,16 @@ const REFUSAL_MESSAGES = {
 
 @Injectable()
 export class DeviceGuard implements CanActivate {
-  private readonly deviceQuery: DeviceQuery;
+  private readonly deviceLoader: DeviceLoader;
 
   constructor(private readonly database: DatabaseService) {
-    this.deviceQuery = prepareDeviceQuery(database.admissionExecutor);
+    this.deviceLoader = createDeviceLoader(database.admissionExecutor);
   }
 
   async canActivate(context: ExecutionContext) {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const tokenHash = hashBearerToken(request);
-    const [device] = await this.deviceQuery.execute({ tokenHash });
+    const device = await this.deviceLoader.load(tokenHash);
     if (!device) throw await this.createRefusal(tokenHash);
 
     const lastSeenAt = device.lastSeenAt?.getTime() ?? 0;

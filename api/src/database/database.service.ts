@@ -19,8 +19,8 @@ import { type Account, accounts } from './schema';
 
 const MIGRATIONS_DIRECTORY = join(__dirname, '../../migrations');
 const MIGRATION_LOCK_ID = 0xebb;
-const POOL_SIZE = 10;
-const ADMISSION_POOL_SIZE = 5;
+const POOL_SIZE = 18;
+const ADMISSION_POOL_SIZE = 2;
 
 /** The connection pool, or one transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;

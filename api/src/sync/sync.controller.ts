@@ -16,7 +16,7 @@ import {
 } from '@nestjs/common';
 
 import { DeviceGuard } from '../auth/device.guard';
-import type { DevicePrincipal } from '../auth/device-query';
+import type { DevicePrincipal } from '../auth/device-loader';
 import { Caller } from '../auth/principal';
 import { BatchSizeGuard } from './batch-size.guard';
 import { type SyncQuery, SyncService } from './sync.service';

@@ -7,7 +7,7 @@ import type {
 import { Inject, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
-import type { DevicePrincipal } from '../auth/device-query';
+import type { DevicePrincipal } from '../auth/device-loader';
 import { CONFIG, type Config } from '../config/config';
 import { formatCursor, getNextPosition, parseCursor } from '../database/cursor';
 import { DatabaseService } from '../database/database.service';
