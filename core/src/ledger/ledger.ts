@@ -21,7 +21,7 @@ export interface Ledger extends Tables {
 type IdPredicate = (id: string) => boolean;
 
 /** Each batch copies the tables that it touches, so it takes many records at once. */
-const RECORDS_PER_BATCH = 2500;
+const RECORDS_PER_BATCH = 2000;
 
 function compareRecords(a: LedgerRecord, b: LedgerRecord): number {
   const dateOrder =

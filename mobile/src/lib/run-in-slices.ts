@@ -1,7 +1,9 @@
 import type { IncrementalTask } from '@ebbwise/core';
+import { chunk } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 
-const SLICE_DURATION_MS = 30;
+const SLICE_DURATION_MS = 20;
+const ITEMS_PER_CHUNK = 100;
 
 interface SliceOptions {
   onProgress?: (fraction: number) => void;
@@ -25,4 +27,21 @@ export async function runInSlices<Result>(
     step = task.next();
   }
   return step.value;
+}
+
+/** Maps `items` a chunk at a time. Awaiting alone need not return to the event loop. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let sliceStart = performance.now();
+  for (const itemChunk of chunk(items, ITEMS_PER_CHUNK)) {
+    if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
+      await delay(0);
+      sliceStart = performance.now();
+    }
+    results.push(...(await Promise.all(itemChunk.map(mapItem))));
+  }
+  return results;
 }

@@ -11,9 +11,6 @@ import { decodeSecret, type RecoveryKey } from './recovery-key';
 const KEY_BYTE_COUNT = 32;
 const LABEL_CONTEXT = 'label';
 
-/** Starting a whole page of cipher calls at once would block the screen. */
-export const CIPHER_LIMIT = { concurrency: 64 };
-
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 

@@ -1,8 +1,8 @@
 import type { EncryptedRecord } from '@ebbwise/contracts';
 import type { CalendarDate, StoredRecord } from '@ebbwise/core';
-import { forEachAsync } from 'es-toolkit/array';
 
-import { CIPHER_LIMIT, getFingerprint } from './account-keys';
+import { mapInSlices } from '../run-in-slices';
+import { getFingerprint } from './account-keys';
 import {
   type LocalRecords,
   planFirstMerge,
@@ -66,11 +66,7 @@ export class Pull {
         checkpoint: this.position?.checkpoint,
       },
     );
-    await forEachAsync(
-      records,
-      (record) => this.addRecord(record),
-      CIPHER_LIMIT,
-    );
+    await mapInSlices(records, (record) => this.addRecord(record));
     this.position = {
       tokenFingerprint: getFingerprint(token),
       cursor,

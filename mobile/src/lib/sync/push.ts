@@ -1,8 +1,8 @@
 import { MAX_BATCH_RECORDS } from '@ebbwise/contracts';
 import type { StoredRecord } from '@ebbwise/core';
-import { chunk, mapAsync } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
 
-import { CIPHER_LIMIT } from './account-keys';
+import { mapInSlices } from '../run-in-slices';
 import { BackendError, hasErrorCode } from './backend-error';
 import type { Session } from './session';
 import type { SyncPosition } from './sync-state';
@@ -21,11 +21,7 @@ async function pushBatch(
   batch: StoredRecord[],
   position: SyncPosition,
 ): Promise<SyncPosition> {
-  const encryptedBatch = await mapAsync(
-    batch,
-    keys.encryptRecord,
-    CIPHER_LIMIT,
-  );
+  const encryptedBatch = await mapInSlices(batch, keys.encryptRecord);
   const receipt = await backend.pushRecords(token, encryptedBatch, {
     checkpoint: position.checkpoint,
   });
