@@ -1,4 +1,4 @@
-import { type CalendarDate, getMonth } from '../dates';
+import { type CalendarDate, getMonth, getYear } from '../dates';
 import { memoizeByItems, memoizeByReference } from './memoize';
 import { groupSorted } from './sorted-array';
 
@@ -9,10 +9,16 @@ interface DatedItem {
 /** Returns the array that it first saw with these items. */
 const internItems = memoizeByItems((items: readonly DatedItem[]) => items);
 
+const splitYearByMonth = memoizeByItems((items: readonly DatedItem[]) =>
+  [...groupSorted(items, ({ date }) => getMonth(date)).values()].map(
+    internItems,
+  ),
+);
+
 /** A month whose items did not change keeps its array from one table to the next. */
 const splitByMonth = memoizeByReference((table: readonly DatedItem[]) =>
-  [...groupSorted(table, ({ date }) => getMonth(date)).values()].map(
-    internItems,
+  [...groupSorted(table, ({ date }) => getYear(date)).values()].flatMap(
+    splitYearByMonth,
   ),
 );
 

@@ -100,12 +100,12 @@ describe('listDatedAlerts', () => {
         builderArbitrary,
         fc.nat(30).map(getDateIn),
         ({ ledger }, date) => {
-          const [morning] = listDatedAlerts(ledger, {
+          const [datedAlert] = listDatedAlerts(ledger, {
             start: date,
             end: date,
           });
 
-          expect(morning?.alert ?? null).toEqual(
+          expect(datedAlert?.alert ?? null).toEqual(
             findTightAlert(projectOutlook(ledger, date)),
           );
         },

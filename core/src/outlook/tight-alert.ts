@@ -1,3 +1,4 @@
+import { memoizeByDate } from '../collections';
 import {
   addDays,
   type CalendarDate,
@@ -44,14 +45,11 @@ export function findTightAlert({
 }
 
 /** Returns the alert that the app shows on `today`, projecting only its window. */
-export function findAlertOn(
-  ledger: Ledger,
-  today: CalendarDate,
-): TightAlert | null {
+export const findAlertOn = memoizeByDate((ledger: Ledger, today) => {
   const end = addDays(today, ALERT_WINDOW_DAYS);
   const outlook = projectOutlook(ledger, today, end);
   return outlook && findTightAlert(outlook);
-}
+});
 
 export function getDayStatus(
   outlook: Outlook,

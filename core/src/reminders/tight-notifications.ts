@@ -1,22 +1,31 @@
-import { memoizeByDate } from '../collections';
-import { addDays, type CalendarDate, formatDate } from '../dates';
+import {
+  addDays,
+  type CalendarDate,
+  type DateRange,
+  formatDate,
+  listDates,
+} from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { listDatedAlerts } from '../outlook/tight-alert';
+import { findAlertOn, listDatedAlerts } from '../outlook/tight-alert';
+import { type IncrementalTask, visitInBatches } from '../tasks';
 import type { NotificationCandidate } from './notification-candidate';
 import { getTightAlertId } from './notification-id';
 
-/** Each morning costs one projection. */
+/** Each day costs one projection. */
 const LOOKAHEAD_DAYS = 21;
 
 /** With at most 26 quarter reminders, this keeps the total at 40 of the 64 that iOS retains. */
 const MAX_NOTIFICATION_COUNT = 14;
 
-function projectTightNotifications(
+function getLookaheadRange(today: CalendarDate): DateRange {
+  return { start: today, end: addDays(today, LOOKAHEAD_DAYS) };
+}
+
+export function listTightNotifications(
   ledger: Ledger,
   today: CalendarDate,
 ): NotificationCandidate[] {
-  const end = addDays(today, LOOKAHEAD_DAYS);
-  return listDatedAlerts(ledger, { start: today, end })
+  return listDatedAlerts(ledger, getLookaheadRange(today))
     .slice(0, MAX_NOTIFICATION_COUNT)
     .map(({ date, alert }) => ({
       id: getTightAlertId(date),
@@ -31,5 +40,11 @@ function projectTightNotifications(
     }));
 }
 
-/** Memoized, since planning also runs on each change of app state with the ledger unchanged. */
-export const listTightNotifications = memoizeByDate(projectTightNotifications);
+/** Fills the cache that `listTightNotifications` reads, one projection at a time. */
+export function* precomputeTightAlerts(
+  ledger: Ledger,
+  today: CalendarDate,
+): IncrementalTask<void> {
+  const dates = listDates(getLookaheadRange(today));
+  yield* visitInBatches(dates, (date) => findAlertOn(ledger, date), 1);
+}

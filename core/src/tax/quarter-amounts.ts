@@ -9,6 +9,7 @@ import {
   estimateYearTax,
   type YearEstimate,
 } from '../tax-estimate/year-estimate';
+import { listIncomes } from '../transactions/incomes';
 import { isReceivedIncome, sumReserves } from '../transactions/transaction';
 import {
   getQuarterRange,
@@ -67,7 +68,7 @@ function getNetAdjustment(
 
 function getQuarterIncome(ledger: Ledger, key: QuarterKey): QuarterIncome {
   const range = getQuarterRange(key);
-  const incomesToDate = sliceByDate(ledger.transactions, {
+  const incomesToDate = sliceByDate(listIncomes(ledger.transactions), {
     start: getYearRange(key.taxYear).start,
     end: range.end,
   }).filter((income) => income.tag === 'business' && isReceivedIncome(income));

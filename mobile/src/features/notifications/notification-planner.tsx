@@ -1,6 +1,10 @@
+import { precomputeTightAlerts } from '@ebbwise/core';
+import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { runInSlices } from '../../lib/run-in-slices';
 import {
   reconcileNotifications,
   useAppDispatch,
@@ -18,11 +22,16 @@ export function NotificationPlanner() {
   const today = useToday();
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => void dispatch(reconcileNotifications()),
-      DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
+    const controller = new AbortController();
+    const { signal } = controller;
+    void delay(DEBOUNCE_MS, { signal })
+      .then(() => runInSlices(precomputeTightAlerts(ledger, today), { signal }))
+      // An abort needs no handling, and reconciling reports any other error again.
+      .catch(noop)
+      .then(async () => {
+        if (!signal.aborted) await dispatch(reconcileNotifications());
+      });
+    return () => controller.abort();
   }, [dispatch, ledger, today]);
 
   // Timers stop in the background, so leaving must not wait for the debounce.
