@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 
 import { compareStrings } from '../collections';
 import {
@@ -126,9 +126,12 @@ function listPlannedOccurrences(
       const movedCycles = ledger.occurrenceOverrides
         .filter(({ billId, dueDate }) => billId === bill.id && dueDate !== null)
         .map(({ cycle }) => cycle);
-      return union(listCycles(bill, range), movedCycles)
-        .filter((cycle) => !paidCycles?.has(cycle))
-        .flatMap((cycle) => createPlannedOccurrence(ledger, bill, cycle) ?? []);
+      const unpaidCycles = listCycles(bill, range)
+        .concat(movedCycles)
+        .filter((cycle) => !paidCycles?.has(cycle));
+      return uniq(unpaidCycles).flatMap(
+        (cycle) => createPlannedOccurrence(ledger, bill, cycle) ?? [],
+      );
     })
     .filter(({ dueDate }) => isInRange(dueDate, { start: dueDate, ...range }));
 }

@@ -49,7 +49,8 @@ export function memoizeByItems<Item extends object, Value>(
 function hasSameItems(a: readonly object[], b: readonly object[]): boolean {
   if (a.length !== b.length) return false;
   for (let index = 0; index < a.length; index++) {
-    if (a[index] !== b[index]) return false;
+    // Unlike ===, this does not load an object to find it equal to itself.
+    if (!Object.is(a[index], b[index])) return false;
   }
   return true;
 }

@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
 import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
@@ -58,7 +57,7 @@ export function getDayOfMonth(date: CalendarDate): number {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: CalendarDate): number {
-  return getDay(parseISO(date));
+  return new Date(date).getUTCDay();
 }
 
 export function getYearRange(year: number): DateRange {

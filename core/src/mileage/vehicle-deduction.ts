@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
-import { sliceByDate } from '../collections';
+import { memoizeByMonth, sliceByDate } from '../collections';
 import { type CalendarDate, type DateRange, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
@@ -67,12 +67,16 @@ function listRateSubtotals(
   }));
 }
 
+const listCarExpenses = memoizeByMonth((transactions: readonly Transaction[]) =>
+  transactions.filter(
+    ({ tag, categoryId }) => categoryId === 'carAndTruck' && tag === 'business',
+  ),
+);
+
 function getVehicleTotals(ledger: Ledger, range: DateRange): VehicleTotals {
   const trips = sliceByDate(ledger.trips, range);
   const rateSubtotals = listRateSubtotals(ledger, trips);
-  const carExpenses = sliceByDate(ledger.transactions, range).filter(
-    ({ tag, categoryId }) => categoryId === 'carAndTruck' && tag === 'business',
-  );
+  const carExpenses = sliceByDate(listCarExpenses(ledger.transactions), range);
   const parkingAndTolls = sumSpending(carExpenses.filter(isParkingOrToll));
   return {
     trips,

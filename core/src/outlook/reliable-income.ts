@@ -79,15 +79,19 @@ export function estimateReliableIncome(
   // A stretch that runs past today wraps around to the day after the first pay day.
   const followingIncome = dailyIncome.slice(1);
 
-  let stretchTotals = startIndexes.map(() => 0);
+  const stretches = startIndexes.map((startIndex) => ({
+    startIndex,
+    total: 0,
+  }));
+  const totals = new Float64Array(stretches.length);
   let previousTotal = 0;
   const amounts = range(dayCount - 1).map((offset) => {
-    stretchTotals = startIndexes.map(
-      (startIndex, stretchIndex) =>
-        (stretchTotals[stretchIndex] ?? 0) +
-        (followingIncome[(startIndex + offset) % followingIncome.length] ?? 0),
-    );
-    const quantile = new Float64Array(stretchTotals).sort()[quantileIndex] ?? 0;
+    stretches.forEach((stretch, stretchIndex) => {
+      const dayIndex = (stretch.startIndex + offset) % followingIncome.length;
+      stretch.total += followingIncome[dayIndex] ?? 0;
+      totals[stretchIndex] = stretch.total;
+    });
+    const quantile = totals.sort()[quantileIndex] ?? 0;
     const amount = roundToWholeUnits(quantile, Math.floor) - previousTotal;
     previousTotal += amount;
     return amount;

@@ -43,7 +43,9 @@ export interface RunRate {
 
 /** Returns the excess of the largest of `amounts` over the second largest, if it is an outlier. */
 function getOutlierExcess(amounts: readonly Cents[]): Cents {
-  const [largest = 0, secondLargest = 0] = [...amounts].sort((a, b) => b - a);
+  const [largest = 0, secondLargest = 0] = new Float64Array(amounts)
+    .sort()
+    .reverse();
   return largest > OUTLIER_FACTOR * secondLargest ? largest - secondLargest : 0;
 }
 

@@ -1,6 +1,6 @@
 import { range as listIntegers } from 'es-toolkit/math';
 
-import { sliceByDate } from '../collections';
+import { memoizeByMonth, sliceByDate } from '../collections';
 import {
   addMonths,
   type CalendarDate,
@@ -44,14 +44,19 @@ export function getYearToDate(year: number, today: CalendarDate): DateRange {
   return { start, end: getEarlierDate(end, today) };
 }
 
+const filterBusinessTransactions = memoizeByMonth(
+  (transactions: readonly Transaction[]) =>
+    transactions.filter(
+      ({ tag, isExpected }) => tag === 'business' && !isExpected,
+    ),
+);
+
 /** Returns the only transactions that tax figures may use: business expenses and received business income. */
 export function listBusinessTransactions(
   { transactions }: Ledger,
   range: Partial<DateRange>,
 ): Transaction[] {
-  return sliceByDate(transactions, range).filter(
-    ({ tag, isExpected }) => tag === 'business' && !isExpected,
-  );
+  return sliceByDate(filterBusinessTransactions(transactions), range);
 }
 
 export function findFirstBusinessIncome({

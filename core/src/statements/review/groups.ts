@@ -122,6 +122,7 @@ export function filterGroup(
   predicate: (entry: ImportEntry) => boolean,
 ): PayeeGroup {
   const entries = group.entries.filter(predicate);
+  if (entries.length === group.entries.length) return group;
   return { ...group, entries, total: sumAmounts(entries) };
 }
 
