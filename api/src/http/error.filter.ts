@@ -29,6 +29,9 @@ export class ErrorFilter implements ExceptionFilter {
         ...describeError(error),
       });
     }
+    // Fastify would close the socket, and a client that is still uploading would
+    // see a network error instead of the refusal.
+    if (code === 'request_too_large') void reply.removeHeader('connection');
     void reply.status(status).send({ code, message } satisfies ErrorBody);
   }
 
