@@ -15,7 +15,11 @@ import { type Cents, sumAmounts } from '../money';
 import { updateSettings } from '../settings/settings-rules';
 import { listPaidAllocations } from './close-status';
 import { listEffectiveCloses } from './closes';
-import type { Allocation, PeriodClose } from './goal-records';
+import {
+  type Allocation,
+  getAllocationTime,
+  type PeriodClose,
+} from './goal-records';
 
 const MAX_NOTICE_AGE_DAYS = 7;
 
@@ -36,20 +40,20 @@ export function findCloseNotice(
   today: CalendarDate,
 ): CloseNotice | null {
   const dismissedThrough = ledger.settings.closeNoticeDismissedThrough ?? '';
+  const getDay = (close: PeriodClose) =>
+    toCalendarDate(getAllocationTime(close));
   const unseenCloses = listEffectiveCloses(ledger.periodCloses).filter(
-    ({ status, end, postedAt, allocations }) =>
-      status === 'automatic' &&
-      end > dismissedThrough &&
-      countDaysBetween(toCalendarDate(postedAt), today) <=
-        MAX_NOTICE_AGE_DAYS &&
-      sumAmounts(allocations) > 0,
+    (close) =>
+      close.status === 'automatic' &&
+      close.end > dismissedThrough &&
+      countDaysBetween(getDay(close), today) <= MAX_NOTICE_AGE_DAYS &&
+      sumAmounts(close.allocations) > 0,
   );
-  const latest = maxBy(unseenCloses, ({ postedAt }) => postedAt);
+  const latest = maxBy(unseenCloses, getAllocationTime);
   if (!latest) return null;
 
   const closes = unseenCloses.filter(
-    ({ postedAt }) =>
-      toCalendarDate(postedAt) === toCalendarDate(latest.postedAt),
+    (close) => getDay(close) === getDay(latest),
   );
   const allocations = listPaidAllocations(ledger, closes);
   const total = sumAmounts(allocations);

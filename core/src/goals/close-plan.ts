@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit/array';
-import { clamp, sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 
+import { findBalanceCheck } from '../balance/balance';
 import { listOccurrences } from '../bills/occurrences';
 import { findPartitionIndex } from '../collections';
 import {
@@ -19,7 +20,7 @@ import { getAvailableBalances } from './available-balance';
 import { isUnclosedIncome } from './closed-incomes';
 import { omitCloses } from './closes';
 import { getGoalAmount } from './goal-movements';
-import type { PeriodClose } from './goal-records';
+import { getAllocationTime, type PeriodClose } from './goal-records';
 import { findGoalState, type GoalState, listGoalStates } from './goal-states';
 
 type CloseFigures = Pick<
@@ -125,7 +126,7 @@ function getEarlierTotal(
   close: PeriodClose,
   today: CalendarDate,
 ): Cents {
-  return toCalendarDate(close.postedAt) === today
+  return toCalendarDate(getAllocationTime(close)) === today
     ? (close.earlierTotal ?? 0)
     : getGoalAmount(ledger, close);
 }
@@ -147,6 +148,7 @@ export function planCloses(
   });
   const ends = ranges.map(({ end }) => end);
   const balances = getAvailableBalances(ledger, ends, today);
+  const checkDate = findBalanceCheck(ledger)?.date ?? '';
   const plannedByGoal = new Map<string, Cents>();
   let plannedTotal = 0;
   // What the closes that are yet to be planned can keep, whatever today's balance.
@@ -178,9 +180,14 @@ export function planCloses(
         ? Math.min(availableAtEnd, availableToday)
         : availableAtEnd;
     // That spending does not take back what the goals received before it.
+    // After a later balance check, availableAtEnd includes any that was not logged.
+    const protectedTotal =
+      checkDate > range.end
+        ? earlierTotal
+        : Math.min(earlierTotal, availableAtEnd);
     const balanceLimit = ignoresBalanceLimit
       ? Infinity
-      : clamp(earlierTotal, available, availableAtEnd);
+      : Math.max(protectedTotal, available);
 
     const shares = listShares(ledger, range, previousClose, options);
     const allocations = allocateLeftover(

@@ -113,23 +113,21 @@ export function closeEndedPeriods(
 
   const plans = planCloses(ledger, ranges, { today, previousCloses });
   const revisedCloses = listRevisedCloses(previousCloses, plans);
-  // Overview reports closes by postedAt, and must not repeat unchanged ones.
-  const keptPostingTimes = new Map(
-    difference(previousCloses, revisedCloses).map(({ date, postedAt }) => [
-      date,
-      postedAt,
-    ]),
-  );
-  const drafts = plans.map((plan) => ({
-    ...createCloseDraft(plan, {
-      end: plan.range.end,
-      postedAt: keptPostingTimes.get(plan.range.start) ?? now,
-      status: 'automatic',
-    }),
-    shares: plan.shares,
-    earlierTotal: plan.earlierTotal,
-    knownImports: getKnownImports(ledger, plan, today),
-  }));
+  const drafts = plans.map((plan) => {
+    const { range, shares, earlierTotal } = plan;
+    const previous = previousCloses.find(({ date }) => date === range.start);
+    const isRevised = previous && revisedCloses.includes(previous);
+    return {
+      ...createCloseDraft(plan, {
+        end: range.end,
+        postedAt: previous?.postedAt ?? now,
+        status: 'automatic',
+      }),
+      shares,
+      knownImports: getKnownImports(ledger, plan, today),
+      ...(isRevised && { revisedAt: now, earlierTotal }),
+    };
+  });
   const keptCloses = spentCloses.map((close) => ({
     ...close,
     knownImports: getKnownImports(

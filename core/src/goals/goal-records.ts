@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../dates';
-import { createRecordSchema, timestampSchema } from '../ledger/record';
+import {
+  createRecordSchema,
+  type Timestamp,
+  timestampSchema,
+} from '../ledger/record';
 import { createTextSchema } from '../ledger/text-schema';
 import { centsSchema, FULL_RATE, positiveCentsSchema } from '../money';
 
@@ -76,7 +80,9 @@ export const periodCloseSchema = createRecordSchema('periodClose', {
   shares: z
     .array(allocationSchema.pick({ goalId: true, share: true }))
     .optional(),
-  /** What the close had allocated before the day of `postedAt`. */
+  /** When a rerun last changed the allocations. `postedAt` stays that of the first run. */
+  revisedAt: timestampSchema.optional(),
+  /** What the close had allocated before the day of `revisedAt`. */
   earlierTotal: centsSchema.nonnegative().optional(),
   /** The statements with days from `date` to `through` when the close last ran. */
   knownImports: z
@@ -85,3 +91,11 @@ export const periodCloseSchema = createRecordSchema('periodClose', {
 });
 
 export type PeriodClose = z.infer<typeof periodCloseSchema>;
+
+/** Returns when the close's current allocations were made. */
+export function getAllocationTime({
+  postedAt,
+  revisedAt = 0,
+}: PeriodClose): Timestamp {
+  return Math.max(postedAt, revisedAt);
+}

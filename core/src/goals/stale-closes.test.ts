@@ -11,6 +11,7 @@ import {
   START_DATE,
 } from '../../../test/support/goal-ledgers';
 import { createBankCsv, importText } from '../../../test/support/statements';
+import { recordBalanceCheck } from '../balance';
 import { addDays } from '../dates';
 import { applyRecords } from '../ledger';
 import { undoImport } from '../statements';
@@ -79,14 +80,39 @@ describe('a period that closed with 200 from part of its rows', () => {
     expect(closeEndedPeriods(builder.ledger, undefined, builder)).toEqual({});
   });
 
-  test('runs again if it was stored without the optional fields', () => {
+  test('does not run again if it was stored without the optional fields', () => {
     const closes = builder.ledger.periodCloses.map((close) =>
       omit(close, ['shares', 'earlierTotal', 'knownImports']),
     );
     builder.ledger = applyRecords(builder.ledger, closes);
     importRows(LATE_PAYOUT);
 
+    expect(getSaved(builder, goalId)).toBe(200_00);
+  });
+
+  test('keeps its allocation when a later balance check reveals unlogged spending', () => {
+    builder.commit(recordBalanceCheck, { statedCash: 50_00 });
+    importRows('2027-03-03,Fuel,-1.00');
+
+    expect(getSaved(builder, goalId)).toBe(200_00);
+  });
+
+  test('is not rolled back when the date of its rerun turns out to be wrong', () => {
+    builder.commit(pauseGoal, goalId);
+    openAppOn(builder, '2027-03-14');
+    importRows(LATE_PAYOUT);
+    openAppOn(builder, '2027-03-10');
+
     expect(getSaved(builder, goalId)).toBe(500_00);
+  });
+
+  test('does not keep a close after its withdrawal from running again', () => {
+    addTransfer(builder, goalId, 'withdrawal', 5_00);
+    builder.addIncome(100_00);
+    openAppOn(builder, '2027-03-16');
+    importRows('2027-03-03,Fuel,-1.00', '2027-03-12,Rides payout,900.00');
+
+    expect(getSaved(builder, goalId)).toBe(200_00 - 5_00 + 500_00);
   });
 
   test('is included in the summary of the import', () => {

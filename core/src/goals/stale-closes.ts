@@ -8,8 +8,12 @@ import { POSTING_DELAY_DAYS } from '../statements/review/imported-rows';
 import type { ClosePlan } from './close-plan';
 import { hasUnclosedIncome } from './close-status';
 import { listEffectiveCloses, omitCloses } from './closes';
+import {
+  getGoalAmount,
+  type GoalMovement,
+  listGoalMovements,
+} from './goal-movements';
 import type { PeriodClose } from './goal-records';
-import { findGoalState } from './goal-states';
 
 type KnownImports = NonNullable<PeriodClose['knownImports']>;
 
@@ -46,16 +50,11 @@ export function getKnownImports(
 /** True if a statement that `close` depends on was imported or undone after it ran. */
 function hasChangedImports(
   { statementImports }: Ledger,
-  { date: start, end, postedAt, knownImports }: PeriodClose,
+  { date, knownImports }: PeriodClose,
 ): boolean {
-  if (knownImports) {
-    const range = { start, end: knownImports.through };
-    return !isEqual(listImportIds(statementImports, range), knownImports.ids);
-  }
-  const laterImports = statementImports.filter(
-    ({ createdAt }) => createdAt > postedAt,
-  );
-  return listImportIds(laterImports, { start, end }).length > 0;
+  if (!knownImports) return false;
+  const range = { start: date, end: knownImports.through };
+  return !isEqual(listImportIds(statementImports, range), knownImports.ids);
 }
 
 /** Without a second run, a user who logs in arrears would never fill a goal. */
@@ -85,9 +84,16 @@ export function listStaleCloses(
   );
 }
 
-function sumOutflows(ledger: Ledger, goalId: string): Cents {
-  const movements = findGoalState(ledger, goalId)?.movements ?? [];
-  return sumAmounts(movements.filter(({ amount }) => amount < 0));
+/** Returns the withdrawals and purchases that would draw less without `closes`. */
+function listDependentOutflows(
+  ledger: Ledger,
+  closes: readonly PeriodClose[],
+): GoalMovement[] {
+  const ledgerWithoutCloses = omitCloses(ledger, closes);
+  return listGoalMovements(ledger).filter(
+    ({ recordId: id, amount }) =>
+      amount < 0 && getGoalAmount(ledgerWithoutCloses, { id }) < -amount,
+  );
 }
 
 /** Splits `closes` into those that funded a later withdrawal or purchase, and the rest. */
@@ -95,13 +101,15 @@ export function partitionSpentCloses(
   ledger: Ledger,
   closes: readonly PeriodClose[],
 ): [spent: PeriodClose[], unspent: PeriodClose[]] {
-  const ledgerWithoutCloses = omitCloses(ledger, closes);
-  return partition(closes, ({ allocations }) =>
+  if (closes.length === 0) return [[], []];
+  const outflows = listDependentOutflows(ledger, closes);
+  return partition(closes, ({ allocations, allocatedOn }) =>
     allocations.some(
       ({ goalId, amount }) =>
         amount > 0 &&
-        sumOutflows(ledgerWithoutCloses, goalId) !==
-          sumOutflows(ledger, goalId),
+        outflows.some(
+          (outflow) => outflow.goalId === goalId && outflow.date >= allocatedOn,
+        ),
     ),
   );
 }

@@ -46,15 +46,18 @@ export function CloseNoticeCard() {
         />
       ))}
       <ButtonRow>
-        <Button
-          label="Undo"
-          variant="plain"
-          onPress={() =>
-            commit(undoCloses, notice, {
-              undoMessage: `${total} is back in your balance`,
-            })
-          }
-        />
+        {/* Undo empties whole closes, including what the user accepted before. */}
+        {notice.earlierTotal === 0 && (
+          <Button
+            label="Undo"
+            variant="plain"
+            onPress={() =>
+              commit(undoCloses, notice, {
+                undoMessage: `${total} is back in your balance`,
+              })
+            }
+          />
+        )}
         <Button
           label="Got it"
           variant="secondary"
