@@ -19,5 +19,7 @@ registerRootComponent(() => (
       </LedgerLock>
     </DevLayout>
     <ShareSheet />
+    {/* A phone sizes a multiline input to its content. */}
+    <style>{'textarea { field-sizing: content }'}</style>
   </ThemeProvider>
 ));

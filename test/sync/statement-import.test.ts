@@ -1,5 +1,4 @@
 import {
-  createPaySchedule,
   deleteTransaction,
   findGoalState,
   saveGoal,
@@ -9,7 +8,7 @@ import {
 
 import { createBankCsv, importText, listAmounts } from '../support/statements';
 import { FakeBackend } from './support/fake-backend';
-import { DAY_MS } from './support/samples';
+import { DAY_MS, FUND_GOAL, WEEKLY_PAY_SETTINGS } from './support/samples';
 import { createDevicePair, syncInOrder } from './support/test-device';
 
 const STATEMENT = createBankCsv(
@@ -55,20 +54,8 @@ test('a row deleted on one device stays deleted when the other imports it again'
 });
 
 test('a closed period counts the statements that two offline devices import', async () => {
-  await phone.commit(updateSettings, {
-    reserveRate: 0,
-    payMode: 'schedule',
-    paySchedule: createPaySchedule('weekly', '2026-03-02'),
-  });
-  await phone.commit(saveGoal, {
-    id: 'fund',
-    name: 'Emergency fund',
-    target: 1000_00,
-    share: 50_00,
-    deadline: null,
-    isActive: true,
-    startingAmount: 0,
-  });
+  await phone.commit(updateSettings, WEEKLY_PAY_SETTINGS);
+  await phone.commit(saveGoal, FUND_GOAL);
   await syncInOrder(phone, tablet);
 
   for (const [device, row] of [

@@ -74,14 +74,14 @@ describe('getDayStatus', () => {
 });
 
 describe('listDatedAlerts', () => {
-  const listMorningDates = ({ ledger }, dayCount) =>
+  const listAlertDates = ({ ledger }, dayCount) =>
     listDatedAlerts(ledger, {
       start: getDateIn(1),
       end: getDateIn(dayCount),
     }).map(({ date }) => date);
 
   test('starts when the tight day enters the window', () => {
-    expect(listMorningDates(createWithBill(120_00, 20), 7)).toEqual([
+    expect(listAlertDates(createWithBill(120_00, 20), 7)).toEqual([
       getDateIn(6),
       getDateIn(7),
     ]);
@@ -91,10 +91,10 @@ describe('listDatedAlerts', () => {
     const builder = createWithBill(120_00, 5);
     builder.addIncome(500_00, { date: getDateIn(2) });
 
-    expect(listMorningDates(builder, 3)).toEqual([getDateIn(3)]);
+    expect(listAlertDates(builder, 3)).toEqual([getDateIn(3)]);
   });
 
-  test('agrees with what the app shows on that morning', () => {
+  test('agrees with what the app shows on that day', () => {
     fc.assert(
       fc.property(
         builderArbitrary,

@@ -12,7 +12,6 @@ import { type CalendarDate, type DateRange, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import type { Settings } from '../settings/settings';
-import {} from '../transactions/incomes';
 import {
   isReceivedIncome,
   type Transaction,

@@ -5,10 +5,10 @@ import type { AppThunk } from './state';
 
 export function applyAutomaticRules(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    for (const rule of AUTOMATIC_RULES) {
+    for (const [index, rule] of AUTOMATIC_RULES.entries()) {
       // A failed write loses nothing: the next run derives the same records.
       await dispatch(applyRule(rule, undefined)).catch((error: unknown) =>
-        console.warn(`Failed to apply automatic rule ${rule.name}`, error),
+        console.warn(`Failed to apply AUTOMATIC_RULES[${index}]`, error),
       );
     }
   };

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TextInput, type TextInputProps } from '../text-input';
 import { FieldRow, useValueAlignment } from './field-row';
@@ -48,7 +48,5 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingTop: 15,
     paddingBottom: 15,
-    // Phones size a multiline input to its content natively.
-    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
   },
 });

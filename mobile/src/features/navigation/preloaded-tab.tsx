@@ -19,7 +19,7 @@ export function PreloadedTab({
   if (isFocused && !isMounted) setIsMounted(true);
 
   useEffect(() => {
-    // A transition renders in slices, and gives way to the user's input.
+    // A transition renders in slices, and yields to the user's input.
     const timer = setTimeout(
       () => startTransition(() => setIsMounted(true)),
       delayMs,
