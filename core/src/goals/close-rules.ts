@@ -1,4 +1,4 @@
-import { difference, dropWhile } from 'es-toolkit/array';
+import { dropWhile } from 'es-toolkit/array';
 
 import { compareStrings } from '../collections';
 import {

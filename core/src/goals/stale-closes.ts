@@ -3,7 +3,6 @@ import { isEqual } from 'es-toolkit/predicate';
 
 import { addDays, type CalendarDate, type DateRange } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { type Cents, sumAmounts } from '../money';
 import { POSTING_DELAY_DAYS } from '../statements/review/imported-rows';
 import type { ClosePlan } from './close-plan';
 import { hasUnclosedIncome } from './close-status';
