@@ -7,6 +7,9 @@ import { Icon, type IconSource } from './icon';
 import { Text } from './text';
 import { type PressHandler, Touchable } from './touchable';
 
+/** Keeps a nine-digit amount on one line at a width of 320, and the title larger than the message. */
+const MAX_TITLE_FONT_SCALE = 1.8;
+
 interface BannerProps {
   tone: Tone;
   icon: IconSource;
@@ -58,6 +61,7 @@ export function Banner({
         <Text
           variant="heading"
           color={isSubtle ? 'text' : foreground}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}

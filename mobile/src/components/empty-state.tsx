@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   title: { marginTop: 8 },
-  message: { maxWidth: 320 },
+  message: { width: '100%', maxWidth: 320 },
   actions: { width: '100%', maxWidth: 360, gap: 10, marginTop: 14 },
 });

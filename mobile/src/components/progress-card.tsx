@@ -1,9 +1,9 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
 import { Card } from './card';
 import { ProgressBar } from './progress-bar';
-import { HeadingRow } from './section';
+import { Text } from './text';
 
 interface ProgressCardProps {
   label: string;
@@ -14,12 +14,25 @@ interface ProgressCardProps {
 export function ProgressCard({ label, fraction }: ProgressCardProps) {
   return (
     <Card role="status">
-      <HeadingRow title={label}>
+      <View style={styles.row}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          style={styles.label}
+        >
+          {label}
+        </Text>
         <ActivityIndicator aria-hidden color={useColors().action} />
-      </HeadingRow>
+      </View>
       {fraction !== undefined && (
         <ProgressBar label={label} fraction={fraction} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  label: { flex: 1 },
+});
