@@ -23,7 +23,7 @@ import {
   ValueLine,
 } from '../../components';
 import { selectTransactions, useAppSelector } from '../../store';
-import { spacing } from '../../theme';
+import { spacing, useWidthClass } from '../../theme';
 import { BillsLink } from '../bills';
 import { ImportButton, ImportIconButton } from '../statement-import';
 import {
@@ -47,14 +47,41 @@ export function TransactionsScreen() {
   const isFiltered = Object.values(filter).some(Boolean);
   const selection = useSelection();
   const { selectedIds, setSelectedIds } = selection;
+  // With large text, fixed controls and RetagBar would leave the list one row of height.
+  const hasScrollingControls =
+    useWidthClass() === 'stacked' && selectedIds !== null;
 
   const updateFilter = (changes: TransactionFilter) => {
     setFilter({ ...filter, ...changes });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
+  const controls = (transactions.length > 0 || isFiltered) && (
+    <View style={styles.controls}>
+      <View style={styles.searchRow}>
+        <View style={styles.search}>
+          <SearchBox
+            label="Search notes or amounts"
+            value={filter.query ?? ''}
+            onChange={(query) => updateFilter({ query })}
+          />
+        </View>
+        {!selectedIds && transactions.length > 0 && (
+          <IconButton
+            label="Select transactions"
+            icon={ListChecks}
+            onPress={() => setSelectedIds(new Set())}
+          />
+        )}
+      </View>
+      <FilterBar filter={filter} onChange={updateFilter} />
+    </View>
+  );
   const header = (
     <>
+      {hasScrollingControls && (
+        <View style={styles.scrollingControls}>{controls}</View>
+      )}
       {isFiltered && matches.length > 0 && (
         <Card>
           <ValueLine
@@ -128,27 +155,7 @@ export function TransactionsScreen() {
       }
       isScrollable={false}
     >
-      {(transactions.length > 0 || isFiltered) && (
-        <View style={styles.controls}>
-          <View style={styles.searchRow}>
-            <View style={styles.search}>
-              <SearchBox
-                label="Search notes or amounts"
-                value={filter.query ?? ''}
-                onChange={(query) => updateFilter({ query })}
-              />
-            </View>
-            {!selectedIds && transactions.length > 0 && (
-              <IconButton
-                label="Select transactions"
-                icon={ListChecks}
-                onPress={() => setSelectedIds(new Set())}
-              />
-            )}
-          </View>
-          <FilterBar filter={filter} onChange={updateFilter} />
-        </View>
-      )}
+      {!hasScrollingControls && controls}
       <SelectionContext value={selection}>
         <TransactionList
           ref={listRef}
@@ -167,6 +174,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gap,
     gap: spacing.gap,
   },
+  // Cancels the list's padding, since the controls have their own.
+  scrollingControls: { marginHorizontal: -spacing.margin },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   search: { flex: 1 },
 });
