@@ -29,6 +29,23 @@ function compareRecords(a: LedgerRecord, b: LedgerRecord): number {
   return dateOrder || a.createdAt - b.createdAt || compareStrings(a.id, b.id);
 }
 
+/** Scans from the newest record, and stops once it has found all of `ids`. */
+function omitRecords(
+  table: readonly LedgerRecord[],
+  ids: ReadonlySet<string>,
+): readonly LedgerRecord[] {
+  if (ids.size === 0) return table;
+  const keptRecords: LedgerRecord[] = [];
+  let index = table.length;
+  let omittedCount = 0;
+  while (index > 0 && omittedCount < ids.size) {
+    const record = table[--index] as LedgerRecord;
+    if (ids.has(record.id)) omittedCount++;
+    else keptRecords.push(record);
+  }
+  return table.slice(0, index).concat(keptRecords.reverse());
+}
+
 function updateTable(
   table: readonly LedgerRecord[],
   records: readonly StoredRecord[],
@@ -42,11 +59,11 @@ function updateTable(
   if (table.length === 0) return liveRecords;
 
   const replacedIds = new Set(records.map(({ id }) => id).filter(mayExist));
-  const keptRecords =
-    replacedIds.size > 0
-      ? table.filter(({ id }) => !replacedIds.has(id))
-      : table;
-  return mergeSorted(keptRecords, liveRecords, compareRecords);
+  return mergeSorted(
+    omitRecords(table, replacedIds),
+    liveRecords,
+    compareRecords,
+  );
 }
 
 function updateTombstones(

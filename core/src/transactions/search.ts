@@ -1,6 +1,7 @@
+import { compact } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 
-import { sliceByDate } from '../collections';
+import { groupSorted, sliceByDate } from '../collections';
 import { type CalendarMonth, getMonth, getMonthRange } from '../dates';
 import { parseDecimal } from '../money';
 import type { CategoryId, Tag } from './classification';
@@ -20,11 +21,12 @@ function foldText(text: string): string {
   return text.toLowerCase().replace(/[^ -~]+/g, deburr);
 }
 
-function createQueryMatcher(
-  query: string,
-): (transaction: Transaction) => boolean {
+type Matcher = (transaction: Transaction) => boolean;
+
+/** Returns null for a blank `query`. */
+function createQueryMatcher(query: string): Matcher | null {
   const foldedQuery = foldText(query.trim());
-  if (foldedQuery === '') return () => true;
+  if (foldedQuery === '') return null;
 
   const parsed = parseDecimal(query);
   const queryAmount = parsed.ok ? Math.abs(parsed.hundredths) : null;
@@ -39,23 +41,23 @@ export function filterTransactions(
   transactions: readonly Transaction[],
   { month, tag, categoryId, source, query = '' }: TransactionFilter,
 ): Transaction[] {
-  const matchesQuery = createQueryMatcher(query);
-  return sliceByDate(transactions, month ? getMonthRange(month) : {})
-    .filter(
-      (transaction) =>
-        (!tag || transaction.tag === tag) &&
-        (!categoryId || transaction.categoryId === categoryId) &&
-        (!source || transaction.source === source) &&
-        matchesQuery(transaction),
-    )
-    .reverse();
+  const matchers = compact<Matcher | null | undefined>([
+    tag && ((transaction) => transaction.tag === tag),
+    categoryId && ((transaction) => transaction.categoryId === categoryId),
+    source && ((transaction) => transaction.source === source),
+    createQueryMatcher(query),
+  ]);
+  let matches = sliceByDate(transactions, month ? getMonthRange(month) : {});
+  for (const matcher of matchers) matches = matches.filter(matcher);
+  return matches.reverse();
 }
 
 /** Returns the months that have transactions, newest first. */
 export function listTransactionMonths(
   transactions: readonly Transaction[],
 ): CalendarMonth[] {
-  return [...new Set(transactions.map(({ date }) => getMonth(date)))].reverse();
+  const months = groupSorted(transactions, ({ date }) => getMonth(date));
+  return [...months.keys()].reverse();
 }
 
 const SUGGESTION_COUNT = 6;

@@ -41,11 +41,12 @@ export const transactionInputSchema = transactionSchema
 
 export type TransactionInput = z.output<typeof transactionInputSchema>;
 
+/** Searches from the newest transaction, since most edits are to recent ones. */
 export function findTransaction(
   { transactions }: Ledger,
   id: string,
 ): Transaction | undefined {
-  return transactions.find((transaction) => transaction.id === id);
+  return transactions.findLast((transaction) => transaction.id === id);
 }
 
 /** An existing income keeps its rate; the current setting applies to new income only. */
