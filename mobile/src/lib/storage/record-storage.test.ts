@@ -85,6 +85,23 @@ describe('the sync queue', () => {
       createRecord('a', 2),
     ]);
   });
+
+  test('holds a requeued record after reopening', async () => {
+    await storage.write([createRecord('pulled')], { isQueued: false });
+    await storage.requeue(storage.listRecords());
+
+    expect((await reopenStorage()).listQueuedRecords()).toEqual([
+      createRecord('pulled'),
+    ]);
+  });
+
+  test('writes nothing to requeue records that are still queued', async () => {
+    await storage.write(createRecords(3));
+    const set = jest.spyOn(store, 'set');
+    await storage.requeue(storage.listRecords());
+
+    expect(set).not.toHaveBeenCalled();
+  });
 });
 
 describe('opening', () => {

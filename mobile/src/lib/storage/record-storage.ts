@@ -89,6 +89,16 @@ export class RecordStorage {
     return this.enqueue(() => this.writeEntries(entries, deviceState));
   }
 
+  /** Queues stored `records` again, and rewrites none that is still queued. */
+  requeue(records: readonly StoredRecord[]): Promise<void> {
+    return this.enqueue(async () => {
+      const entries = records
+        .filter(({ id }) => !this.snapshot.entries.get(id)?.isQueued)
+        .map((record) => ({ record, isQueued: true }));
+      if (entries.length > 0) await this.writeEntries(entries, {});
+    });
+  }
+
   /** Dequeues each of `records` that has not been edited since it was listed. */
   acknowledge(
     records: readonly StoredRecord[],

@@ -17,6 +17,8 @@ export type AccountDependencies = ReplicaDependencies &
 export class Account {
   replica: Replica;
   private readonly dependencies: AccountDependencies;
+  /** Valid until its replica is replaced, which every change of account or token does. */
+  private session: Session | null = null;
 
   constructor(dependencies: AccountDependencies) {
     this.dependencies = dependencies;
@@ -39,6 +41,7 @@ export class Account {
   async openSession(): Promise<Session | null> {
     const { replica } = this;
     if (replica.getState().suspension) return null;
+    if (this.session?.replica === replica) return this.session;
     const credentials =
       (await replica.readCredentials()).account ??
       (await this.createCredentials(replica));
@@ -57,7 +60,8 @@ export class Account {
         account: { recoveryKey, token },
       }));
     }
-    return { backend, replica, recoveryKey, keys, token };
+    this.session = { backend, replica, recoveryKey, keys, token };
+    return this.session;
   }
 
   /** Rejects with the code `unauthorized` if no account has `recoveryKey`. */

@@ -30,6 +30,8 @@ export interface ReplicaDependencies {
 export class Replica {
   isClosed = false;
   private readonly dependencies: ReplicaDependencies;
+  /** Spares each poll from reading the keychain. */
+  private cachedCredentials: Credentials | null = null;
 
   constructor(dependencies: ReplicaDependencies) {
     this.dependencies = dependencies;
@@ -56,7 +58,11 @@ export class Replica {
   }
 
   readCredentials(): Promise<Credentials> {
-    return this.enqueue(() => readCredentials(this.dependencies.secureStore));
+    const { secureStore } = this.dependencies;
+    return this.enqueue(async () => {
+      this.cachedCredentials ??= await readCredentials(secureStore);
+      return this.cachedCredentials;
+    });
   }
 
   /** `onUpdated` runs before any other write. */
@@ -66,6 +72,8 @@ export class Replica {
   ): Promise<void> {
     const { secureStore } = this.dependencies;
     return this.enqueue(async () => {
+      // Cleared first, because a write that rejects may still have landed.
+      this.cachedCredentials = null;
       const credentials = await readCredentials(secureStore);
       await writeCredentials(secureStore, {
         ...credentials,
@@ -100,7 +108,7 @@ export class Replica {
     const { storage, writeRecords } = this.dependencies;
     return this.enqueue(async () => {
       const { recordsToQueue, recordsToStore } = planMerge(storage);
-      if (recordsToQueue.length > 0) await storage.write(recordsToQueue);
+      await storage.requeue(recordsToQueue);
       await writeRecords(recordsToStore, {
         isQueued: false,
         deviceState: this.toDeviceState(updates),
