@@ -7,6 +7,7 @@ export { hasEnoughHistory, MIN_HISTORY_DAYS } from './estimation';
 export type { IncomeMethod } from './income-estimate';
 export type { KnownItem } from './known-items';
 export { projectLatePayment } from './next-payment';
+export * from './precompute-indexes';
 export * from './projection';
 export * from './remedies';
 export { findScheduledPay, listUnloggedPay } from './scheduled-pay';

@@ -62,10 +62,7 @@ export function listBusinessTransactions(
 export function findFirstBusinessIncome({
   transactions,
 }: Ledger): Transaction | undefined {
-  return transactions.find(
-    (transaction) =>
-      transaction.tag === 'business' && isReceivedIncome(transaction),
-  );
+  return filterBusinessTransactions(transactions).find(isReceivedIncome);
 }
 
 /** Returns the category of a business expense, or null for income. */

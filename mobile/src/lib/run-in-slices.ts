@@ -11,18 +11,29 @@ interface SliceOptions {
   signal?: AbortSignal;
 }
 
+/** Measures how long the current slice has run. */
+function startSliceTimer(signal?: AbortSignal) {
+  let sliceStart = performance.now();
+  return {
+    isExpired: () => performance.now() - sliceStart >= SLICE_DURATION_MS,
+    waitForNextSlice: async () => {
+      await delay(0, { signal });
+      sliceStart = performance.now();
+    },
+  };
+}
+
 /** Runs `task`, returning to the event loop between slices so that the screen stays responsive. */
 export async function runInSlices<Result>(
   task: IncrementalTask<Result>,
   { onProgress, signal }: SliceOptions = {},
 ): Promise<Result> {
-  let sliceStart = performance.now();
+  const timer = startSliceTimer(signal);
   let step = task.next();
   while (!step.done) {
-    if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
+    if (timer.isExpired()) {
       onProgress?.(step.value);
-      await delay(0, { signal });
-      sliceStart = performance.now();
+      await timer.waitForNextSlice();
     }
     step = task.next();
   }
@@ -35,12 +46,9 @@ export async function mapInSlices<Item, Result>(
   mapItem: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let sliceStart = performance.now();
+  const timer = startSliceTimer();
   for (const itemChunk of chunk(items, ITEMS_PER_CHUNK)) {
-    if (performance.now() - sliceStart >= SLICE_DURATION_MS) {
-      await delay(0);
-      sliceStart = performance.now();
-    }
+    if (timer.isExpired()) await timer.waitForNextSlice();
     results.push(...(await Promise.all(itemChunk.map(mapItem))));
   }
   return results;
