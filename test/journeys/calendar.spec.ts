@@ -5,7 +5,9 @@ import {
   getTightBanner,
   openCalendarDay,
 } from '../pages/outlook';
+import { confirmImport, openStatement } from '../pages/statement-import';
 import { expect, test } from '../support/fixtures';
+import { createBankCsv } from '../support/statements';
 
 const SOLID_RED = 'rgb(190, 35, 35)';
 
@@ -42,6 +44,21 @@ test('a day lists its estimates apart from its known items', async ({
   await expect(
     app.page.getByRole('group', { name: 'Estimated' }),
   ).toContainText('Everyday spending');
+});
+
+test('a day with many transactions lists them in pages', async ({ app }) => {
+  await completeOnboarding(app, { cash: '150' });
+  await openStatement(
+    app,
+    createBankCsv(...Array(25).fill('2027-03-08,Deli,-18.00')),
+  );
+  await confirmImport(app);
+  await app.tap('Done');
+  await openCalendarDay(app, '2027-03-08');
+  await expect(app.getByTestId('transaction-row')).toHaveCount(20);
+
+  await app.tap('Show more');
+  await expect(app.getByTestId('transaction-row')).toHaveCount(25);
 });
 
 test.describe('with a balance of 150 and a bill of 120 in 5 days', () => {

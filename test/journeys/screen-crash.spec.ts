@@ -30,6 +30,10 @@ test('a screen that crashes explains itself, and Try again returns to the saved 
 test('a tab that crashes leaves the other tabs usable', async ({ app }) => {
   await app.launch({ sample: 'designer' });
   const leftover = await app.getByTestId('leftover').innerText();
+  // Overview would crash too if it were still rendering.
+  await expect(
+    app.page.getByLabel('Leftover by pay period').locator('canvas'),
+  ).toBeVisible();
   await app.openTab('Calendar');
   await crashDuring(app, () => app.tap('Next month'));
 

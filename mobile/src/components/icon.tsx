@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, type Tone, TONES, useColors } from '../theme';
 
@@ -33,28 +33,32 @@ interface IconTileProps {
   source: IconSource;
   tone?: Tone;
   size?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconTile({
-  source,
+  source: Source,
   tone = 'neutral',
   size = 38,
+  style,
 }: IconTileProps) {
   const { foreground, background } = TONES[tone];
-  const backgroundColor = useColors()[background];
+  const colors = useColors();
   return (
     <View
+      aria-hidden
       style={[
         styles.tile,
         {
-          backgroundColor,
+          backgroundColor: colors[background],
           width: size,
           height: size,
           borderRadius: size * 0.28,
         },
+        style,
       ]}
     >
-      <Icon source={source} color={foreground} size={size / 2} />
+      <Source color={colors[foreground]} size={size / 2} />
     </View>
   );
 }

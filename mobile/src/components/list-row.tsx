@@ -47,23 +47,23 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  hasChevron = onPress !== undefined &&
-    (value ?? actionIcon ?? isChecked) === undefined,
+  hasChevron,
   testID,
   ...touchableProps
 }: ListRowProps) {
   const widthClass = useWidthClass();
   const isStacked = widthClass === 'stacked';
-  const endsInValue = (value ?? accessory) !== undefined && !hasChevron;
+  const showsChevron =
+    hasChevron ??
+    (onPress !== undefined && (value ?? actionIcon ?? isChecked) === undefined);
+  const endsInValue = (value ?? accessory) !== undefined && !showsChevron;
   const hasRoomForIcon =
     widthClass === 'regular' || (!isStacked && !endsInValue);
 
   const content = (
     <>
       {icon && hasRoomForIcon && (
-        <View style={styles.icon}>
-          <IconTile source={icon} tone={tone} />
-        </View>
+        <IconTile source={icon} tone={tone} style={styles.icon} />
       )}
       <View style={styles.body}>
         <View style={isStacked ? styles.stackedLabels : styles.labels}>
@@ -92,7 +92,7 @@ export function ListRow({
       </View>
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       {actionIcon && <Icon source={actionIcon} color="action" size={18} />}
-      {hasChevron && <Icon source={ChevronRight} size={18} />}
+      {showsChevron && <Icon source={ChevronRight} size={18} />}
     </>
   );
 

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -6,6 +8,7 @@ import {
 
 import {
   type ColorName,
+  type Colors,
   type TextVariant,
   typography,
   useColors,
@@ -30,6 +33,10 @@ export function getMaxFontScale(variant: TextVariant): number {
   return LARGE_TEXT_MAX_SCALES[variant] ?? 2;
 }
 
+const getColorStyles = memoize((colors: Colors) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -38,13 +45,14 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
+  const colorStyles = getColorStyles(useColors());
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -55,5 +63,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   type ComponentType,
   createContext,
@@ -8,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLatch } from '../use-latch';
 import type { ShapeCanvasProps } from './shape';
 
 interface SkiaModule {
@@ -34,9 +36,13 @@ export function SkiaProvider({
 /** Draws `shapes` over its parent, once Skia has loaded. */
 export function ShapeCanvas(props: ShapeCanvasProps) {
   const skiaModule = use(SkiaContext);
+  // A canvas allocates a GPU surface, so a hidden screen does not create one.
+  const hasCanvas = useLatch(useIsFocused() && skiaModule !== null);
   return (
     <View aria-hidden style={styles.canvas}>
-      {skiaModule && props.width > 0 && <skiaModule.SkiaCanvas {...props} />}
+      {skiaModule && hasCanvas && props.width > 0 && (
+        <skiaModule.SkiaCanvas {...props} />
+      )}
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { type FieldValues, FormProvider, useFormState } from 'react-hook-form';
 import { Button, IconButton } from '../button';
 import { ConfirmSheet } from '../overlays/confirm-sheet';
 import { Screen } from '../screen';
-import { goBack } from '../screen-header';
 import { type SubmitProps, useSubmit } from './use-schema-form';
 
 interface FormScreenProps<Values extends FieldValues, Output>
@@ -44,11 +43,14 @@ export function FormScreen<Values extends FieldValues, Output>(
     else setBlockedAction(data.action);
   });
 
-  const closeForm = (navigate = goBack) => {
+  // Unlike router.back(), this skips the router's queue and the render that it costs.
+  // The stack's anchor guarantees a screen to go back to.
+  const goBack = () => navigation.goBack();
+  const closeForm = (navigate: () => void) => {
     isFinished.current = true;
     navigate();
   };
-  const submit = useSubmit(props, closeForm);
+  const submit = useSubmit(props, () => closeForm(goBack));
 
   return (
     <Screen
@@ -82,7 +84,8 @@ export function FormScreen<Values extends FieldValues, Output>(
           message={deletion.message}
           confirmLabel="Delete"
           onConfirm={async () => {
-            if (await deletion.onConfirm()) closeForm(deletion.onDeleted);
+            if (await deletion.onConfirm())
+              closeForm(deletion.onDeleted ?? goBack);
           }}
           onClose={() => setIsConfirmingDelete(false)}
         />

@@ -10,18 +10,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import {
   Button,
   Card,
+  Deferred,
   Footnote,
   HeadingRow,
   Pill,
-  RowGroup,
-  Section,
   useMoney,
   ValueLine,
 } from '../../components';
 import { useLedger } from '../../store';
-import { OccurrenceRow } from '../bills';
 import { CashFlowRows } from '../outlook';
-import { openNewTransaction, TransactionRow } from '../transactions';
+import { openNewTransaction } from '../transactions';
+import { DayRecords } from './day-records';
 import { STATUS_TONES, useStatusLabels } from './day-status';
 
 const UNCOUNTED_PAY_NOTES: Record<PayMode, string> = {
@@ -40,9 +39,7 @@ export function DayDetail({ day, outlook }: DayDetailProps) {
   const ledger = useLedger();
   const money = useMoney();
   const statusLabels = useStatusLabels();
-  const { date, projection, recordedOccurrences, recordedTransactions } = day;
-  const hasRecords =
-    recordedOccurrences.length + recordedTransactions.length > 0;
+  const { date, projection } = day;
 
   return (
     <>
@@ -68,26 +65,19 @@ export function DayDetail({ day, outlook }: DayDetailProps) {
       {day.hasUncountedPay && (
         <Footnote>{UNCOUNTED_PAY_NOTES[ledger.settings.payMode]}</Footnote>
       )}
-      {hasRecords && (
-        <Section title={projection ? 'Already recorded' : 'On this day'}>
-          <RowGroup>
-            {recordedOccurrences.map((occurrence) => (
-              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
-            ))}
-            {recordedTransactions.map((transaction) => (
-              <TransactionRow key={transaction.id} transaction={transaction} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={
-          date > outlook.today ? 'Add an expected payment' : 'Add a transaction'
-        }
-        onPress={() => openNewTransaction({ kind: 'income', date })}
-      />
+      <Deferred>
+        <DayRecords key={date} day={day} />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={
+            date > outlook.today
+              ? 'Add an expected payment'
+              : 'Add a transaction'
+          }
+          onPress={() => openNewTransaction({ kind: 'income', date })}
+        />
+      </Deferred>
     </>
   );
 }

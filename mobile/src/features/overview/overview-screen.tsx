@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { IconButton, Screen, TileRow } from '../../components';
+import { Deferred, IconButton, Screen, TileRow } from '../../components';
 import { DeferredStoreProvider, useAppSelector } from '../../store';
 import { OverdueBillsCard } from '../bills';
 import { CloseNoticeCard } from '../goals';
@@ -63,7 +63,9 @@ export function OverviewScreen() {
         <CloseNoticeCard />
         <WeeklyOffer />
         <PermissionOffer />
-        <TrendCard />
+        <Deferred>
+          <TrendCard />
+        </Deferred>
       </DeferredStoreProvider>
     </Screen>
   );

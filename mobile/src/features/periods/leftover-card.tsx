@@ -18,11 +18,9 @@ import {
   Icon,
   LeadAmount,
   StackedBar,
-  Swatch,
   Text,
   Touchable,
   useMoney,
-  ValueLine,
 } from '../../components';
 import {
   createLedgerSelector,
@@ -31,8 +29,9 @@ import {
   useAppSelector,
   useToday,
 } from '../../store';
-import { useColors, useWidthClass } from '../../theme';
+import { useWidthClass } from '../../theme';
 import { listDeductions } from './deductions';
+import { LeftoverLine } from './leftover-line';
 import { openPeriod } from './open-period';
 
 const selectClosePreview = createLedgerSelector(previewCurrentClose);
@@ -58,7 +57,6 @@ function CloseNote({ isInline }: { isInline: boolean }) {
 
 /** The current period's leftover and its parts. Pressing it opens the period. */
 export function LeftoverCard() {
-  const colors = useColors();
   const money = useMoney();
   const today = useToday();
   const widthClass = useWidthClass();
@@ -92,7 +90,6 @@ export function LeftoverCard() {
       <CloseNote isInline={isRegular} />
     </DeferredStoreProvider>
   );
-  const lineColors = { labelColor: 'onHero', valueColor: 'onHero' } as const;
 
   return (
     <Touchable testID="period-card" onPress={() => openPeriod(period)}>
@@ -115,28 +112,15 @@ export function LeftoverCard() {
           emptyColor="onHeroFaint"
         />
         <View style={styles.lines}>
-          <ValueLine
-            leading={
-              <Swatch style={{ borderWidth: 1, borderColor: colors.onHero }} />
-            }
-            label="Income"
-            value={money.format(income)}
-            testID="period-income"
-            {...lineColors}
-          />
+          <LeftoverLine label="Income" amount={income} testID="period-income" />
           {deductions.map(({ key, label, amount, color }) => (
-            <ValueLine
+            <LeftoverLine
               key={key}
-              leading={<Swatch style={{ backgroundColor: colors[color] }} />}
-              label={
-                <>
-                  {label}
-                  {key === 'goals' && isRegular && closeNote}
-                </>
-              }
-              value={money.format(-amount)}
+              label={label}
+              note={key === 'goals' && isRegular && closeNote}
+              amount={-amount}
+              segmentColor={color}
               testID={`period-${key}`}
-              {...lineColors}
             />
           ))}
           {!isRegular && closeNote}

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
+  Deferred,
   Divider,
   Icon,
   ProgressBar,
@@ -134,14 +135,16 @@ export function BusinessCard({ year }: { year: number }) {
       </View>
       <Divider />
       <View>
-        {categories.map((category) => (
-          <CategoryRow
-            key={category.categoryId}
-            year={year}
-            maxAmount={maxAmount}
-            {...category}
-          />
-        ))}
+        <Deferred>
+          {categories.map((category) => (
+            <CategoryRow
+              key={category.categoryId}
+              year={year}
+              maxAmount={maxAmount}
+              {...category}
+            />
+          ))}
+        </Deferred>
         {categories.length === 0 && (
           <Text variant="caption" color="muted">
             No business expenses in {year}. Tag an expense Business and it shows

@@ -1,7 +1,7 @@
 import { getYear } from '@ebbwise/core';
 import { useState } from 'react';
 
-import { Footnote, RowGroup, Screen } from '../../components';
+import { Deferred, Footnote, RowGroup, Screen } from '../../components';
 import { useToday } from '../../store';
 import { MileageRow } from '../mileage';
 import { PermissionOffer, useAreNotificationsOff } from '../notifications';
@@ -36,15 +36,17 @@ export function TaxesScreen() {
         <RateCheckRow year={year} />
       </RowGroup>
       <BusinessCard year={year} />
-      <PermissionOffer />
-      <RowGroup>
-        <MileageRow year={year} />
-      </RowGroup>
-      <ProfitChartCard year={year} />
-      <SummaryActions year={year} />
-      <Footnote>
-        For US taxes. Personal income and spending are never counted here.
-      </Footnote>
+      <Deferred>
+        <PermissionOffer />
+        <RowGroup>
+          <MileageRow year={year} />
+        </RowGroup>
+        <ProfitChartCard year={year} />
+        <SummaryActions year={year} />
+        <Footnote>
+          For US taxes. Personal income and spending are never counted here.
+        </Footnote>
+      </Deferred>
     </Screen>
   );
 }
