@@ -1,7 +1,15 @@
 import { App } from '../pages/app';
+import { exportAllData } from '../pages/data';
+import { pickFile } from '../pages/files';
 import { completeOnboarding } from '../pages/onboarding';
+import {
+  confirmImport,
+  continueToSummary,
+  openStatement,
+} from '../pages/statement-import';
 import { addIncome, fillTransactionForm } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
+import { createBankCsv } from '../support/statements';
 
 /** Makes one IndexedDB method throw for as long as localStorage names it. */
 function installStorageFault() {
@@ -35,6 +43,47 @@ test('a failed write is shown and the form keeps its input', async ({
 
   await setFailingMethod(page, '');
   await app.save();
+  await expect(app.getByTestId('period-income')).toHaveText('$2,000.00');
+});
+
+test('a failed import is shown and can be repeated', async ({ app, page }) => {
+  await openStatement(
+    app,
+    createBankCsv(
+      '2027-03-10,Harbor Bakery,800.00',
+      '2027-03-10,Deli,-18.00',
+      '2027-03-10,Corner Market,-12.50',
+      '2027-03-10,Paper Barn,-9.00',
+    ),
+  );
+  await continueToSummary(app);
+  await setFailingMethod(page, 'put');
+  await app.tap('Import 4 transactions');
+  await expect(app.getText('That wasn’t saved')).toBeVisible();
+
+  await setFailingMethod(page, '');
+  await confirmImport(app);
+  await app.tap('Done');
+  await expect(app.getByTestId('period-income')).toHaveText('$800.00');
+});
+
+test('a failed restore is shown and can be repeated', async ({ app, page }) => {
+  const confirmRestore = async () => {
+    await app.tap('Restore this export');
+    await app.tapInSheet('Replace my data');
+  };
+  await addIncome(app, '2000');
+  const file = await exportAllData(app);
+  await addIncome(app, '300');
+  await app.tap('Settings');
+  await app.tap(/^Restore from an export/);
+  await pickFile(app, 'Choose a file', file);
+  await setFailingMethod(page, 'put');
+  await confirmRestore();
+  await expect(app.getText('Nothing was restored or changed')).toBeVisible();
+
+  await setFailingMethod(page, '');
+  await confirmRestore();
   await expect(app.getByTestId('period-income')).toHaveText('$2,000.00');
 });
 

@@ -1,10 +1,17 @@
 import type { KeyValueStore } from '@ebbwise/mobile/src/ports';
+import { sumBy } from 'es-toolkit/math';
 
 export class MemoryStore implements KeyValueStore {
   readonly values: Map<string, string>;
+  /** A write rejects if the values would exceed this many characters in all. */
+  maxLength = Infinity;
 
   constructor(values: Iterable<[string, string]> = []) {
     this.values = new Map(values);
+  }
+
+  getTotalLength() {
+    return sumBy([...this.values.values()], ({ length }) => length);
   }
 
   async listKeys() {
@@ -16,6 +23,8 @@ export class MemoryStore implements KeyValueStore {
   }
 
   async set(key: string, value: string) {
+    if (this.getTotalLength() + value.length > this.maxLength)
+      throw new Error('The store is full');
     this.values.set(key, value);
   }
 

@@ -51,8 +51,8 @@ export function reviewText({ ledger, today }, text, options = {}) {
   );
 }
 
-/** Imports `text` into a LedgerBuilder. `getDecisions` receives the review. */
-export function importText(builder, text, getDecisions = () => ({})) {
+/** `getDecisions` receives the review. */
+export function planText(builder, text, getDecisions = () => ({})) {
   const { ledger, today } = builder;
   const review = reviewText(builder, text);
   const decisions = { ...DEFAULT_DECISIONS, ...getDecisions(review) };
@@ -63,7 +63,13 @@ export function importText(builder, text, getDecisions = () => ({})) {
     decisions,
   };
   const plan = runToCompletion(planImport(ledger, input, today));
-  const summary = runToCompletion(summarizeImport(plan, today));
+  return { plan, review };
+}
+
+/** Imports `text` into a LedgerBuilder. */
+export function importText(builder, text, getDecisions?) {
+  const { plan, review } = planText(builder, text, getDecisions);
+  const summary = runToCompletion(summarizeImport(plan, builder.today));
   builder.commit(confirmImport, plan);
   return { importId: plan.importId, review, summary };
 }

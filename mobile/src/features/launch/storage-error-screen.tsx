@@ -50,7 +50,10 @@ export function StorageErrorScreen({
             onPress={onRetry}
           />
           {isRepeated && (
-            <FieldError align="center">It still didn’t open.</FieldError>
+            <FieldError align="center">
+              It still didn’t open.
+              {isRecoverable && ' Check that your phone has free space.'}
+            </FieldError>
           )}
         </EmptyState>
       </Screen>

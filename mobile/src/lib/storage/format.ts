@@ -1,4 +1,5 @@
 import type { StoredRecord } from '@ebbwise/core';
+import { z } from 'zod';
 
 const FORMAT_VERSION = 1;
 
@@ -42,6 +43,19 @@ export class StorageFormatError extends Error {
   }
 }
 
+export function isCommitKey(key: string): boolean {
+  return key.startsWith(COMMIT_PREFIX);
+}
+
+/** Returns the number at the end of a commit's or a shard's `key`. */
+export function getSequence(key: string): number {
+  return Number(key.split(':').at(-1));
+}
+
+export function findLastSequence(keys: readonly string[]): number {
+  return Math.max(0, ...keys.map(getSequence));
+}
+
 export function serializeCommit(commit: Commit): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, ...commit });
 }
@@ -54,21 +68,47 @@ function parseJson(text: string | null | undefined): unknown {
   }
 }
 
-/** Returns null for a missing or partly written value. */
+/** Checks only what storage itself reads, because a launch runs it on every record. */
+function isEntryList(value: unknown): value is Entry[] {
+  return (
+    Array.isArray(value) &&
+    value.every(
+      (entry: Partial<Entry> | null) => typeof entry?.record?.id === 'string',
+    )
+  );
+}
+
+const versionSchema = z.object({ formatVersion: z.number() });
+const deviceStateSchema = z.record(z.string(), z.unknown());
+const commitSchema: z.ZodType<Commit> = z.union([
+  z.object({
+    parent: z.number(),
+    entries: z.custom<Entry[]>(isEntryList),
+    deviceState: deviceStateSchema,
+  }),
+  z.object({ shardKeys: z.array(z.string()), deviceState: deviceStateSchema }),
+]);
+
+/** Returns null for a missing, damaged or partly written value. */
 export function parseCommit(
   key: string,
   text: string | null | undefined,
 ): Commit | null {
-  const commit = parseJson(text) as
-    (Commit & { formatVersion?: number }) | null;
-  if (!commit?.formatVersion) return null;
-  if (commit.formatVersion > FORMAT_VERSION)
+  const value = parseJson(text);
+  const version = versionSchema.safeParse(value).data?.formatVersion;
+  if (!version) return null;
+  if (version > FORMAT_VERSION)
     throw new StorageFormatError('newerVersion', key);
-  return commit;
+  const { data: commit } = commitSchema.safeParse(value);
+  if (!commit) return null;
+  // A link that does not lead backward could form a cycle.
+  return 'parent' in commit && commit.parent >= getSequence(key)
+    ? null
+    : commit;
 }
 
 /** Returns null for a missing or damaged value. */
 export function parseShard(text: string | null | undefined): Entry[] | null {
   const entries = parseJson(text);
-  return Array.isArray(entries) ? (entries as Entry[]) : null;
+  return isEntryList(entries) ? entries : null;
 }

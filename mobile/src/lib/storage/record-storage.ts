@@ -1,12 +1,17 @@
 import type { RecordLookup, StoredRecord } from '@ebbwise/core';
+import { difference } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 
 import type { KeyValueStore } from '../../ports';
 import { createTaskQueue } from '../task-queue';
 import {
+  removeDamagedCopies,
+  removeObsoleteKeys,
+  removeUncommittedKeys,
+} from './cleanup';
+import {
   type Commit,
   COMMIT_PREFIX,
-  DAMAGED_PREFIX,
   type DeviceState,
   type Entry,
   MAX_ENTRIES_PER_VALUE,
@@ -39,13 +44,10 @@ export class RecordStorage {
   private readonly enqueue = createTaskQueue();
   private readonly store: KeyValueStore;
   private snapshot: Snapshot;
-  /** Advances on failed writes too: a rejected write may still have landed. */
-  private sequence: number;
 
   private constructor(store: KeyValueStore, snapshot: Snapshot) {
     this.store = store;
     this.snapshot = snapshot;
-    this.sequence = snapshot.head;
   }
 
   static async open(store: KeyValueStore): Promise<RecordStorage> {
@@ -115,13 +117,13 @@ export class RecordStorage {
   /** Erases every record, the queue and the device state. */
   clear(): Promise<void> {
     return this.enqueue(async () => {
-      await this.writeCommit({ shardKeys: [], deviceState: {} });
-      this.snapshot = createEmptySnapshot(this.sequence);
-      await this.removeObsoleteKeys();
-      const keys = await this.store.listKeys();
-      await this.store.removeMany(
-        keys.filter((key) => key.startsWith(DAMAGED_PREFIX)),
-      );
+      await this.writeCommit(++this.snapshot.sequence, {
+        shardKeys: [],
+        deviceState: {},
+      });
+      this.snapshot = createEmptySnapshot(this.snapshot.head);
+      await removeObsoleteKeys(this.store, this.snapshot);
+      await removeDamagedCopies(this.store);
     });
   }
 
@@ -133,7 +135,7 @@ export class RecordStorage {
       return this.writeCheckpoint(entries, deviceState);
 
     const commit = { parent: this.snapshot.head, entries, deviceState };
-    await this.writeCommit(commit);
+    await this.writeCommit(++this.snapshot.sequence, commit);
     this.snapshot.journal.push(commit);
     updateSnapshot(this.snapshot, entries, deviceState);
 
@@ -157,20 +159,19 @@ export class RecordStorage {
         (entry) => [entry.record.id, entry],
       ),
     );
+    const sequence = ++snapshot.sequence;
     const shards = planShards(
       snapshot.shards,
       new Set(changes.keys()),
-      ++this.sequence,
+      sequence,
     );
-    for (const { key, ids } of shards.filter(
-      (shard) => !snapshot.shards.includes(shard),
-    )) {
+    for (const { key, ids } of difference(shards, snapshot.shards)) {
       const shardEntries = ids.map(
         (id) => changes.get(id) ?? snapshot.entries.get(id),
       );
-      await this.store.set(key, JSON.stringify(shardEntries));
+      await this.writeValue(key, JSON.stringify(shardEntries));
     }
-    await this.writeCommit({
+    await this.writeCommit(sequence, {
       shardKeys: shards.map(({ key }) => key),
       deviceState: { ...snapshot.deviceState, ...deviceState },
     });
@@ -179,25 +180,24 @@ export class RecordStorage {
     snapshot.journal = [];
     updateSnapshot(snapshot, entries, deviceState);
     // The checkpoint is committed. The next one removes whatever is left here.
-    await this.removeObsoleteKeys().catch(noop);
+    await removeObsoleteKeys(this.store, snapshot).catch(noop);
   }
 
-  private async writeCommit(commit: Commit): Promise<void> {
-    await this.store.set(
-      `${COMMIT_PREFIX}${++this.sequence}`,
+  private async writeCommit(sequence: number, commit: Commit): Promise<void> {
+    await this.writeValue(
+      `${COMMIT_PREFIX}${sequence}`,
       serializeCommit(commit),
     );
-    this.snapshot.head = this.sequence;
+    this.snapshot.head = sequence;
   }
 
-  /** Valid only while the head commit is a checkpoint. */
-  private async removeObsoleteKeys(): Promise<void> {
-    const { head, shards } = this.snapshot;
-    const liveKeys = new Set([
-      `${COMMIT_PREFIX}${head}`,
-      ...shards.map(({ key }) => key),
-    ]);
-    const keys = await listLedgerKeys(this.store);
-    await this.store.removeMany(keys.filter((key) => !liveKeys.has(key)));
+  private async writeValue(key: string, value: string): Promise<void> {
+    try {
+      await this.store.set(key, value);
+    } catch (error) {
+      // On full storage, the shards staged so far would take the space of later saves.
+      await removeUncommittedKeys(this.store, this.snapshot).catch(noop);
+      throw error;
+    }
   }
 }

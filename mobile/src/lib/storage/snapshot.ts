@@ -5,6 +5,9 @@ import {
   COMMIT_PREFIX,
   type DeviceState,
   type Entry,
+  findLastSequence,
+  getSequence,
+  isCommitKey,
   type JournalCommit,
   parseCommit,
   parseShard,
@@ -22,30 +25,41 @@ export interface Snapshot {
   journal: JournalCommit[];
   /** The sequence number of the last complete commit. */
   head: number;
+  /** The highest sequence number in use. A write that fails still uses its number up. */
+  sequence: number;
 }
 
 export function createEmptySnapshot(head: number): Snapshot {
-  return { entries: new Map(), deviceState: {}, shards: [], journal: [], head };
+  return {
+    entries: new Map(),
+    deviceState: {},
+    shards: [],
+    journal: [],
+    head,
+    sequence: head,
+  };
 }
 
 const INITIAL_COMMIT_KEY = `${COMMIT_PREFIX}0`;
 
 export async function listLedgerKeys(store: KeyValueStore): Promise<string[]> {
   return (await store.listKeys()).filter(
-    (key) => key.startsWith(COMMIT_PREFIX) || key.startsWith(SHARD_PREFIX),
+    (key) => isCommitKey(key) || key.startsWith(SHARD_PREFIX),
   );
 }
 
 /** Returns the complete commits by sequence number. Initializes an empty store. */
-async function readCommits(store: KeyValueStore): Promise<Map<number, Commit>> {
-  const keys = await listLedgerKeys(store);
-  const commitKeys = keys.filter((key) => key.startsWith(COMMIT_PREFIX));
+async function readCommits(
+  store: KeyValueStore,
+  keys: string[],
+): Promise<Map<number, Commit>> {
+  const commitKeys = keys.filter(isCommitKey);
   const values = await store.getMany(commitKeys);
 
   const commits = new Map<number, Commit>();
   for (const [index, key] of commitKeys.entries()) {
     const commit = parseCommit(key, values[index]);
-    if (commit) commits.set(Number(key.slice(COMMIT_PREFIX.length)), commit);
+    if (commit) commits.set(getSequence(key), commit);
   }
 
   if (commits.size === 0 && keys.every((key) => key === INITIAL_COMMIT_KEY)) {
@@ -73,8 +87,10 @@ function traceToCheckpoint(commits: Map<number, Commit>, head: number) {
 
 /** Rejects rather than return part of a ledger. */
 export async function readSnapshot(store: KeyValueStore): Promise<Snapshot> {
-  const commits = await readCommits(store);
-  const head = Math.max(0, ...commits.keys());
+  const keys = await listLedgerKeys(store);
+  const commits = await readCommits(store, keys);
+  // An unreadable last commit counts: it may be a saved action that was damaged later.
+  const head = findLastSequence(keys.filter(isCommitKey));
   const { checkpoint, journal } = traceToCheckpoint(commits, head);
   const shardValues = await store.getMany(checkpoint.shardKeys);
 
@@ -92,6 +108,7 @@ export async function readSnapshot(store: KeyValueStore): Promise<Snapshot> {
     shards,
     journal,
     head,
+    sequence: findLastSequence(keys),
   };
   for (const commit of journal)
     updateSnapshot(snapshot, commit.entries, commit.deviceState);

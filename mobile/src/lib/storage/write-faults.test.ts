@@ -1,15 +1,12 @@
-import { noop } from 'es-toolkit/function';
+import { identity, noop } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 
 import { MemoryStore } from '../../../../test/support/memory-store';
+import {
+  FAULTS,
+  injectWriteFault,
+} from '../../../../test/support/write-faults';
 import { RecordStorage } from './record-storage';
-
-/** What a rejected write leaves in its key. */
-const FAULTS = {
-  lost: () => null,
-  torn: (value) => value.slice(0, value.length / 2),
-  landed: (value) => value,
-};
 
 /** Small actions up to a compaction, an action that needs staging, and one after it. */
 const ACTIONS = [...Array(51).fill(2), 1100, 2].map(
@@ -24,20 +21,15 @@ const ACTIONS = [...Array(51).fill(2), 1100, 2].map(
 /** The initial checkpoint, 52 journal commits, 1 + 3 shards and their 2 checkpoints. */
 const WRITE_COUNT = 59;
 
-/** Rejects the write at `faultIndex`, and after a crash every later write too. */
-function createFaultyStore(faultIndex, fault, isCrash) {
-  const store = new MemoryStore();
-  let writeIndex = -1;
-  store.set = async (key, value) => {
-    writeIndex += 1;
-    if (isCrash && writeIndex > faultIndex)
-      throw new Error('Process has exited');
-    const storedValue =
-      writeIndex === faultIndex ? FAULTS[fault](value) : value;
-    if (storedValue !== null) store.values.set(key, storedValue);
-    if (writeIndex === faultIndex) throw new Error('Injected write fault');
-  };
-  return store;
+/** A commit that a crash tore looks like damage, so the user chooses "Open the rest". */
+async function reopenStorage({ values }, mayNeedSalvage) {
+  const store = new MemoryStore(values);
+  if (mayNeedSalvage) {
+    await RecordStorage.open(store).catch(() =>
+      RecordStorage.salvage(store, identity),
+    );
+  }
+  return RecordStorage.open(store);
 }
 
 /** Returns the actions whose write resolved. */
@@ -69,10 +61,12 @@ describe.each([
     'a %s value loses no acknowledged action and half applies none',
     async (fault) => {
       for (const faultIndex of range(WRITE_COUNT)) {
-        const store = createFaultyStore(faultIndex, fault, isCrash);
+        const store = new MemoryStore();
+        injectWriteFault(store, { faultIndex, fault, isCrash });
         const acknowledgedActions = await runActions(store);
-        const reopened = await RecordStorage.open(
-          new MemoryStore(store.values),
+        const reopened = await reopenStorage(
+          store,
+          isCrash && fault === 'torn',
         );
 
         for (const action of ACTIONS) {
