@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Services } from '../../ports';
@@ -11,6 +12,12 @@ export interface LoadFailure {
 
 type LoadResult = { store: AppStore } | LoadFailure;
 
+/**
+ * Android can remount the app while its JavaScript keeps running. A second store
+ * would then overwrite the commits of the first, which may still be syncing.
+ */
+const openStoreOnce = memoize(openStore);
+
 /** `result` is null until the first attempt to open the store has settled. */
 export function useStoreLoader(services: Services) {
   const [result, setResult] = useState<LoadResult | null>(null);
@@ -18,7 +25,13 @@ export function useStoreLoader(services: Services) {
     setResult((previous) => ({ error, isRepeated: previous !== null }));
   }, []);
   const load = useCallback(() => {
-    openStore(services).then((store) => setResult({ store }), reportFailure);
+    openStoreOnce(services).then(
+      (store) => setResult({ store }),
+      (error: unknown) => {
+        openStoreOnce.cache.delete(services);
+        reportFailure(error);
+      },
+    );
   }, [services, reportFailure]);
 
   const recover = () => recoverStorage(services).then(load, reportFailure);

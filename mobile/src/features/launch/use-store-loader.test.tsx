@@ -1,0 +1,22 @@
+import { renderHook, waitFor } from '@testing-library/react-native';
+
+import { MemoryStore } from '../../../../test/support/memory-store';
+import { useStoreLoader } from './use-store-loader';
+
+async function mountAndUnmount(services) {
+  const { result, unmount } = renderHook(() => useStoreLoader(services));
+  await waitFor(() => expect(result.current.result).toHaveProperty('store'));
+  unmount();
+  return result.current.result.store;
+}
+
+test('a remounted app gets the store that is already open', async () => {
+  const services = {
+    clock: { now: Date.now },
+    keyValueStore: new MemoryStore(),
+  };
+
+  const firstStore = await mountAndUnmount(services);
+
+  expect(await mountAndUnmount(services)).toBe(firstStore);
+});
