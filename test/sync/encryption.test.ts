@@ -2,10 +2,12 @@ import { hkdfSync } from 'node:crypto';
 
 import {
   formatRecoveryKey,
+  MAX_REPORTED_IDS,
   recoveryKeyInputSchema,
 } from '@ebbwise/mobile/src/lib/sync';
 import { deriveAccountKeys } from '@ebbwise/mobile/src/lib/sync/account-keys';
 import { generateRecoveryKey } from '@ebbwise/mobile/src/lib/sync/recovery-key';
+import { range } from 'es-toolkit/math';
 
 import { createRecord } from '../support/api-samples';
 import { FakeBackend } from './support/fake-backend';
@@ -108,4 +110,16 @@ test('a record that fails to decrypt is reported, and the rest arrive', async ()
     unreadableRecordIds: ['corrupt'],
   });
   expect(tablet.getAmount('fee')).toBe(100_00);
+});
+
+test('the stored list of unreadable records is bounded', async () => {
+  const { client } = new FakeBackend();
+  const { phone } = await createDevicePair(client);
+  const { token } = await phone.engine.requireSession();
+  for (const index of range(MAX_REPORTED_IDS + 1))
+    await client.pushRecords(token, [createRecord(`corrupt-${index}`)]);
+
+  await phone.sync();
+
+  expect(phone.status.unreadableRecordIds).toHaveLength(MAX_REPORTED_IDS);
 });

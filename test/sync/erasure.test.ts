@@ -36,6 +36,17 @@ test('the account is erased even if the server has lost the token', async () => 
   expect(backend.tables.accounts.size).toBe(0);
 });
 
+test('a deletion that fails on full storage erases no account', async () => {
+  phone.keyValueStore.maxLength = 0;
+  await expect(deletePhoneData()).rejects.toThrow('full');
+
+  phone.keyValueStore.maxLength = Infinity;
+  await phone.saveIncome('fee', 100_00);
+  await syncInOrder(phone, tablet);
+
+  expect(tablet.getAmount('fee')).toBe(100_00);
+});
+
 test('another device keeps its records until the user decides', async () => {
   await tablet.saveIncome('fee', 100_00);
 

@@ -107,14 +107,8 @@ export class Account {
   }
 
   /** Leaves the account and runs `clearLedger`, even offline. `finishErasures` does the rest. */
-  async queueErasure(clearLedger: () => Promise<void>): Promise<void> {
-    await this.replaceReplica().updateCredentials(
-      ({ account, pendingErasures }) => ({
-        account: null,
-        pendingErasures: pendingErasures.concat(account ?? []),
-      }),
-      clearLedger,
-    );
+  queueErasure(clearLedger: () => Promise<void>): Promise<void> {
+    return this.replaceReplica().queueErasure(clearLedger);
   }
 
   async finishErasures(): Promise<void> {

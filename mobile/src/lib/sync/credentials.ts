@@ -16,18 +16,31 @@ export interface Credentials {
   pendingErasures: AccountCredentials[];
 }
 
-export async function readCredentials(
-  secureStore: SecureStore,
-): Promise<Credentials> {
-  const text = await secureStore.get(STORAGE_KEY);
+function parseCredentials(text: string | null): Credentials {
   return text === null
     ? { account: null, pendingErasures: [] }
     : (JSON.parse(text) as Credentials);
 }
 
-export function writeCredentials(
-  secureStore: SecureStore,
-  credentials: Credentials,
-): Promise<void> {
-  return secureStore.set(STORAGE_KEY, JSON.stringify(credentials));
+/** Caches the credentials, so that a poll does not read the keychain. Calls must not overlap. */
+export class CredentialStore {
+  private readonly secureStore: SecureStore;
+  private cachedCredentials: Credentials | null = null;
+
+  constructor(secureStore: SecureStore) {
+    this.secureStore = secureStore;
+  }
+
+  async read(): Promise<Credentials> {
+    this.cachedCredentials ??= parseCredentials(
+      await this.secureStore.get(STORAGE_KEY),
+    );
+    return this.cachedCredentials;
+  }
+
+  write(credentials: Credentials): Promise<void> {
+    // Cleared rather than replaced, because a write that rejects may or may not have landed.
+    this.cachedCredentials = null;
+    return this.secureStore.set(STORAGE_KEY, JSON.stringify(credentials));
+  }
 }

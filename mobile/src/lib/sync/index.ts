@@ -8,7 +8,7 @@ export {
 export { SyncScheduler } from './scheduler';
 export { MAX_NAME_LENGTH, type Session } from './session';
 export { SyncEngine } from './sync-engine';
-export { resetSyncPosition } from './sync-state';
+export { MAX_REPORTED_IDS, resetSyncPosition } from './sync-state';
 export {
   createSyncStatus,
   type SyncFailure,

@@ -3,6 +3,7 @@ import { amountInputSchema, type PaidInvoice } from '@ebbwise/core';
 import { union } from 'es-toolkit/array';
 
 import type { Session } from './session';
+import { MAX_REPORTED_IDS } from './sync-state';
 
 export const paidInvoiceSchema = zPaidInvoice.extend({
   amount: zPaidInvoice.shape.amount.pipe(amountInputSchema),
@@ -40,7 +41,7 @@ async function importPage(
       malformedInvoiceIds: union(
         replica.getState().malformedInvoiceIds,
         malformedIds,
-      ),
+      ).slice(0, MAX_REPORTED_IDS),
     });
   }
 }

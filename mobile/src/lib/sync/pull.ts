@@ -10,7 +10,7 @@ import {
   planIncrementalMerge,
 } from './merge';
 import type { Session } from './session';
-import type { SyncPosition } from './sync-state';
+import { MAX_REPORTED_IDS, type SyncPosition } from './sync-state';
 import type { SyncProgress } from './sync-status';
 
 /**
@@ -100,7 +100,7 @@ export class Pull {
     return replica.merge(planMerge, {
       keyFingerprint,
       position,
-      unreadableRecordIds: [...this.unreadableIds],
+      unreadableRecordIds: [...this.unreadableIds].slice(0, MAX_REPORTED_IDS),
     });
   }
 }

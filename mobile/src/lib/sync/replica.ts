@@ -3,11 +3,7 @@ import type { StoredRecord } from '@ebbwise/core';
 import type { SecureStore } from '../../sync-ports';
 import type { RecordStorage, WriteOptions } from '../storage';
 import type { TaskQueue } from '../task-queue';
-import {
-  type Credentials,
-  readCredentials,
-  writeCredentials,
-} from './credentials';
+import { type Credentials, CredentialStore } from './credentials';
 import type { LocalRecords, MergePlan } from './merge';
 import { readSyncState, type SyncState } from './sync-state';
 
@@ -30,11 +26,11 @@ export interface ReplicaDependencies {
 export class Replica {
   isClosed = false;
   private readonly dependencies: ReplicaDependencies;
-  /** Spares each poll from reading the keychain. */
-  private cachedCredentials: Credentials | null = null;
+  private readonly credentialStore: CredentialStore;
 
   constructor(dependencies: ReplicaDependencies) {
     this.dependencies = dependencies;
+    this.credentialStore = new CredentialStore(dependencies.secureStore);
   }
 
   close(): void {
@@ -58,28 +54,37 @@ export class Replica {
   }
 
   readCredentials(): Promise<Credentials> {
-    const { secureStore } = this.dependencies;
-    return this.enqueue(async () => {
-      this.cachedCredentials ??= await readCredentials(secureStore);
-      return this.cachedCredentials;
-    });
+    return this.enqueue(() => this.credentialStore.read());
   }
 
-  /** `onUpdated` runs before any other write. */
   updateCredentials(
     getUpdates: (credentials: Credentials) => Partial<Credentials>,
-    onUpdated?: () => Promise<void>,
   ): Promise<void> {
-    const { secureStore } = this.dependencies;
     return this.enqueue(async () => {
-      // Cleared first, because a write that rejects may still have landed.
-      this.cachedCredentials = null;
-      const credentials = await readCredentials(secureStore);
-      await writeCredentials(secureStore, {
+      const credentials = await this.credentialStore.read();
+      await this.credentialStore.write({
         ...credentials,
         ...getUpdates(credentials),
       });
-      await onUpdated?.();
+    });
+  }
+
+  /** Marks the account for erasure and runs `clearLedger`, with no other write in between. */
+  queueErasure(clearLedger: () => Promise<void>): Promise<void> {
+    return this.enqueue(async () => {
+      const credentials = await this.credentialStore.read();
+      const { account, pendingErasures } = credentials;
+      await this.credentialStore.write({
+        account: null,
+        pendingErasures: pendingErasures.concat(account ?? []),
+      });
+      try {
+        await clearLedger();
+      } catch (error) {
+        // The user is told that nothing was deleted, so the account has to stay too.
+        if (!this.isEmpty()) await this.credentialStore.write(credentials);
+        throw error;
+      }
     });
   }
 

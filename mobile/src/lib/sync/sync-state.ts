@@ -3,6 +3,9 @@ import type { Timestamp } from '@ebbwise/core';
 
 import type { DeviceState } from '../storage';
 
+/** Bounds each list of skipped ids, because every sync commit stores both. */
+export const MAX_REPORTED_IDS = 1000;
+
 /** How far this device has synced. It is valid only for the token that reached it. */
 export interface SyncPosition {
   tokenFingerprint: string;
