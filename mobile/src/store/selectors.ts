@@ -1,5 +1,6 @@
 import {
   type CalendarDate,
+  findFutureDate,
   getBalance,
   getCurrentPeriod,
   type Ledger,
@@ -26,6 +27,7 @@ export function createLedgerSelector<Result>(
 
 export const selectBalance = createLedgerSelector(getBalance);
 export const selectBillSummaries = createLedgerSelector(summarizeBills);
+export const selectFutureDate = createLedgerSelector(findFutureDate);
 export const selectOverdueOccurrences = createLedgerSelector(
   listOverdueOccurrences,
 );

@@ -1,26 +1,16 @@
-import {
-  findFutureDate,
-  formatFullDate,
-  resetFutureDates,
-} from '@ebbwise/core';
+import { formatFullDate } from '@ebbwise/core';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 
 import { Banner, LinkButton } from '../../components';
-import { createLedgerSelector, useAppSelector, useToday } from '../../store';
-import { useCommit } from '../saving';
-
-const selectFutureDate = createLedgerSelector(findFutureDate);
+import { selectFutureDate, useAppSelector, useToday } from '../../store';
+import { useConfirmDate } from '../saving';
 
 export function ClockBanner() {
-  const commit = useCommit();
+  const confirmDate = useConfirmDate();
   const today = useToday();
   const futureDate = useAppSelector(selectFutureDate);
   if (!futureDate) return null;
 
-  const confirmDate = () =>
-    commit(resetFutureDates, undefined, {
-      undoMessage: 'Balance and goals now count from today',
-    });
   return (
     <Banner
       tone="caution"

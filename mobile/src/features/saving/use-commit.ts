@@ -1,51 +1,30 @@
-import type { Change, Rule } from '@ebbwise/core';
-import { useMemo } from 'react';
+import { formatFullDate } from '@ebbwise/core';
 
-import { type Toast, useToast } from '../../components';
-import { applyRule, useAppDispatch } from '../../store';
+import { useToast } from '../../components';
+import { selectFutureDate, useAppDispatch } from '../../store';
+import { type Commit, useApplyRule } from './use-apply-rule';
+import { useConfirmDate } from './use-confirm-date';
 
-interface CommitOptions {
-  /** Confirms the change in a toast that offers Undo. */
-  undoMessage?: string;
-}
-
-export const SAVE_FAILED_TOAST: Toast = {
-  isError: true,
-  message:
-    'That wasn’t saved. Check that your phone has free space, then try again.',
-};
-
-const replayChange: Rule<Change> = (_, change) => change;
-
-/** Returns a function that applies a core rule and resolves to whether it was saved. */
-export function useCommit() {
-  const dispatch = useAppDispatch();
+/**
+ * Returns the function through which screens save. It refuses while the phone's
+ * date is in doubt, because rules store that date where the user cannot edit it.
+ */
+export function useCommit(): Commit {
+  const applyRule = useApplyRule();
+  const confirmDate = useConfirmDate();
   const showToast = useToast();
+  const dispatch = useAppDispatch();
 
-  return useMemo(() => {
-    async function commit<Input>(
-      rule: Rule<Input>,
-      input: NoInfer<Input>,
-      { undoMessage }: CommitOptions = {},
-    ): Promise<boolean> {
-      try {
-        const inverse = await dispatch(applyRule(rule, input));
-        if (undoMessage) {
-          showToast({
-            message: undoMessage,
-            action: {
-              label: 'Undo',
-              onPress: () => commit(replayChange, inverse),
-            },
-          });
-        }
-        return true;
-      } catch (error) {
-        console.warn(`Failed to commit rule ${rule.name}`, error);
-        showToast(SAVE_FAILED_TOAST);
-        return false;
-      }
-    }
-    return commit;
-  }, [dispatch, showToast]);
+  return async (rule, input, options) => {
+    // A thunk reads the current state even in a screen whose store is paused.
+    const state = dispatch((_, getState) => getState());
+    if (!selectFutureDate(state)) return applyRule(rule, input, options);
+
+    showToast({
+      isError: true,
+      message: `That wasn’t saved. Is today ${formatFullDate(state.today)}? If not, correct this phone’s date, then try again.`,
+      action: { label: 'Yes', onPress: confirmDate },
+    });
+    return false;
+  };
 }
