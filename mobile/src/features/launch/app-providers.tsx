@@ -19,7 +19,7 @@ export function AppProviders({
   children,
 }: PropsWithChildren<{ services: Services }>) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const { result, retry, recover } = useStoreLoader(services);
+  const { result, isRetrying, retry, recover } = useStoreLoader(services);
   const isReady = result !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -37,6 +37,7 @@ export function AppProviders({
           ) : (
             <StorageErrorScreen
               failure={result}
+              isRetrying={isRetrying}
               onRetry={retry}
               onRecover={recover}
             />

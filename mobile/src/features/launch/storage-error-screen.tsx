@@ -22,10 +22,12 @@ const MESSAGES = {
 
 export function StorageErrorScreen({
   failure: { error, isRepeated },
+  isRetrying,
   onRetry,
   onRecover,
 }: {
   failure: LoadFailure;
+  isRetrying: boolean;
   onRetry: PressHandler;
   onRecover: PressHandler;
 }) {
@@ -42,11 +44,16 @@ export function StorageErrorScreen({
           message={MESSAGES[reason]}
         >
           {isRecoverable && (
-            <Button label="Open the rest" onPress={onRecover} />
+            <Button
+              label="Open the rest"
+              disabled={isRetrying}
+              onPress={onRecover}
+            />
           )}
           <Button
             label="Retry"
             variant={isRecoverable ? 'secondary' : 'primary'}
+            disabled={isRetrying}
             onPress={onRetry}
           />
           {isRepeated && (

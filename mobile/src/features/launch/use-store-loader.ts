@@ -1,5 +1,4 @@
-import { memoize } from 'es-toolkit/function';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useTransition } from 'react';
 
 import type { Services } from '../../ports';
 import { type AppStore, openStore, recoverStorage } from '../../store';
@@ -12,30 +11,47 @@ export interface LoadFailure {
 
 type LoadResult = { store: AppStore } | LoadFailure;
 
+const attempts = new WeakMap<Services, Promise<AppStore>>();
+
 /**
- * Android can remount the app while its JavaScript keeps running. A second store
- * would then overwrite the commits of the first, which may still be syncing.
+ * Runs `open` unless an earlier attempt is running or has succeeded. After a
+ * second tap, or a remount by Android, two writers would corrupt the storage.
  */
-const openStoreOnce = memoize(openStore);
+function openOnce(services: Services, open: typeof openStore) {
+  const attempt =
+    attempts.get(services) ??
+    open(services).catch((error: unknown) => {
+      attempts.delete(services);
+      throw error;
+    });
+  attempts.set(services, attempt);
+  return attempt;
+}
+
+async function recoverStore(services: Services): Promise<AppStore> {
+  await recoverStorage(services);
+  return openStore(services);
+}
 
 /** `result` is null until the first attempt to open the store has settled. */
 export function useStoreLoader(services: Services) {
   const [result, setResult] = useState<LoadResult | null>(null);
-  const reportFailure = useCallback((error: unknown) => {
-    setResult((previous) => ({ error, isRepeated: previous !== null }));
-  }, []);
-  const load = useCallback(() => {
-    openStoreOnce(services).then(
-      (store) => setResult({ store }),
-      (error: unknown) => {
-        openStoreOnce.cache.delete(services);
-        reportFailure(error);
-      },
-    );
-  }, [services, reportFailure]);
+  const [isRetrying, startRetry] = useTransition();
+  const load = useCallback(
+    (open: typeof openStore) =>
+      openOnce(services, open).then(
+        (store) => setResult({ store }),
+        (error: unknown) =>
+          setResult((previous) => ({ error, isRepeated: previous !== null })),
+      ),
+    [services],
+  );
 
-  const recover = () => recoverStorage(services).then(load, reportFailure);
-
-  useEffect(load, [load]);
-  return { result, retry: load, recover };
+  useEffect(() => void load(openStore), [load]);
+  return {
+    result,
+    isRetrying,
+    retry: () => startRetry(() => load(openStore)),
+    recover: () => startRetry(() => load(recoverStore)),
+  };
 }

@@ -1,12 +1,7 @@
 import { partition } from 'es-toolkit/array';
 
 import type { KeyValueStore } from '../../ports';
-import {
-  COMMIT_PREFIX,
-  DAMAGED_PREFIX,
-  getSequence,
-  isCommitKey,
-} from './format';
+import { DAMAGED_PREFIX, getSequence, isCommitKey } from './format';
 import { listLedgerKeys, type Snapshot } from './snapshot';
 
 async function removeLedgerKeys(
@@ -28,16 +23,17 @@ export function removeUncommittedKeys(
   return removeLedgerKeys(store, (key) => getSequence(key) > head);
 }
 
-/** Valid only while `head` is a checkpoint. */
+/** Removes what the last checkpoint has replaced. */
 export function removeObsoleteKeys(
   store: KeyValueStore,
-  { head, shards }: Snapshot,
+  { head, journal, shards }: Snapshot,
 ): Promise<void> {
-  const liveKeys = new Set([
-    `${COMMIT_PREFIX}${head}`,
-    ...shards.map(({ key }) => key),
-  ]);
-  return removeLedgerKeys(store, (key) => !liveKeys.has(key));
+  const checkpointSequence = journal[0]?.parent ?? head;
+  const shardKeys = new Set(shards.map(({ key }) => key));
+  return removeLedgerKeys(
+    store,
+    (key) => getSequence(key) < checkpointSequence && !shardKeys.has(key),
+  );
 }
 
 export async function removeDamagedCopies(store: KeyValueStore): Promise<void> {

@@ -65,6 +65,17 @@ test('clear leaves no record in any stored value', async () => {
   expect([...store.values.values()].join()).not.toContain('futureType');
 });
 
+test('the next launch removes what an interrupted clear left', async () => {
+  await storage.write(createRecords(600));
+  const removeMany = jest.spyOn(store, 'removeMany').mockResolvedValue();
+  await storage.clear();
+  removeMany.mockRestore();
+
+  await (await reopenStorage()).write([]);
+
+  expect([...store.values.values()].join()).not.toContain('futureType');
+});
+
 describe('the sync queue', () => {
   test('holds local writes and not pulled records', async () => {
     await storage.write([createRecord('local')]);

@@ -21,7 +21,6 @@ import { salvageValues } from './salvage';
 import { planShards } from './shards';
 import {
   createEmptySnapshot,
-  listLedgerKeys,
   readSnapshot,
   type Snapshot,
   updateSnapshot,
@@ -51,7 +50,10 @@ export class RecordStorage {
   }
 
   static async open(store: KeyValueStore): Promise<RecordStorage> {
-    return new RecordStorage(store, await readSnapshot(store));
+    const storage = new RecordStorage(store, await readSnapshot(store));
+    // Not awaited, so that the launch does not wait for it.
+    void storage.enqueue(() => storage.collectGarbage());
+    return storage;
   }
 
   /** Replaces a store that cannot be opened with a checkpoint of its readable values. */
@@ -59,8 +61,12 @@ export class RecordStorage {
     store: KeyValueStore,
     mapDeviceState: (state: DeviceState) => DeviceState,
   ): Promise<void> {
-    const { entries, deviceState, sequence } = await salvageValues(store);
-    const storage = new RecordStorage(store, createEmptySnapshot(sequence));
+    const { shards, entries, deviceState, sequence } =
+      await salvageValues(store);
+    const storage = new RecordStorage(store, {
+      ...createEmptySnapshot(sequence),
+      shards,
+    });
     await storage.writeCheckpoint(entries, mapDeviceState(deviceState));
   }
 
@@ -117,13 +123,13 @@ export class RecordStorage {
   /** Erases every record, the queue and the device state. */
   clear(): Promise<void> {
     return this.enqueue(async () => {
+      await removeDamagedCopies(this.store);
       await this.writeCommit(++this.snapshot.sequence, {
         shardKeys: [],
         deviceState: {},
       });
       this.snapshot = createEmptySnapshot(this.snapshot.head);
-      await removeObsoleteKeys(this.store, this.snapshot);
-      await removeDamagedCopies(this.store);
+      await this.collectGarbage();
     });
   }
 
@@ -179,8 +185,12 @@ export class RecordStorage {
     snapshot.shards = shards;
     snapshot.journal = [];
     updateSnapshot(snapshot, entries, deviceState);
-    // The checkpoint is committed. The next one removes whatever is left here.
-    await removeObsoleteKeys(this.store, snapshot).catch(noop);
+    await this.collectGarbage();
+  }
+
+  /** Never rejects: the checkpoint is committed, and the next launch tries again. */
+  private collectGarbage(): Promise<void> {
+    return removeObsoleteKeys(this.store, this.snapshot).catch(noop);
   }
 
   private async writeCommit(sequence: number, commit: Commit): Promise<void> {

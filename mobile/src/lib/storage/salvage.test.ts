@@ -99,9 +99,16 @@ test('a damaged checkpoint does not fall back to the one that it replaced', asyn
   expect(await salvageRecords()).toEqual(createRecords(600, 3));
 });
 
+test('a salvage needs no space for a shard that is intact', async () => {
+  damageValue('commit', -1);
+  store.maxLength = store.getTotalLength() + 10_000;
+
+  expect(await salvageRecords()).toEqual(createRecords(600, 1));
+});
+
 test('a salvage that runs out of space can be repeated', async () => {
   damageValue('commit', 0);
-  store.maxLength = store.getTotalLength() + 40_000;
+  store.maxLength = store.getTotalLength() + 1000;
   await expect(salvageRecords()).rejects.toThrow('full');
 
   store.maxLength = Infinity;

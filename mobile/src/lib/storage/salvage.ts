@@ -9,13 +9,21 @@ import {
   findLastSequence,
   getSequence,
   isCommitKey,
+  MAX_ENTRIES_PER_VALUE,
   parseCommit,
   parseShard,
 } from './format';
-import { listLedgerKeys } from './snapshot';
+import type { Shard } from './shards';
+import {
+  createEmptySnapshot,
+  listLedgerKeys,
+  updateSnapshot,
+} from './snapshot';
 
 interface Salvage {
-  /** Oldest first, so that a later entry replaces an earlier one. */
+  /** Full shards that are up to date. Keeping them spares a second copy of the ledger. */
+  shards: Shard[];
+  /** The latest entry of every other record. */
   entries: Entry[];
   deviceState: DeviceState;
   /** The highest sequence number in use. */
@@ -66,7 +74,7 @@ function isCommitted(
 ): boolean {
   const [oldest] = history;
   if (!oldest) return true;
-  // A shard has the sequence number of the checkpoint that committed it.
+  // A checkpoint stages its shards under its own sequence number.
   const hasDamagedCheckpoint = history.some(
     ({ sequence, content }) => sequence === shard.sequence && !content,
   );
@@ -74,6 +82,18 @@ function isCommitted(
   return oldest.content && 'shardKeys' in oldest.content
     ? oldest.content.shardKeys.includes(shard.key)
     : shard.sequence < oldest.sequence;
+}
+
+function replayValues(values: StoredValue<Commit | Entry[]>[]) {
+  const snapshot = createEmptySnapshot(0);
+  for (const { content } of sortBy(values, ['sequence'])) {
+    if (Array.isArray(content)) updateSnapshot(snapshot, content, {});
+    else if (content) {
+      const entries = 'entries' in content ? content.entries : [];
+      updateSnapshot(snapshot, entries, content.deviceState);
+    }
+  }
+  return snapshot;
 }
 
 /** Collects what is readable of every action that was committed. */
@@ -86,17 +106,24 @@ export async function salvageValues(store: KeyValueStore): Promise<Salvage> {
   const shards = await readValues(store, shardKeys, parseShard);
   const committedShards = shards.filter((shard) => isCommitted(shard, history));
 
-  const entries: Entry[] = [];
-  let deviceState: DeviceState = {};
-  for (const { content } of sortBy(
-    [...committedShards, ...history],
-    ['sequence'],
-  )) {
-    if (Array.isArray(content)) entries.push(...content);
-    else if (content) {
-      if ('entries' in content) entries.push(...content.entries);
-      deviceState = { ...deviceState, ...content.deviceState };
-    }
-  }
-  return { entries, deviceState, sequence: findLastSequence(keys) };
+  const { entries, deviceState } = replayValues([
+    ...committedShards,
+    ...history,
+  ]);
+
+  const intactShards = committedShards
+    .map(({ key, content }) => ({
+      key,
+      ids: (content ?? [])
+        .filter((entry) => entries.get(entry.record.id) === entry)
+        .map(({ record }) => record.id),
+    }))
+    .filter(({ ids }) => ids.length === MAX_ENTRIES_PER_VALUE);
+  for (const id of intactShards.flatMap(({ ids }) => ids)) entries.delete(id);
+  return {
+    shards: intactShards,
+    entries: [...entries.values()],
+    deviceState,
+    sequence: findLastSequence(keys),
+  };
 }

@@ -74,15 +74,15 @@ export class Replica {
     return this.enqueue(async () => {
       const credentials = await this.credentialStore.read();
       const { account, pendingErasures } = credentials;
-      await this.credentialStore.write({
-        account: null,
-        pendingErasures: pendingErasures.concat(account ?? []),
-      });
       try {
+        await this.credentialStore.write({
+          account: null,
+          pendingErasures: pendingErasures.concat(account ?? []),
+        });
         await clearLedger();
       } catch (error) {
         // The user is told that nothing was deleted, so the account has to stay too.
-        if (!this.isEmpty()) await this.credentialStore.write(credentials);
+        await this.credentialStore.write(credentials);
         throw error;
       }
     });
