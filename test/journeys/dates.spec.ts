@@ -50,40 +50,45 @@ test('after a setup with the clock years ahead, confirming the date repairs the 
   await expect(app.getByTestId('balance')).toHaveText('$2,500.00');
 });
 
-test('with the clock years back, a balance update waits until the date is corrected', async ({
-  app,
-  page,
-}) => {
-  await page.clock.install({ time: '2027-03-10T12:00:00-06:00' });
-  await completeOnboarding(app, { today: '', cash: '1000' });
-  await addIncome(app, '2000');
-  const setPhoneDate = async (date) => {
+test.describe('with the clock set years back', () => {
+  async function setPhoneDate({ page }, date) {
     await page.clock.setSystemTime(`${date}T12:00:00-06:00`);
     await page.clock.fastForward('01:00');
-  };
-  await setPhoneDate('2021-01-01');
-  await app.tap('Update balance');
-  await app.getInput('In your accounts today').fill('2800');
-  await app.tap('Save');
-  await expect(
-    app.getText('That wasn’t saved. Is today January 1, 2021?'),
-  ).toBeVisible();
+  }
 
-  await setPhoneDate('2027-03-11');
-  await app.save();
-  await expect(app.getByTestId('balance')).toHaveText('$2,300.00');
-});
+  async function saveAfterCorrectingDate(app) {
+    await app.tap('Save');
+    await expect(
+      app.getText('this phone says it’s January 1, 2021'),
+    ).toBeVisible();
+    await setPhoneDate(app, '2027-03-11');
+    await app.save();
+  }
 
-test('a refused save can confirm the date without leaving its form', async ({
-  app,
-}) => {
-  await completeOnboarding(app, { today: '2031-01-01', cash: '1000' });
-  await app.launch({ today: '2027-03-10' }, '/transaction/new');
-  await app.getInput('Amount').fill('2000');
-  await app.tap('Save');
-  await app.tap('Yes');
-  await expect(app.getText('now count from today')).toBeVisible();
-  await app.save();
+  test.beforeEach(async ({ app, page }) => {
+    await page.clock.install({ time: '2027-03-10T12:00:00-06:00' });
+    await completeOnboarding(app, { today: '', cash: '1000' });
+    await addIncome(app, '2000');
+    await setPhoneDate(app, '2021-01-01');
+  });
 
-  await expect(app.getByTestId('balance')).toHaveText('$2,500.00');
+  test('a balance update is refused, and counts from the corrected date', async ({
+    app,
+  }) => {
+    await app.tap('Update balance');
+    await app.getInput('In your accounts today').fill('2800');
+    await saveAfterCorrectingDate(app);
+
+    await expect(app.getByTestId('balance')).toHaveText('$2,300.00');
+  });
+
+  test('an income is refused, and takes the corrected date', async ({
+    app,
+  }) => {
+    await app.tap('Add transaction');
+    await app.getInput('Amount').fill('400');
+    await saveAfterCorrectingDate(app);
+
+    await expect(app.getByTestId('balance')).toHaveText('$2,800.00');
+  });
 });

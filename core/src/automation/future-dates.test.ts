@@ -1,4 +1,5 @@
 import { LedgerBuilder } from '../../../dev/samples/ledger-builder';
+import { addTransfer } from '../../../test/support/goal-ledgers';
 import { getBalance, recordBalanceCheck } from '../balance';
 import { findFutureDate, resetFutureDates } from './future-dates';
 
@@ -17,6 +18,14 @@ test.each([
   ['2027-03-11', undefined],
 ])('after a setup on %s, findFutureDate returns %s', (clockDate, expected) => {
   expect(findFutureDate(setUpOn(clockDate).ledger, TODAY)).toBe(expected);
+});
+
+test('findFutureDate returns the date of a deposit made under a clock set ahead', () => {
+  const builder = setUpOn(TODAY);
+  builder.today = '2031-01-01';
+  addTransfer(builder, builder.ledger.goals[0].id, 'deposit', 500_00);
+
+  expect(findFutureDate(builder.ledger, TODAY)).toBe('2031-01-01');
 });
 
 test('a reset leaves no future date', () => {

@@ -9,13 +9,14 @@ import { updateSettings } from '../settings/settings-rules';
  * the clock is wrong now, or was then. One day is allowed for time zones.
  */
 export function findFutureDate(
-  { settings, balanceChecks, goals }: Ledger,
+  { settings, balanceChecks, goals, goalTransfers }: Ledger,
   today: CalendarDate,
 ): CalendarDate | undefined {
   return [
     settings.firstUseDate ?? today,
     ...balanceChecks.map(({ date }) => date),
     ...goals.map(({ startDate }) => startDate),
+    goalTransfers.at(-1)?.date ?? today,
   ].find((date) => date > addDays(today, 1));
 }
 

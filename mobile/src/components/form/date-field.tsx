@@ -1,10 +1,11 @@
 import {
   type CalendarDate,
+  countDaysBetween,
   formatDate,
   formatWeekdayDate,
   getRelativeDayName,
 } from '@ebbwise/core';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -22,6 +23,9 @@ interface DateFieldProps<Values extends FieldValues>
   isOptional?: boolean;
 }
 
+/** No form stays open this long, so a larger change of `today` is a corrected clock. */
+const MAX_OPEN_FORM_DAYS = 7;
+
 function describeDate(date: CalendarDate, today: CalendarDate): string {
   const relativeName = getRelativeDayName(date, today);
   const description = relativeName
@@ -30,11 +34,27 @@ function describeDate(date: CalendarDate, today: CalendarDate): string {
   return description.split(', ').map(preventWrapping).join(', ');
 }
 
+/** Moves a `value` that was today to the new date when the clock is corrected. */
+function useClockCorrection(
+  value: CalendarDate | null,
+  today: CalendarDate,
+  setValue: (date: CalendarDate) => void,
+): void {
+  const previousToday = useRef(today);
+  useEffect(() => {
+    const dayCount = Math.abs(countDaysBetween(previousToday.current, today));
+    if (value === previousToday.current && dayCount > MAX_OPEN_FORM_DAYS)
+      setValue(today);
+    previousToday.current = today;
+  }, [value, today, setValue]);
+}
+
 export function DateField<Values extends FieldValues>(
   props: DateFieldProps<Values>,
 ) {
   const { label, hint, today, minDate, maxDate, isOptional } = props;
   const { value, error, setValue } = useField(props);
+  useClockCorrection(value, today, setValue);
   const [isPicking, setIsPicking] = useState(false);
   const startPicking = () => {
     Keyboard.dismiss();

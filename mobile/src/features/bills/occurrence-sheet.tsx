@@ -71,6 +71,16 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
       { undoMessage },
     );
   };
+  // Closes only once saved, so that a failure keeps the typed amount.
+  const saveAmount = async (changes: OverrideInput['changes']) => {
+    const isSaved = await commit(
+      overrideOccurrence,
+      { billId, cycle, changes },
+      { undoMessage: `${name} changed` },
+    );
+    if (isSaved) onClose();
+    return isSaved;
+  };
   const openScreen = (href: Href) => {
     onClose();
     router.push(href);
@@ -179,7 +189,7 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
         <FormSheet
           title={name}
           form={amountForm}
-          onSubmit={(changes) => saveOverride(changes, `${name} changed`)}
+          onSubmit={saveAmount}
           onClose={stopEditing}
         >
           <AmountField

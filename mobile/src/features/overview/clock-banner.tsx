@@ -1,16 +1,21 @@
-import { formatFullDate } from '@ebbwise/core';
+import { formatFullDate, resetFutureDates } from '@ebbwise/core';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 
 import { Banner, LinkButton } from '../../components';
 import { selectFutureDate, useAppSelector, useToday } from '../../store';
-import { useConfirmDate } from '../saving';
+import { useUncheckedCommit } from '../saving';
 
 export function ClockBanner() {
-  const confirmDate = useConfirmDate();
+  const commit = useUncheckedCommit();
   const today = useToday();
   const futureDate = useAppSelector(selectFutureDate);
   if (!futureDate) return null;
 
+  const confirmDate = () =>
+    commit(resetFutureDates, undefined, {
+      undoMessage:
+        'Balance and goals now count from today. Update your balance if it has changed.',
+    });
   return (
     <Banner
       tone="caution"

@@ -9,7 +9,7 @@ interface CommitOptions {
 }
 
 /** Resolves to whether the change was saved. */
-export type Commit = <Input>(
+export type CommitRule = <Input>(
   rule: Rule<Input>,
   input: NoInfer<Input>,
   options?: CommitOptions,
@@ -23,8 +23,8 @@ export const SAVE_FAILED_TOAST: Toast = {
 
 const replayChange: Rule<Change> = (_, change) => change;
 
-/** Returns a function that applies a core rule, and reports the outcome in a toast. */
-export function useApplyRule(): Commit {
+/** `useCommit` without its check of the date: applies a rule, and reports the outcome in a toast. */
+export function useUncheckedCommit(): CommitRule {
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
