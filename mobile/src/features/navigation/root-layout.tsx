@@ -5,6 +5,7 @@ import { useServices, useSettings } from '../../store';
 import { AppLockGate } from '../app-lock';
 import { NotificationPlanner, NotificationRouter } from '../notifications';
 import { AutomaticSync } from '../sync';
+import { APP_ROUTE_NAMES } from './app-routes';
 import { StackLayout } from './stack-layout';
 import { useDateRefresh } from './use-date-refresh';
 
@@ -22,7 +23,9 @@ export function RootLayout() {
             {backend && <AutomaticSync />}
             <StackLayout>
               <Stack.Protected guard={isOnboarded}>
-                <Stack.Screen name="(app)" />
+                {APP_ROUTE_NAMES.map((name) => (
+                  <Stack.Screen key={name} name={name} />
+                ))}
               </Stack.Protected>
               <Stack.Protected guard={!isOnboarded}>
                 <Stack.Screen name="onboarding" />

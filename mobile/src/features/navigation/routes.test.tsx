@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { LocalNotifier } from '../../../../dev/notifications/local-notifier';
@@ -28,9 +29,9 @@ jest.mock('react-native-reanimated/mock', () =>
 
 const clock = { now: () => Date.parse(`${SAMPLE.today}T12:00`) };
 
-async function launchApp(route) {
+async function launchApp(route, { isOnboarded }) {
   const keyValueStore = new MemoryStore();
-  if (!route.startsWith('/onboarding'))
+  if (isOnboarded)
     await (await RecordStorage.open(keyValueStore)).write(sampleRecords);
   const services = {
     ...deviceServices,
@@ -55,11 +56,28 @@ jest.setTimeout(240_000);
 
 test.each(listRoutes())('%s renders with native components', async (route) => {
   const logError = jest.spyOn(console, 'error').mockClear();
-  await launchApp(route);
+  await launchApp(route, { isOnboarded: !route.startsWith('/onboarding') });
 
   expect(screen.getAllByRole('heading')).not.toEqual([]);
   expect(screen.queryByText('Not found') !== null).toBe(
     route === '/+not-found',
   );
   expect(logError).not.toHaveBeenCalled();
+});
+
+test.each(['/', '/bills/new'])(
+  '%s leads to onboarding on a new install',
+  async (route) => {
+    await launchApp(route, { isOnboarded: false });
+
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeVisible();
+  },
+);
+
+test('a screen that a link opened goes back to Overview', async () => {
+  await launchApp('/bills/new', { isOnboarded: true });
+
+  act(() => router.back());
+
+  expect(screen.getByTestId('leftover')).toBeVisible();
 });

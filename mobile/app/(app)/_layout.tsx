@@ -1,4 +1,0 @@
-export { StackLayout as default } from '../../src/features/navigation';
-
-// Puts the tabs under a screen that a link opens, so that Back leads to them.
-export const unstable_settings = { anchor: '(tabs)' };
