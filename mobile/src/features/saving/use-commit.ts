@@ -20,7 +20,7 @@ export function useCommit(): CommitRule {
 
     showToast({
       isError: true,
-      message: `That wasn’t saved, because this phone says it’s ${formatFullDate(state.today)}. Correct the date, or confirm it on Overview.`,
+      message: `That wasn’t saved, because this phone says it’s ${formatFullDate(state.today)}. Correct the phone’s date, or confirm it on Overview.`,
     });
     return false;
   };
