@@ -10,7 +10,14 @@ import { completeOnboarding } from '../pages/onboarding';
 import { addIncome } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
 
-const SCREEN_PATHS = ['/', '/calendar', '/goals', '/taxes', '/bills'];
+/** Text that shows only once a screen has mounted in full. */
+const READY_TEXT_BY_PATH = {
+  '/': 'Leftover trend',
+  '/calendar': 'Add a transaction',
+  '/goals': 'Saved in your goals',
+  '/taxes': 'For US taxes',
+  '/bills': 'Health insurance',
+};
 
 const getScreen = ({ page }) => page.getByRole('main').first();
 
@@ -20,8 +27,9 @@ test('export, delete and restore give the same figures on every screen', async (
   test.slow();
   await app.launch({ sample: 'designer', today: '2027-03-10' });
   const textByPath = new Map();
-  for (const path of SCREEN_PATHS) {
+  for (const [path, readyText] of Object.entries(READY_TEXT_BY_PATH)) {
     await app.launch({}, path);
+    await expect(app.getText(readyText)).toBeVisible();
     textByPath.set(path, await getScreen(app).ariaSnapshot());
   }
 
