@@ -38,6 +38,8 @@ import { describeOccurrence } from './bill-labels';
 
 const amountFormSchema = z.object({ amount: amountInputSchema });
 
+type Changes = OverrideInput['changes'];
+
 interface OccurrenceSheetProps {
   occurrence: Occurrence;
   onClose: () => void;
@@ -60,24 +62,15 @@ export function OccurrenceSheet({ occurrence, onClose }: OccurrenceSheetProps) {
     onClose();
     return commit(rule, occurrence, { undoMessage });
   };
-  const saveOverride = (
-    changes: OverrideInput['changes'],
-    undoMessage: string,
-  ) => {
+  const commitOverride = (changes: Changes, undoMessage: string) =>
+    commit(overrideOccurrence, { billId, cycle, changes }, { undoMessage });
+  const saveOverride = (changes: Changes, undoMessage: string) => {
     onClose();
-    return commit(
-      overrideOccurrence,
-      { billId, cycle, changes },
-      { undoMessage },
-    );
+    return commitOverride(changes, undoMessage);
   };
   // Closes only once saved, so that a failure keeps the typed amount.
-  const saveAmount = async (changes: OverrideInput['changes']) => {
-    const isSaved = await commit(
-      overrideOccurrence,
-      { billId, cycle, changes },
-      { undoMessage: `${name} changed` },
-    );
+  const saveAmount = async (changes: Changes) => {
+    const isSaved = await commitOverride(changes, `${name} changed`);
     if (isSaved) onClose();
     return isSaved;
   };

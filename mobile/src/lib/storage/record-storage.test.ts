@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 
 import { MemoryStore } from '../../../../test/support/memory-store';
+import { injectWriteFault } from '../../../../test/support/write-faults';
 import { RecordStorage } from './record-storage';
 
 const createRecord = (id, updatedAt = 1) => ({
@@ -169,10 +170,7 @@ describe('a failed write', () => {
   });
 
   test('stays unsaved even if its value landed', async () => {
-    jest.spyOn(store, 'set').mockImplementationOnce(async (key, value) => {
-      store.values.set(key, value);
-      throw new Error('Injected write fault');
-    });
+    injectWriteFault(store, { faultIndex: 0, fault: 'landed', isCrash: false });
 
     await expect(storage.write(createRecords(1))).rejects.toThrow('Injected');
 
