@@ -1,6 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
 import {
+  Keyboard,
   type TextInput as NativeTextInput,
+  Platform,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -13,6 +15,12 @@ import { Text } from '../text';
 import { TextInput, type TextInputProps } from '../text-input';
 
 const CARET_WIDTH = 3;
+
+/**
+ * Android applies `selectTextOnFocus` at the next layout, which here follows
+ * the first typed digit. iOS ignores it under `autoFocus`.
+ */
+const SUPPORTS_SELECT_ON_FOCUS = Platform.OS === 'web';
 
 interface DecimalInputProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -50,11 +58,19 @@ export function DecimalInput({
     style: font,
   } as const;
 
+  const focusInput = () => {
+    // Android's back button hides the keyboard but keeps the focus, so `focus` would do nothing.
+    if (Platform.OS === 'android' && !Keyboard.isVisible())
+      inputRef.current?.blur();
+    inputRef.current?.focus();
+  };
+  const selectText = () => inputRef.current?.setSelection(0, value.length);
+
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => inputRef.current?.focus()}
+      onPress={focusInput}
       style={[styles.row, style]}
     >
       <Text {...unitProps}>{prefix}</Text>
@@ -71,7 +87,8 @@ export function DecimalInput({
           ref={inputRef}
           variant={variant}
           inputMode="decimal"
-          selectTextOnFocus
+          selectTextOnFocus={SUPPORTS_SELECT_ON_FOCUS}
+          onFocus={SUPPORTS_SELECT_ON_FOCUS ? undefined : selectText}
           style={[StyleSheet.absoluteFill, styles.input, font]}
           {...inputProps}
         />
