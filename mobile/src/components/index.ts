@@ -1,3 +1,4 @@
+export * from './android-back';
 export * from './banner';
 export * from './button';
 export * from './button-row';

@@ -1,14 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import { type PropsWithChildren, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button, Text, Wordmark } from '../../components';
+import { Button, interceptAndroidBack, Text, Wordmark } from '../../components';
 import { MAX_OVERLAY_WIDTH, spacing, useColors } from '../../theme';
 
 /** Covers its parent in the colors of the splash screen, which precedes it at launch. */
 export function LockScreen({ children }: PropsWithChildren) {
+  useEffect(() => interceptAndroidBack(() => BackHandler.exitApp()), []);
+
   return (
     <SafeAreaView
       style={[

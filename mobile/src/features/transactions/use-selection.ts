@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+
+import { interceptAndroidBack } from '../../components';
 
 interface Selection {
   /** Null outside selection mode. */
@@ -21,15 +22,8 @@ export function useSelection(): Selection {
   // Android's back key ends the selection before it leaves the screen.
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          setSelectedIds(null);
-          return true;
-        },
-      );
-      return () => subscription.remove();
+      if (!isSelecting) return undefined;
+      return interceptAndroidBack(() => setSelectedIds(null));
     }, [isSelecting]),
   );
 
