@@ -5,14 +5,11 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing, useColors } from '../theme';
 import { ToastOutlet } from './overlays/toast';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-
-const ALL_EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
-const EDGES_ABOVE_TAB_BAR: Edge[] = ['top', 'left', 'right'];
 
 interface ScreenProps extends PropsWithChildren, Partial<ScreenHeaderProps> {
   /** Stays at the bottom, above the keyboard. */
@@ -30,11 +27,17 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps) {
+  // SafeAreaView has no insets until it is attached, so a preloaded tab would jump.
+  const insets = useSafeAreaInsets();
+  const frameStyle = {
+    backgroundColor: useColors().background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+  };
   return (
-    <SafeAreaView
-      edges={kind === 'tab' ? EDGES_ABOVE_TAB_BAR : ALL_EDGES}
-      style={[styles.fill, { backgroundColor: useColors().background }]}
-    >
+    <View style={[styles.fill, frameStyle]}>
       {/* Android draws edge to edge and does not resize, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && (
@@ -54,7 +57,7 @@ export function Screen({
         <ToastOutlet />
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 
