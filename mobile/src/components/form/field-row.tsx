@@ -1,12 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useWidthClass } from '../../theme';
 import { Icon } from '../icon';
 import { Text, type TextProps } from '../text';
 
-export function FieldError({ children, ...props }: TextProps) {
+export function FieldError({
+  children,
+  ...props
+}: TextProps & { children?: string }) {
+  // On a phone, the alert role announces nothing.
+  useEffect(() => {
+    if (children) AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
+
   return children ? (
     <Text role="alert" variant="captionStrong" color="danger" {...props}>
       {children}

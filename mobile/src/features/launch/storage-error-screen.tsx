@@ -58,8 +58,9 @@ export function StorageErrorScreen({
           />
           {isRepeated && (
             <FieldError align="center">
-              It still didn’t open.
-              {isRecoverable && ' Check that your phone has free space.'}
+              {isRecoverable
+                ? 'It still didn’t open. Check that your phone has free space.'
+                : 'It still didn’t open.'}
             </FieldError>
           )}
         </EmptyState>

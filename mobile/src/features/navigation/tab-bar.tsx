@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Target from 'lucide-react-native/icons/target';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconSource, Text, Touchable } from '../../components';
 import {
@@ -44,7 +44,8 @@ function TabButton({
   const color = isSelected ? 'action' : 'muted';
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no tab trait.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, hasEqualWidth && styles.equalWidth]}
