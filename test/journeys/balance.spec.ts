@@ -1,3 +1,4 @@
+import { DEFAULT_TODAY } from '../pages/app';
 import { addBill } from '../pages/bills';
 import { completeOnboarding } from '../pages/onboarding';
 import { addIncome, fillTransactionForm } from '../pages/transactions';
@@ -40,6 +41,33 @@ test('an overdue bill reported as already paid is not subtracted again', async (
 
   await expect(app.getByTestId('balance')).toHaveText('$900.00');
   await expect(app.getText('Rent is overdue')).toBeHidden();
+});
+
+test('an autopay bill that has not left the account is taken off the stated cash', async ({
+  app,
+}) => {
+  await addBill(app, 'Rent', '800', DEFAULT_TODAY, { isAutopay: true });
+  await app.tap('Update balance');
+  await app.getInput('In your accounts today').fill('1050');
+  await app.getCheckbox(/^Rent, due .*, already paid/).uncheck();
+  await app.save();
+
+  await expect(app.getByTestId('balance')).toHaveText('$250.00');
+});
+
+test('an expected income reported as already received is logged and not added again', async ({
+  app,
+}) => {
+  await addIncome(app, '2000', { date: '2027-03-20', note: 'Logo' });
+  await app.launch({ today: '2027-03-22' });
+  await app.tap('Update balance');
+  await app.getInput('In your accounts today').fill('3000');
+  await app.getCheckbox('Logo, expected Mar 20, already received').click();
+  await expect(app.getByTestId('breakdown-balance')).toHaveText('$2,500.00');
+  await app.save();
+
+  await expect(app.getByTestId('balance')).toHaveText('$2,500.00');
+  await expect(app.getByTestId('leftover')).toHaveText('$1,500.00');
 });
 
 test('overdue bills are paid from one list', async ({ app }) => {

@@ -1,30 +1,68 @@
 import { createGeneratedPayment } from '../bills/occurrence-rules';
-import { listUnpaidOccurrences } from '../bills/occurrences';
 import type { CalendarDate } from '../dates';
 import type { Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import type { Cents } from '../money';
+import { type Cents, sumAmounts } from '../money';
+import { sumReserves } from '../transactions/transaction';
 import { type BalanceBreakdown, getBalance } from './balance';
 import { BALANCE_CHECK_ID } from './balance-check';
+import { listUnconfirmedItems } from './unconfirmed-items';
 
 interface BalanceCheckInput {
   statedCash: Cents;
   /** True if `statedCash` leaves out the money that is set aside. */
   areSavingsElsewhere?: boolean;
+  /** Due incomes that `statedCash` already includes. */
+  receivedIncomeIds?: readonly string[];
   /** Due occurrences whose payment `statedCash` already reflects. */
   paidOccurrenceIds?: readonly string[];
+  /** Autopaid occurrences whose payment `statedCash` does not reflect yet. */
+  pendingOccurrenceIds?: readonly string[];
+}
+
+function filterByIds<Item extends { id: string }>(
+  items: readonly Item[],
+  ids: readonly string[] = [],
+): Item[] {
+  return items.filter(({ id }) => ids.includes(id));
+}
+
+/** Returns the unconfirmed items that `input` names. */
+function findAnsweredItems(
+  ledger: Ledger,
+  input: BalanceCheckInput,
+  today: CalendarDate,
+) {
+  const items = listUnconfirmedItems(ledger, today);
+  return {
+    receivedIncomes: filterByIds(items.dueIncomes, input.receivedIncomeIds),
+    paidOccurrences: filterByIds(items.dueOccurrences, input.paidOccurrenceIds),
+    pendingPayments: filterByIds(
+      items.autopaidOccurrences,
+      input.pendingOccurrenceIds,
+    ).flatMap(({ payments }) => payments),
+  };
 }
 
 /** Returns the balance that `recordBalanceCheck` would produce. */
 export function previewBalanceCheck(
   ledger: Ledger,
-  { statedCash, areSavingsElsewhere }: BalanceCheckInput,
+  input: BalanceCheckInput,
   today: CalendarDate,
 ): BalanceBreakdown {
+  const { receivedIncomes, pendingPayments } = findAnsweredItems(
+    ledger,
+    input,
+    today,
+  );
   const current = getBalance(ledger, today);
-  const savings = current.cash - current.balance;
-  const cash = areSavingsElsewhere ? statedCash + savings : statedCash;
-  return { ...current, cash, balance: cash - savings };
+  const reserveHeld = current.reserveHeld + sumReserves(receivedIncomes);
+  const savings = reserveHeld + current.goalSavings;
+  const cash =
+    input.statedCash +
+    (input.areSavingsElsewhere ? savings : 0) -
+    sumAmounts(pendingPayments);
+  return { ...current, cash, reserveHeld, balance: cash - savings };
 }
 
 export const recordBalanceCheck: Rule<BalanceCheckInput> = (
@@ -32,16 +70,9 @@ export const recordBalanceCheck: Rule<BalanceCheckInput> = (
   input,
   { today, now },
 ) => {
-  const { areSavingsElsewhere = false, paidOccurrenceIds = [] } = input;
+  const { receivedIncomes, paidOccurrences, pendingPayments } =
+    findAnsweredItems(ledger, input, today);
   const { cash } = previewBalanceCheck(ledger, input, today);
-  const payments = listUnpaidOccurrences(ledger, today)
-    .filter(({ id }) => paidOccurrenceIds.includes(id))
-    .map((occurrence) =>
-      createGeneratedPayment(occurrence, {
-        date: occurrence.dueDate,
-        postedAt: now,
-      }),
-    );
   return {
     put: [
       {
@@ -49,10 +80,26 @@ export const recordBalanceCheck: Rule<BalanceCheckInput> = (
         id: BALANCE_CHECK_ID,
         date: today,
         postedAt: now,
-        cash,
-        areSavingsElsewhere,
+        cash: cash + sumAmounts(pendingPayments),
+        areSavingsElsewhere: input.areSavingsElsewhere ?? false,
       },
-      ...payments,
+      ...receivedIncomes.map((income) => ({
+        ...income,
+        isExpected: false,
+        postedAt: now,
+      })),
+      ...paidOccurrences.map((occurrence) =>
+        createGeneratedPayment(occurrence, {
+          date: occurrence.dueDate,
+          postedAt: now,
+        }),
+      ),
+      // Posted after the check, so that they lower its cash.
+      ...pendingPayments.map((payment) => ({
+        ...payment,
+        date: today,
+        postedAt: now + 1,
+      })),
     ],
   };
 };

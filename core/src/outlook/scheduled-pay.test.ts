@@ -4,7 +4,11 @@ import {
 } from '../../../test/support/outlook-ledgers';
 import { recordBalanceCheck } from '../balance';
 import { createPaySchedule } from '../periods';
-import { findScheduledPay, listUnloggedPay } from './scheduled-pay';
+import {
+  findScheduledPay,
+  listOutstandingPay,
+  listUnloggedPay,
+} from './scheduled-pay';
 
 /** Pay dates have passed on days 1 and 8 after the balance check. */
 function createAfterTwoPayDates() {
@@ -49,3 +53,23 @@ test('a later balance check already includes the pay', () => {
 
   expect(listUnloggedDates(builder)).toEqual([]);
 });
+
+test.each([
+  ['today', 0, [getDateIn(0), getDateIn(7)]],
+  ['in a week', 7, [getDateIn(7)]],
+])(
+  'after onboarding with the next pay %s, no earlier pay is added to the stated cash',
+  (_, dayCount, expectedDates) => {
+    const { ledger, today } = createBuilder(900_00, {
+      payMode: 'schedule',
+      paySchedule: createPaySchedule('weekly', getDateIn(dayCount)),
+      usualPay: { amount: 900_00, tag: 'business' },
+    });
+    const outstandingPay = listOutstandingPay(ledger, {
+      start: today,
+      end: getDateIn(7),
+    });
+
+    expect(outstandingPay.map(({ date }) => date)).toEqual(expectedDates);
+  },
+);

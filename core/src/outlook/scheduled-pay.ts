@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { clamp, range } from 'es-toolkit/math';
 
 import { findBalanceCheck } from '../balance/balance';
 import { sliceByDate } from '../collections';
@@ -6,10 +6,11 @@ import {
   addDays,
   type CalendarDate,
   type DateRange,
+  expandRange,
   getLaterDate,
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { sumAmounts } from '../money';
+import { type Cents, sumAmounts } from '../money';
 import { type DatedAmount } from '../periods/income-projection';
 import { getPaySequence } from '../periods/pay-schedule';
 import { getActiveSchedule, getCurrentPeriod } from '../periods/periods';
@@ -41,37 +42,87 @@ export function listScheduledPayDates(
   ).map(sequence.getDate);
 }
 
+/**
+ * Returns the first date whose pay the cash can lack. A balance update asks about
+ * the pay of its day. Onboarding does not, but it asks for the next pay date.
+ */
+function getFirstUncountedDate(
+  ledger: Ledger,
+  today: CalendarDate,
+): CalendarDate {
+  const { firstUseDate, paySchedule } = ledger.settings;
+  const date = findBalanceCheck(ledger)?.date ?? firstUseDate ?? today;
+  const isPaid = date === firstUseDate && date !== paySchedule?.anchorDate;
+  return isPaid ? addDays(date, 1) : date;
+}
+
+/** Returns the total of the incomes in `dateRange` that can be the usual pay. */
+function sumLoggedPay(
+  { settings, transactions }: Ledger,
+  dateRange: DateRange,
+  today: CalendarDate,
+): Cents {
+  return sumAmounts(
+    sliceByDate(listIncomes(transactions), dateRange).filter(
+      (income) =>
+        income.tag === settings.usualPay?.tag &&
+        !isLateIncome(income, today) &&
+        !isExtraIncome(income),
+    ),
+  );
+}
+
 /** Returns the net usual pay of each pay date, less the income already logged for it. */
 export function listOutstandingPay(
-  { settings, transactions }: Ledger,
+  ledger: Ledger,
   { start: today, end }: DateRange,
 ): DatedAmount[] {
+  const { settings } = ledger;
   const usualPay = getActiveUsualPay(settings);
   if (!usualPay) return [];
 
-  const sumLoggedPay = (payDate: CalendarDate) => {
-    const incomes = sliceByDate(listIncomes(transactions), {
-      start: addDays(payDate, -PAY_DATE_TOLERANCE_DAYS),
-      end: addDays(payDate, PAY_DATE_TOLERANCE_DAYS),
-    }).filter(
-      (income) =>
-        income.tag === usualPay.tag &&
-        !isLateIncome(income, today) &&
-        !isExtraIncome(income),
-    );
-    return sumAmounts(incomes);
-  };
-
-  return listScheduledPayDates(settings, { start: today, end })
-    .map((date) => ({
-      date,
-      amount: splitIncome({
-        amount: usualPay.amount - sumLoggedPay(date),
+  const start = getLaterDate(today, getFirstUncountedDate(ledger, today));
+  return listScheduledPayDates(settings, { start, end })
+    .map((date) => {
+      const payRange = expandRange(
+        { start: date, end: date },
+        PAY_DATE_TOLERANCE_DAYS,
+      );
+      const { net } = splitIncome({
+        amount: usualPay.amount - sumLoggedPay(ledger, payRange, today),
         tag: usualPay.tag,
         reserveRate: settings.reserveRate,
-      }).net,
-    }))
+      });
+      return { date, amount: net };
+    })
     .filter(({ amount }) => amount > 0);
+}
+
+/** Returns the net part of the next usual pay that arrived in `period`, on top of the period's own. */
+export function getEarlyPay(ledger: Ledger, period: DateRange): Cents {
+  const { settings } = ledger;
+  const usualPay = getActiveUsualPay(settings);
+  const nextDay = addDays(period.end, 1);
+  const [payDate] = listScheduledPayDates(settings, {
+    start: nextDay,
+    end: nextDay,
+  });
+  if (!usualPay || !payDate) return 0;
+
+  const lastDays = {
+    ...period,
+    start: addDays(payDate, -PAY_DATE_TOLERANCE_DAYS),
+  };
+  const surplus = sumLoggedPay(ledger, period, payDate) - usualPay.amount;
+  const maxAmount = Math.min(
+    usualPay.amount,
+    sumLoggedPay(ledger, lastDays, payDate),
+  );
+  return splitIncome({
+    amount: clamp(surplus, 0, maxAmount),
+    tag: usualPay.tag,
+    reserveRate: settings.reserveRate,
+  }).net;
 }
 
 interface ScheduledPay extends DatedAmount {
@@ -90,18 +141,20 @@ export function listUnloggedPay(
   const usualPay = getActiveUsualPay(settings);
   if (!usualPay) return [];
 
-  const checkDate =
-    findBalanceCheck(ledger)?.date ?? settings.firstUseDate ?? end;
-  const latestPay = sliceByDate(listIncomes(transactions), { end })
-    .filter(({ tag }) => tag === usualPay.tag)
-    .at(-1);
-  const loggedThrough = latestPay
-    ? getLaterDate(checkDate, addDays(latestPay.date, PAY_DATE_TOLERANCE_DAYS))
-    : checkDate;
-  return listScheduledPayDates(settings, {
-    start: addDays(loggedThrough, 1),
-    end,
-  }).map((date) => ({ ...usualPay, date }));
+  const firstDate = getFirstUncountedDate(ledger, end);
+  const latestPay = sliceByDate(listIncomes(transactions), { end }).findLast(
+    ({ tag }) => tag === usualPay.tag,
+  );
+  const start = latestPay
+    ? getLaterDate(
+        firstDate,
+        addDays(latestPay.date, PAY_DATE_TOLERANCE_DAYS + 1),
+      )
+    : firstDate;
+  return listScheduledPayDates(settings, { start, end }).map((date) => ({
+    ...usualPay,
+    date,
+  }));
 }
 
 /** Returns the usual pay of the current and the next period, or null if none is set. */

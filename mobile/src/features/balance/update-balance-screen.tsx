@@ -1,29 +1,18 @@
 import {
   findBalanceCheck,
-  formatDate,
-  listUnpaidOccurrences,
   previewBalanceCheck,
   recordBalanceCheck,
-  signedAmountInputSchema,
 } from '@ebbwise/core';
-import { xor } from 'es-toolkit/array';
-import { useController, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { useWatch } from 'react-hook-form';
 
 import {
   AmountField,
-  Checkbox,
-  Footnote,
   FormScreen,
-  ListRow,
   RowGroup,
-  Section,
   SwitchField,
-  useMoney,
   useSchemaForm,
 } from '../../components';
 import {
-  createLedgerSelector,
   selectBalance,
   useAppSelector,
   useLedger,
@@ -31,15 +20,12 @@ import {
 } from '../../store';
 import { useCommit } from '../saving';
 import { BalanceBreakdownCard } from './balance-breakdown-card';
+import { balanceFormSchema } from './balance-form';
 import { OverdrawnField } from './overdrawn-field';
-
-const balanceFormSchema = z.object({
-  statedCash: signedAmountInputSchema,
-  areSavingsElsewhere: z.boolean(),
-  paidOccurrenceIds: z.array(z.string()),
-});
-
-const selectDueOccurrences = createLedgerSelector(listUnpaidOccurrences);
+import {
+  AlreadyPaidSection,
+  AlreadyReceivedSection,
+} from './unconfirmed-sections';
 
 export function UpdateBalanceScreen() {
   const commit = useCommit();
@@ -49,24 +35,22 @@ export function UpdateBalanceScreen() {
   const form = useSchemaForm(balanceFormSchema, {
     statedCash: '',
     areSavingsElsewhere: findBalanceCheck(ledger)?.areSavingsElsewhere ?? false,
+    receivedIncomeIds: [],
     paidOccurrenceIds: [],
+    pendingOccurrenceIds: [],
   });
   const { control } = form;
-  const [cashText, areSavingsElsewhere] = useWatch({
-    control,
-    name: ['statedCash', 'areSavingsElsewhere'],
-  });
-  const { data: statedCash } = signedAmountInputSchema.safeParse(cashText);
-  const breakdown =
-    statedCash === undefined
-      ? currentBalance
-      : previewBalanceCheck(ledger, { statedCash, areSavingsElsewhere }, today);
+
+  const { data: input } = balanceFormSchema.safeParse(useWatch({ control }));
+  const breakdown = input
+    ? previewBalanceCheck(ledger, input, today)
+    : currentBalance;
 
   return (
     <FormScreen
       title="Update balance"
       form={form}
-      onSubmit={(input) => commit(recordBalanceCheck, input)}
+      onSubmit={(output) => commit(recordBalanceCheck, output)}
     >
       <AmountField
         control={control}
@@ -76,6 +60,8 @@ export function UpdateBalanceScreen() {
         isLead
         autoFocus
       />
+      {/* First, so that the keyboard does not hide it: left unanswered, it can count an income twice. */}
+      <AlreadyReceivedSection />
       <BalanceBreakdownCard breakdown={breakdown} />
       <RowGroup>
         <SwitchField
@@ -88,42 +74,5 @@ export function UpdateBalanceScreen() {
       </RowGroup>
       <AlreadyPaidSection />
     </FormScreen>
-  );
-}
-
-function AlreadyPaidSection() {
-  const money = useMoney();
-  const today = useToday();
-  const dueOccurrences = useAppSelector(selectDueOccurrences);
-  const { field } = useController<
-    z.input<typeof balanceFormSchema>,
-    'paidOccurrenceIds'
-  >({ name: 'paidOccurrenceIds' });
-  if (dueOccurrences.length === 0) return null;
-
-  return (
-    <Section title="Already paid any of these?">
-      <RowGroup>
-        {dueOccurrences.map(({ id, name, dueDate, amount }) => (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={`Due ${formatDate(dueDate, today)}`}
-            value={money.format(amount)}
-            leading={
-              <Checkbox
-                label={`${name}, due ${formatDate(dueDate, today)}, already paid`}
-                isChecked={field.value.includes(id)}
-                onChange={() => field.onChange(xor(field.value, [id]))}
-              />
-            }
-          />
-        ))}
-      </RowGroup>
-      <Footnote>
-        Check the bills that have left your account, so they aren’t taken off
-        twice.
-      </Footnote>
-    </Section>
   );
 }

@@ -2,6 +2,7 @@ import {
   type CalendarDate,
   CATEGORY_LABELS,
   countDaysBetween,
+  type Draft,
   isLateIncome,
   type MoneyFormatter,
   type Transaction,
@@ -13,7 +14,7 @@ export function getTransactionTitle({
   note,
   kind,
   categoryId,
-}: Transaction): string {
+}: Draft<Transaction>): string {
   if (note) return note;
   if (categoryId) return CATEGORY_LABELS[categoryId];
   return kind === 'income' ? 'Income' : 'Expense';
