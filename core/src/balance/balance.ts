@@ -13,6 +13,7 @@ import {
   type CashMovement,
   isIncludedInCheck,
 } from './balance-check';
+import { getCashAtCheck } from './check-cash';
 
 export interface BalanceBreakdown {
   cash: Cents;
@@ -65,14 +66,15 @@ function getCash(ledger: Ledger, date: CalendarDate): Cents {
 
   const isIncluded = (movement: CashMovement) =>
     isIncludedInCheck(check, movement);
+  const cashAtCheck = getCashAtCheck(ledger, check);
   return date < check.date
-    ? check.cash -
+    ? cashAtCheck -
         sumMovements(
           ledger,
           { start: addDays(date, 1), end: check.date },
           isIncluded,
         )
-    : check.cash +
+    : cashAtCheck +
         sumMovements(
           ledger,
           { start: check.date, end: date },

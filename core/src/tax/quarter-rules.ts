@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import { findBalanceCheck, isIncludedInCheck } from '../balance';
-import { type CalendarDate, getEarlierDate } from '../dates';
+import { getBalance } from '../balance/balance';
+import { type CalendarDate, getEarlierDate, MAX_DATE } from '../dates';
 import type { Change, Draft, Rule } from '../ledger/change';
 import { applyRecords, type Ledger } from '../ledger/ledger';
 import type { Timestamp } from '../ledger/record';
@@ -75,7 +75,7 @@ export function deleteTaxPayment(ledger: Ledger, id: string): Change {
 
 export interface PaymentFunding {
   fromReserve: Cents;
-  /** The payment's signed effect on the balance. It is positive if a balance check already includes it. */
+  /** The payment's signed effect on the balance. It can be positive if a balance check already includes it. */
   balanceChange: Cents;
 }
 
@@ -87,17 +87,21 @@ export function previewTaxPayment(
 ): PaymentFunding {
   const payment: TaxPayment = {
     ...createPaymentDraft(ledger, input, now),
-    createdAt: now,
+    createdAt: findTaxPayment(ledger, input.id)?.createdAt ?? now,
     updatedAt: now,
   };
-  const draw = listReserveMovements(
-    applyRecords(ledger, [payment]),
-    payment.taxYear,
-  ).find(({ event }) => event.id === payment.id);
+  const unpaidLedger = {
+    ...ledger,
+    taxPayments: ledger.taxPayments.filter(({ id }) => id !== payment.id),
+  };
+  const paidLedger = applyRecords(unpaidLedger, [payment]);
+  const draw = listReserveMovements(paidLedger, payment.taxYear).find(
+    ({ event }) => event.id === payment.id,
+  );
   const fromReserve = Math.abs(draw?.amount ?? 0);
-  const check = findBalanceCheck(ledger);
   const cashSpent =
-    check && isIncludedInCheck(check, payment) ? 0 : getPaymentTotal(payment);
+    getBalance(unpaidLedger, MAX_DATE).cash -
+    getBalance(paidLedger, MAX_DATE).cash;
   return { fromReserve, balanceChange: fromReserve - cashSpent };
 }
 
