@@ -1,6 +1,10 @@
 import { addBill, getOccurrenceRows, openBill } from '../pages/bills';
 import { completeOnboarding } from '../pages/onboarding';
-import { addExpense, getTransactionRows } from '../pages/transactions';
+import {
+  addExpense,
+  fillTransactionForm,
+  getTransactionRows,
+} from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
 
 test.beforeEach(({ app }) => completeOnboarding(app));
@@ -85,5 +89,16 @@ test.describe('with rent of 800 due in the period', () => {
     await expect(app.getByTestId('period-card')).not.toContainText(
       'other spending',
     );
+  });
+
+  test('a second installment joins the first', async ({ app }) => {
+    await addExpense(app, '500', { bill: 'Rent' });
+    await app.tap('Add transaction');
+    await app.getRadio('Expense').click();
+    await fillTransactionForm(app, '300', { bill: 'Rent' });
+    await expect(app.getText('Adds to the payment for')).toBeVisible();
+    await app.save();
+
+    await expect(app.getByTestId('period-bills')).toHaveText('−$800.00');
   });
 });

@@ -59,6 +59,33 @@ test('resuming does not bring back the paused periods', () => {
   ]);
 });
 
+test('resuming does not bring back a date of this period that passed during the pause', () => {
+  const builder = createLedgerWithRent('2027-02-15');
+  builder.addBill(800_00, '2027-02-15', { id: 'rent', isActive: false });
+  builder.today = '2027-02-20';
+  const { firstDue } = getUpcomingTerms(
+    builder.ledger,
+    builder.ledger.bills[0],
+    builder.today,
+  );
+  builder.addBill(800_00, firstDue, { id: 'rent' });
+
+  expect(listDue(builder)).toEqual([['2027-03-15', 800_00]]);
+});
+
+test('pausing and resuming at once keeps an overdue date', () => {
+  const builder = createLedgerWithRent('2027-02-05');
+  builder.addBill(800_00, '2027-02-05', { id: 'rent', isActive: false });
+  const { firstDue } = getUpcomingTerms(
+    builder.ledger,
+    builder.ledger.bills[0],
+    builder.today,
+  );
+  builder.addBill(800_00, firstDue, { id: 'rent' });
+
+  expect(listDue(builder, '2027-02-28')).toEqual([['2027-02-05', 800_00]]);
+});
+
 test('resuming an autopay bill does not bring back a date that passed in this period', () => {
   const builder = createLedgerWithRent('2027-03-05');
   const autopayRent = { id: 'rent', isAutopay: true };

@@ -1,7 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import { type CalendarDate, calendarDateSchema } from '../dates';
+import {
+  type CalendarDate,
+  calendarDateSchema,
+  toCalendarDate,
+} from '../dates';
 import { type Change, isAutomaticRecord, type Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { amountInputSchema } from '../money';
@@ -45,20 +49,23 @@ function getTermsFrom(bill: Bill, cycle: number): BillTerms {
 
 /**
  * An edit reaches back to the start of the current period and no further. It
- * skips due dates that passed with autopay paused, or resuming would pay them.
+ * skips due dates that passed during a pause, or resuming would make them due.
  */
 function findFirstEditableCycle(
   ledger: Ledger,
   bill: Bill,
   today: CalendarDate,
 ): number {
-  const isAutopayPaused = (cycle: number) => {
-    const { isAutopay, isActive } = getTermsFrom(bill, cycle);
-    return isAutopay && !isActive;
-  };
   const upcomingCycle = findCycleFrom(bill, today);
+  const hasDueDateSinceEdit =
+    findCycleFrom(bill, toCalendarDate(bill.updatedAt)) < upcomingCycle;
+  // After a shorter pause an overdue date returns, unless autopay would pay it.
+  const staysPaused = (cycle: number) => {
+    const { isAutopay, isActive } = getTermsFrom(bill, cycle);
+    return !isActive && (hasDueDateSinceEdit || isAutopay);
+  };
   let cycle = findCycleFrom(bill, getCurrentPeriod(ledger, today).start);
-  while (cycle < upcomingCycle && isAutopayPaused(cycle)) cycle += 1;
+  while (cycle < upcomingCycle && staysPaused(cycle)) cycle += 1;
   return cycle;
 }
 

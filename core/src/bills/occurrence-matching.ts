@@ -3,20 +3,56 @@ import { range } from 'es-toolkit/math';
 
 import { type CalendarDate, countDaysBetween } from '../dates';
 import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../money';
 import type { Transaction } from '../transactions/transaction';
 import { findCycleFrom } from './bill-schedule';
-import { findBill, findOccurrence, type Occurrence } from './occurrences';
+import {
+  findBill,
+  findOccurrence,
+  findPlannedOccurrence,
+  type Occurrence,
+} from './occurrences';
 import { isGeneratedPayment } from './payments';
 
 const SEARCH_RADIUS_CYCLES = 12;
 
+interface BillExpense {
+  billId: string | null;
+  date: CalendarDate;
+  amount: Cents;
+}
+
+/** True if an expense was linked to `occurrence`, as opposed to generated for it. */
+function hasLinkedExpense({ payments }: Occurrence): boolean {
+  return !payments.every(isGeneratedPayment);
+}
+
+/** True if `amount` fits in what the expenses linked to `occurrence` leave of its planned amount. */
+function acceptsInstallment(
+  ledger: Ledger,
+  occurrence: Occurrence,
+  amount: Cents,
+): boolean {
+  const plannedAmount = findPlannedOccurrence(ledger, occurrence)?.amount ?? 0;
+  return (
+    hasLinkedExpense(occurrence) && occurrence.amount + amount <= plannedAmount
+  );
+}
+
+function findNearest(occurrences: readonly Occurrence[], date: CalendarDate) {
+  return minBy(occurrences, ({ dueDate }) =>
+    Math.abs(countDaysBetween(date, dueDate)),
+  );
+}
+
 /**
- * Returns the occurrence of `billId` that an expense on `date` settles: the one
- * that `existing` already pays, else the nearest that no hand-entered expense pays.
+ * Returns the occurrence that an expense settles: the one that `existing` already
+ * pays, else an adjacent one that is paid in part, else the nearest. If another
+ * expense pays the nearest, it is the nearest unpaid one.
  */
 export function findOccurrenceToSettle(
   ledger: Ledger,
-  { billId, date }: { billId: string | null; date: CalendarDate },
+  { billId, date, amount }: BillExpense,
   existing?: Transaction,
 ): Occurrence | undefined {
   // A generated payment's id is derived from its link, so it cannot be relinked.
@@ -37,11 +73,19 @@ export function findOccurrenceToSettle(
     .flatMap(
       (cycle) => findOccurrence(ledger, { billId: bill.id, cycle }) ?? [],
     )
-    .filter(
-      ({ status, payments }) =>
-        status !== 'skipped' && payments.every(isGeneratedPayment),
-    );
-  return minBy(candidates, ({ dueDate }) =>
-    Math.abs(countDaysBetween(date, dueDate)),
+    .filter(({ status }) => status !== 'skipped');
+
+  const partlyPaid = candidates.find(
+    (occurrence) =>
+      [nextCycle - 1, nextCycle].includes(occurrence.cycle) &&
+      acceptsInstallment(ledger, occurrence, amount),
+  );
+  if (partlyPaid) return partlyPaid;
+
+  const nearest = findNearest(candidates, date);
+  if (!nearest || !hasLinkedExpense(nearest)) return nearest;
+  return findNearest(
+    candidates.filter(({ status }) => status === 'unpaid'),
+    date,
   );
 }

@@ -18,13 +18,15 @@ import {
   type Occurrence,
 } from './occurrences';
 import {
+  type BillLink,
   getGeneratedPaymentKey,
   isGeneratedPayment,
   toBillLink,
 } from './payments';
 
 export function createGeneratedPayment(
-  occurrence: Occurrence,
+  occurrence: BillLink &
+    Pick<Occurrence, 'amount' | 'tag' | 'categoryId' | 'name'>,
   timing: Pick<Transaction, 'date' | 'postedAt'>,
 ): Draft<Transaction> {
   const { amount, tag, categoryId, name } = occurrence;

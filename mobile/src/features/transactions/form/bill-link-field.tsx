@@ -1,4 +1,5 @@
 import {
+  amountInputSchema,
   findBill,
   findOccurrenceToSettle,
   formatDate,
@@ -18,23 +19,39 @@ import { useTransactionForm } from './use-transaction-form';
 
 const LABEL = 'Pays a bill';
 
+function describeEffect(otherPayment: Transaction | undefined): string {
+  if (!otherPayment) return 'Settles';
+  return isGeneratedPayment(otherPayment)
+    ? 'Replaces the payment for'
+    : 'Adds to the payment for';
+}
+
 export function BillLinkField({ existing }: { existing?: Transaction }) {
   const ledger = useLedger();
   const today = useToday();
   const textAlign = useValueAlignment();
   const { control, getValues, setValue, clearErrors } = useTransactionForm();
-  const [billId, date] = useWatch({ control, name: ['billId', 'date'] });
-  const occurrence = findOccurrenceToSettle(ledger, { billId, date }, existing);
+  const [billId, date, amountText] = useWatch({
+    control,
+    name: ['billId', 'date', 'amount'],
+  });
+  // Until an amount is typed, the expense is taken to pay the bill in full.
+  const amount = amountInputSchema.safeParse(amountText).data ?? Infinity;
+  const occurrence = findOccurrenceToSettle(
+    ledger,
+    { billId, date, amount },
+    existing,
+  );
 
   const describeLink = () => {
     if (!occurrence)
       return billId
         ? 'This bill has nothing left to pay, so it won’t be linked.'
         : undefined;
-    const isReplacing = occurrence.payments.some(
+    const otherPayment = occurrence.payments.find(
       ({ id }) => id !== existing?.id,
     );
-    return `${isReplacing ? 'Replaces the payment for' : 'Settles'} the one due ${formatDate(occurrence.dueDate, today)}.`;
+    return `${describeEffect(otherPayment)} the one due ${formatDate(occurrence.dueDate, today)}.`;
   };
 
   const copyBillDetails = (selectedId: string | null) => {
