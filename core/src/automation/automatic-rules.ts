@@ -1,6 +1,7 @@
 import { removeObsoletePayments } from '../bills/obsolete-payments';
 import { payAutopayBills } from '../bills/occurrence-rules';
 import { closeEndedPeriods } from '../goals/close-rules';
+import { rollBackReopenedCloses } from '../goals/reopened-periods';
 import { mergeInvoiceDeposits } from '../invoices/invoice-review';
 import type { Rule } from '../ledger/change';
 import { reconcileInvoicePayouts } from '../statements/review/invoice-payouts';
@@ -17,5 +18,6 @@ export const AUTOMATIC_RULES: readonly Rule<undefined>[] = [
   throttleRewrites(payAutopayBills),
   mergeInvoiceDeposits,
   reconcileInvoicePayouts,
+  rollBackReopenedCloses,
   throttleRewrites(closeEndedPeriods),
 ];

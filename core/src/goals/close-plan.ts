@@ -13,6 +13,7 @@ import {
 } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
+import { getEarlyPay } from '../outlook/scheduled-pay';
 import { type PeriodSummary, summarizePeriod } from '../periods/leftover';
 import { isReceivedIncome } from '../transactions/transaction';
 import { allocateLeftover, type GoalClaim } from './allocation';
@@ -172,13 +173,15 @@ export function planCloses(
       ? getEarlierTotal(storedLedger, previousClose, today)
       : 0;
     reservedTotal -= earlierTotal;
-    const availableToday = balances.current - plannedTotal - reservedTotal;
-    const availableAtEnd = (balances.atEnds[index] ?? 0) - plannedTotal;
+    const balanceAtEnd = (balances.atEnds[index] ?? 0) - plannedTotal;
+    // Pay that came early has to cover the next period.
+    const availableAtEnd = balanceAtEnd - getEarlyPay(ledger, range);
     // A late close cannot take money that has been spent since its last day.
-    const available =
+    const availableToday =
       range.end < today
-        ? Math.min(availableAtEnd, availableToday)
-        : availableAtEnd;
+        ? balances.current - plannedTotal - reservedTotal
+        : Infinity;
+    const available = Math.min(availableAtEnd, availableToday);
     // That spending does not take back what the goals received before it.
     // After a later balance check, availableAtEnd includes any that was not logged.
     const protectedTotal =
@@ -205,7 +208,7 @@ export function planCloses(
       allocatedOn,
       allocations,
       total,
-      resultingBalance: available - total,
+      resultingBalance: Math.min(balanceAtEnd, availableToday) - total,
       shares,
       earlierTotal,
       isLimitedByCurrentBalance:

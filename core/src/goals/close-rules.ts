@@ -1,5 +1,6 @@
 import { dropWhile } from 'es-toolkit/array';
 
+import { isGeneratedPayment } from '../bills/payments';
 import { compareStrings } from '../collections';
 import {
   addDays,
@@ -11,6 +12,7 @@ import {
 import {
   type Change,
   type Draft,
+  isAutomaticRecord,
   mergeChanges,
   type Rule,
   type RuleContext,
@@ -92,6 +94,20 @@ function listRevisedCloses(
   });
 }
 
+/** Counts additions and deletions. Omits autopay, which a device writes without syncing. */
+function countTransactionChanges({ transactions, tombstones }: Ledger): number {
+  const additions = transactions.filter(
+    (transaction) =>
+      !(isAutomaticRecord(transaction) && isGeneratedPayment(transaction)),
+  );
+  const deletions = [...tombstones.values()].filter(
+    (tombstone) =>
+      tombstone.type === 'transaction' && !isAutomaticRecord(tombstone),
+  );
+  // Each deleted transaction was also added.
+  return additions.length + 2 * deletions.length;
+}
+
 /**
  * Closes every period that has ended, oldest first, within both limits. A stale
  * close runs again, unless its money has since been taken out or spent.
@@ -113,6 +129,7 @@ export function closeEndedPeriods(
 
   const plans = planCloses(ledger, ranges, { today, previousCloses });
   const revisedCloses = listRevisedCloses(previousCloses, plans);
+  const isManualMode = !getActiveSchedule(ledger.settings);
   const drafts = plans.map((plan) => {
     const { range, shares, earlierTotal } = plan;
     const previous = previousCloses.find(({ date }) => date === range.start);
@@ -123,6 +140,9 @@ export function closeEndedPeriods(
         postedAt: previous?.postedAt ?? now,
         status: 'automatic',
       }),
+      isEndedByIncome: previous
+        ? (previous.isEndedByIncome ?? false)
+        : isManualMode,
       shares,
       knownImports: getKnownImports(ledger, plan, today),
       ...(isRevised && { revisedAt: now, earlierTotal }),
@@ -142,8 +162,8 @@ export function closeEndedPeriods(
       restoreCloseNotice(ledger, revisedCloses),
     ]),
     isAutomatic: true,
-    // A device that is behind on sync has fewer transactions, so its close loses.
-    automaticStamp: ledger.transactions.length,
+    // A device that is behind on sync has seen fewer changes, so its close loses.
+    automaticStamp: countTransactionChanges(ledger),
   };
 }
 

@@ -69,6 +69,8 @@ export const periodCloseSchema = createRecordSchema('periodClose', {
   allocatedOn: calendarDateSchema,
   postedAt: timestampSchema,
   status: z.enum(['automatic', 'manual', 'undone']),
+  /** True for an automatic close in Manual mode, where the next income ends a period. */
+  isEndedByIncome: z.boolean().optional(),
   /** No other close may use these incomes, even if their dates change. */
   incomeIds: z.array(z.string()),
   /** The figures that the allocations were computed from. */

@@ -6,6 +6,7 @@ import {
 import { createLedger } from '../ledger';
 import { createPaySchedule } from '../periods';
 import { updateSettings } from '../settings';
+import { deleteTransaction } from '../transactions';
 import { listGoalStates } from './goal-states';
 
 /** Builders generate equal ids for equal steps, so two of these start in sync. */
@@ -48,6 +49,31 @@ test('the close of the device that knows more transactions wins', () => {
   openAppOn(stale, '2027-03-20');
 
   expect(getSavedAfterMerge(current, stale)).toBe(500_00);
+});
+
+test('autopay payments do not make the close of an idle device win', () => {
+  const [current, stale] = [createDevice(), createDevice()];
+  for (const device of [current, stale])
+    device.addBill(100_00, '2027-03-09', {
+      recurrence: 'biweekly',
+      isAutopay: true,
+    });
+  current.addIncome(300_00);
+  openAppOn(current, '2027-03-08');
+  openAppOn(stale, '2027-04-10');
+
+  expect(getSavedAfterMerge(current, stale)).toBe(500_00);
+});
+
+test('the close of the device that has seen a deletion wins', () => {
+  const [current, stale] = [createDevice(), createDevice()];
+  for (const device of [current, stale])
+    device.addIncome(700_00, { id: 'duplicate' });
+  current.commit(deleteTransaction, 'duplicate');
+  openAppOn(current, '2027-03-08');
+  openAppOn(stale, '2027-03-20');
+
+  expect(getSavedAfterMerge(current, stale)).toBe(350_00);
 });
 
 test('a deposit and a close on two devices do not pass the target together', () => {
