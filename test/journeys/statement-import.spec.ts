@@ -38,7 +38,9 @@ test('a statement is sorted by payee, summarized and saved with a new bill', asy
   await expect(app.getByTestId('import-income')).toHaveText('$10,000.00');
   await expect(app.getByTestId('import-taxPayments')).toHaveText('$900.00');
   await expect(app.getText('$2,500.00 set aside for tax')).toBeVisible();
-  await expect(app.getByTestId('balance-after-import')).toHaveText('$2,134.03');
+  // The file leaves $2,134.03, and March's rent of $1,650 has fallen due since.
+  await expect(app.getText('Their payments due since this file')).toBeVisible();
+  await expect(app.getByTestId('balance-after-import')).toHaveText('$484.03');
 
   await confirmImport(app);
   await app.tap('Done');

@@ -16,6 +16,7 @@ export * from './review/decisions';
 export type { ImportEntry } from './review/entries';
 export { listTreatments, type PayeeGroup } from './review/groups';
 export type { Match } from './review/match-candidates';
+export * from './review/payment-quarters';
 export * from './review/review-statement';
 export * from './saving/plan-import';
 export * from './saving/summarize-import';

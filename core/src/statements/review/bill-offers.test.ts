@@ -79,19 +79,30 @@ test('a charge whose bill was accepted and then deleted is not offered again', (
   expect(listOffers(STREAMING)).toEqual([]);
 });
 
-test('an accepted offer has its past charges paid and nothing overdue', () => {
+function acceptOffer() {
   importText(builder, createBankCsv(...STREAMING), ({ billOffers }) => ({
     acceptedBillIds: new Set([billOffers[0].id]),
   }));
-  const occurrences = listOccurrences(builder.ledger, {
+  return listOccurrences(builder.ledger, {
     start: '2026-01-01',
     end: '2026-12-31',
-  });
-  expect(
-    occurrences.map(({ dueDate, status }) => `${dueDate} ${status}`),
-  ).toEqual([
+  }).map(({ dueDate, status }) => `${dueDate} ${status}`);
+}
+
+test('an accepted offer is paid through today, past the end of its statement', () => {
+  expect(acceptOffer()).toEqual([
     '2026-08-12 paid',
     '2026-09-12 paid',
+    '2026-10-13 paid',
+    '2026-11-13 paid',
+    '2026-12-13 unpaid',
+  ]);
+});
+
+test('an accepted offer skips a due date whose expense is already in the ledger', () => {
+  builder.addExpense(15_49, { date: '2026-11-12' });
+
+  expect(acceptOffer().slice(2)).toEqual([
     '2026-10-13 paid',
     '2026-12-13 unpaid',
   ]);

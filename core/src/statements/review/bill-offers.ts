@@ -1,19 +1,22 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, takeRightWhile } from 'es-toolkit/array';
 
 import type { Bill, BillTerms, Recurrence } from '../../bills/bill';
 import { getScheduledDate } from '../../bills/bill-schedule';
 import { type BillLink, indexPayments } from '../../bills/payments';
+import { sliceByDate } from '../../collections';
 import {
   type CalendarDate,
   countDaysBetween,
+  expandRange,
   getDayOfMonth,
 } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
 import type { Cents } from '../../money';
-import { listGaps } from '../../periods/income-projection';
+import { type DatedAmount, listGaps } from '../../periods/income-projection';
 import { hashText } from '../text';
 import type { ImportEntry } from './entries';
 import type { PayeeGroup } from './groups';
+import { POSTING_DELAY_DAYS } from './imported-rows';
 import { listDistinctiveWords } from './payee';
 
 /** A recurring charge that can become a bill. */
@@ -27,6 +30,8 @@ export interface BillOffer {
   terms: BillTerms[];
   /** By entry id: the past occurrence that each charge pays. */
   billLinks: Map<string, BillLink>;
+  /** The occurrences after the last charge that have already fallen due. */
+  autopaidLinks: BillLink[];
 }
 
 /** Weekly shopping is regular too, so short cadences need more charges and a fixed amount. */
@@ -73,7 +78,34 @@ function findCadence(charges: readonly ImportEntry[], latestAmount: Cents) {
   );
 }
 
+/** Returns the due dates of `terms` after its first, through `today`. */
+function listPassedDates(
+  terms: BillTerms,
+  today: CalendarDate,
+): CalendarDate[] {
+  const dates: CalendarDate[] = [];
+  for (let cycle = 1; getScheduledDate(terms, cycle) <= today; cycle++)
+    dates.push(getScheduledDate(terms, cycle));
+  return dates;
+}
+
+/** True if an expense near `date` differs from `amount` by no more than the fraction `tolerance`. */
+function hasSimilarExpense(
+  { transactions }: Ledger,
+  { date, amount }: DatedAmount,
+  tolerance: number,
+): boolean {
+  const range = expandRange({ start: date, end: date }, POSTING_DELAY_DAYS);
+  return sliceByDate(transactions, range).some(
+    (expense) =>
+      expense.kind === 'expense' &&
+      !expense.billLink &&
+      Math.abs(expense.amount - amount) <= amount * tolerance,
+  );
+}
+
 function createOffer(
+  ledger: Ledger,
   group: PayeeGroup,
   charges: readonly ImportEntry[],
   { today, statementEnd }: OfferContext,
@@ -104,11 +136,13 @@ function createOffer(
   });
   const pastTerms = createTerms(first);
   const latestTerms = createTerms(latest);
-  // Due dates between the statement's end and today are skipped: nothing shows that they were paid.
-  let cycle = 1;
-  while (getScheduledDate(latestTerms, cycle) <= today) cycle += 1;
-  const nextDue = getScheduledDate(latestTerms, cycle);
-
+  const passedDates = listPassedDates(latestTerms, today);
+  // An expense that is already in the ledger must not be paid a second time.
+  const autopaidDates = takeRightWhile(
+    passedDates,
+    (date) => !hasSimilarExpense(ledger, { date, amount }, cadence.tolerance),
+  );
+  const nextDue = getScheduledDate(latestTerms, passedDates.length + 1);
   const id = `bill:${hashText(group.id)}:${amount}`;
   return {
     id,
@@ -118,7 +152,11 @@ function createOffer(
     nextDue,
     terms: [
       pastTerms,
-      { ...latestTerms, firstCycle: charges.length, firstDue: nextDue },
+      {
+        ...latestTerms,
+        firstCycle: charges.length,
+        firstDue: autopaidDates[0] ?? nextDue,
+      },
     ],
     billLinks: new Map(
       charges.map((charge, index) => [
@@ -126,6 +164,11 @@ function createOffer(
         { billId: id, cycle: index, dueDate: charge.date },
       ]),
     ),
+    autopaidLinks: autopaidDates.map((dueDate, index) => ({
+      billId: id,
+      cycle: charges.length + index,
+      dueDate,
+    })),
   };
 }
 
@@ -137,22 +180,26 @@ function isBillForGroup({ name }: Bill, group: PayeeGroup): boolean {
 
 /** Returns the recurring charges of `group` that no existing bill stands for. */
 export function listBillOffers(
-  { bills, transactions }: Ledger,
+  ledger: Ledger,
   group: PayeeGroup,
   context: OfferContext,
 ): BillOffer[] {
   if (group.kind !== 'expense') return [];
-  const wholeGroupOffer = createOffer(group, group.entries, context);
+  const wholeGroupOffer = createOffer(ledger, group, group.entries, context);
   // A subscription can hide among other purchases from the same payee.
   const offers = wholeGroupOffer
     ? [wholeGroupOffer]
     : Object.values(groupBy(group.entries, ({ amount }) => String(amount)))
         .filter(({ length }) => length >= MIN_CHARGES_AMONG_OTHERS)
-        .flatMap((charges) => createOffer(group, charges, context) ?? []);
+        .flatMap(
+          (charges) => createOffer(ledger, group, charges, context) ?? [],
+        );
   return offers.filter(
     ({ id }) =>
       // The payments of a deleted bill would share their cycles with the new ones.
-      !indexPayments(transactions).has(id) &&
-      !bills.some((bill) => bill.id === id || isBillForGroup(bill, group)),
+      !indexPayments(ledger.transactions).has(id) &&
+      !ledger.bills.some(
+        (bill) => bill.id === id || isBillForGroup(bill, group),
+      ),
   );
 }

@@ -1,10 +1,5 @@
 import { memoizeByReference } from '../../collections';
-import { addDays, type CalendarDate } from '../../dates';
-import {
-  addQuarters,
-  getUpcomingQuarter,
-  type QuarterKey,
-} from '../../tax/quarter-dates';
+import type { QuarterKey } from '../../tax/quarter-dates';
 import type { GroupChoice } from '../import-records';
 import type { ImportEntry } from './entries';
 import { filterGroup, type PayeeGroup } from './groups';
@@ -46,15 +41,25 @@ export function getGroupChoice(
   return { ...purchaseChoice, treatment: isExcluded ? 'exclude' : 'refund' };
 }
 
+/** Returns `group` with only the entries that are new to the ledger. */
+export function omitKnownEntries(
+  group: PayeeGroup,
+  { matches, deletedIds }: ImportReview,
+  separateIds: ReadonlySet<string>,
+): PayeeGroup {
+  return filterGroup(
+    group,
+    ({ id }) => separateIds.has(id) || !(matches.has(id) || deletedIds.has(id)),
+  );
+}
+
 /** Returns the groups of entries that are new to the ledger, the largest total first. */
 export function listNewGroups(
-  { groups, matches, deletedIds }: ImportReview,
+  review: ImportReview,
   separateIds: ReadonlySet<string>,
 ): PayeeGroup[] {
-  const isNew = ({ id }: ImportEntry) =>
-    separateIds.has(id) || !(matches.has(id) || deletedIds.has(id));
-  return groups
-    .map((group) => filterGroup(group, isNew))
+  return review.groups
+    .map((group) => omitKnownEntries(group, review, separateIds))
     .filter(({ entries }) => entries.length > 0)
     .sort((a, b) => Math.abs(b.total) - Math.abs(a.total));
 }
@@ -87,24 +92,3 @@ export const listKnownEntries = memoizeByReference(
       .sort((a, b) => getRank(a) - getRank(b) || a.dayNumber - b.dayNumber);
   },
 );
-
-/** A payment this soon after a deadline is more likely late than early for the next. */
-const LATE_PAYMENT_DAYS = 21;
-
-function suggestQuarter(date: CalendarDate): QuarterKey {
-  return getUpcomingQuarter(addDays(date, -LATE_PAYMENT_DAYS));
-}
-
-/** Returns the quarters that a payment on `date` can plausibly be for, oldest first. */
-export function listPaymentQuarters(date: CalendarDate): QuarterKey[] {
-  return [-2, -1, 0, 1].map((offset) =>
-    addQuarters(suggestQuarter(date), offset),
-  );
-}
-
-export function getPaymentQuarter(
-  { id, date }: ImportEntry,
-  { quarters }: ImportDecisions,
-): QuarterKey {
-  return quarters[id] ?? suggestQuarter(date);
-}

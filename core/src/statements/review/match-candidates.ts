@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import type { Recurrence } from '../../bills/bill';
 import { findTerms } from '../../bills/bill-schedule';
 import {
@@ -11,6 +13,7 @@ import {
   type CalendarDate,
   type DateRange,
   expandRange,
+  toCalendarDate,
   toDayNumber,
 } from '../../dates';
 import type { Draft } from '../../ledger/change';
@@ -67,6 +70,8 @@ export interface ReviewedFile {
 
 const TAX_POSTING_DELAY_DAYS = 10;
 const LATE_INCOME_DAYS = 30;
+/** How long after the event a user may mark it as done, which dates it that day. */
+const LATE_MARKING_DAYS = 30;
 const EARLY_INCOME_DAYS = 6;
 
 /** Under half a cycle, so that a charge never settles the neighboring occurrence. */
@@ -153,6 +158,21 @@ export function getAccountKey({ row }: ImportEntry): string | null {
   return row.account ? hashText(row.account) : null;
 }
 
+/** An income entered before its date was once expected, and can have arrived at any time since. */
+function createIncomeCandidate(income: Transaction): MatchCandidate {
+  const day = toDayNumber(income.date);
+  const entryDay = toDayNumber(toCalendarDate(income.createdAt));
+  return {
+    match: toMatch('entry', income),
+    startDay: clamp(
+      entryDay,
+      day - LATE_MARKING_DAYS,
+      day - POSTING_DELAY_DAYS,
+    ),
+    endDay: day + POSTING_DELAY_DAYS,
+  };
+}
+
 function createTransactionCandidate(
   ledger: Ledger,
   transaction: Transaction,
@@ -168,6 +188,8 @@ function createTransactionCandidate(
       endDay: toDayNumber(match.date) + LATE_INCOME_DAYS,
     };
   }
+  if (transaction.kind === 'income' && transaction.source === 'manual')
+    return createIncomeCandidate(transaction);
   const kind = transaction.source === 'invoice' ? 'invoice' : 'entry';
   return createCandidate(toMatch(kind, transaction), POSTING_DELAY_DAYS);
 }
@@ -193,6 +215,7 @@ function listTaxCandidates(ledger: Ledger): MatchCandidate[] {
       .filter(({ recordIds }) => recordIds.includes(id))
       .map(({ row }) => getSignedAmount(row));
     const name = `${taxYear} tax`;
+    const day = toDayNumber(date);
     return [...new Set(amounts)]
       .filter((amount) => !linkedAmounts.includes(amount))
       .map((amount): Match => ({
@@ -202,7 +225,11 @@ function listTaxCandidates(ledger: Ledger): MatchCandidate[] {
         amount,
         recordIds: [id],
       }))
-      .map((match) => createCandidate(match, TAX_POSTING_DELAY_DAYS));
+      .map((match) => ({
+        match,
+        startDay: day - LATE_MARKING_DAYS,
+        endDay: day + TAX_POSTING_DELAY_DAYS,
+      }));
   });
 }
 

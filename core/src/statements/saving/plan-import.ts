@@ -9,19 +9,21 @@ import {
   runToCompletion,
   visitInBatches,
 } from '../../tasks';
-import { normalizeClassification } from '../../transactions/classification';
+import type { QuarterKey } from '../../tax/quarter-dates';
 import type { GroupChoice } from '../import-records';
 import type { ReadOptions } from '../reading/read-options';
 import type { BillOffer } from '../review/bill-offers';
 import {
   getGroupChoice,
-  getPaymentQuarter,
   type ImportDecisions,
+  omitKnownEntries,
 } from '../review/decisions';
 import type { ImportEntry } from '../review/entries';
 import { findImportId, indexTransactionsById } from '../review/imported-rows';
 import { supersedeBankRows } from '../review/processor-transfers';
+import { assignQuarters } from '../review/payment-quarters';
 import type { ImportReview } from '../review/review-statement';
+import { createBillDrafts } from './bill-drafts';
 import { hashText } from '../text';
 import {
   createMatchDrafts,
@@ -59,6 +61,15 @@ export function listAvailableBillOffers(
   );
 }
 
+export function listAcceptedBillOffers({
+  review,
+  decisions,
+}: ImportInput): BillOffer[] {
+  return listAvailableBillOffers(review, decisions).filter(({ id }) =>
+    decisions.acceptedBillIds.has(id),
+  );
+}
+
 /** Equal on two devices that import the same rows, and distinct from earlier imports. */
 function deriveImportId(
   { statementImports }: Ledger,
@@ -73,9 +84,37 @@ function deriveImportId(
   return `import:${digest}:${sequenceNumber}`;
 }
 
+interface DecidedEntry {
+  entry: ImportEntry;
+  choice: GroupChoice;
+  /** Set for a new tax payment. */
+  quarter: QuarterKey | undefined;
+}
+
+function listDecidedEntries(
+  ledger: Ledger,
+  { review, decisions }: ImportInput,
+): DecidedEntry[] {
+  return review.groups.flatMap((group) => {
+    const choice = getGroupChoice(group, decisions);
+    const quarters =
+      choice.treatment === 'taxPayment'
+        ? assignQuarters(
+            ledger,
+            omitKnownEntries(group, review, decisions.separateIds),
+            decisions,
+          )
+        : undefined;
+    return group.entries.map((entry) => ({
+      entry,
+      choice,
+      quarter: quarters?.get(entry.id),
+    }));
+  });
+}
+
 function createEntryDrafts(
-  entry: ImportEntry,
-  choice: GroupChoice,
+  { entry, choice, quarter }: DecidedEntry,
   billLink: BillLink | undefined,
   { review, decisions }: ImportInput,
   context: DraftContext,
@@ -90,8 +129,7 @@ function createEntryDrafts(
   if (choice.treatment === 'exclude' || decisions.excludedIds.has(entry.id)) {
     return [];
   }
-  if (choice.treatment === 'taxPayment') {
-    const quarter = getPaymentQuarter(entry, decisions);
+  if (quarter) {
     return createTaxPaymentDrafts(row, quarter, entry.kind === 'taxPayment');
   }
   return [billLink ? { ...row, billLink } : row];
@@ -141,34 +179,21 @@ export function* planImport(
     today,
     separateIds: decisions.separateIds,
   };
-  const offers = listAvailableBillOffers(review, decisions).filter(({ id }) =>
-    decisions.acceptedBillIds.has(id),
-  );
+  const offers = listAcceptedBillOffers(input);
   const billLinks = new Map(offers.flatMap((offer) => [...offer.billLinks]));
   const transactions = indexTransactionsById(ledger.transactions);
 
   const rowDrafts: Draft[] = [];
   let rowCount = 0;
-  const items = review.groups.flatMap((group) => {
-    const choice = getGroupChoice(group, decisions);
-    return group.entries.map((entry) => ({ entry, choice }));
-  });
-  yield* visitInBatches(items, ({ entry, choice }) => {
+  yield* visitInBatches(listDecidedEntries(ledger, input), (item) => {
+    const { id } = item.entry;
     // Another device can have delivered the row during the review.
-    if (transactions.has(entry.id)) return;
-    const billLink = billLinks.get(entry.id);
-    const drafts = createEntryDrafts(entry, choice, billLink, input, context);
+    if (transactions.has(id)) return;
+    const drafts = createEntryDrafts(item, billLinks.get(id), input, context);
     if (drafts.length > 0) rowCount += 1;
     rowDrafts.push(...drafts);
   });
 
-  const bills = offers.map(({ id, group, terms }): Draft => ({
-    type: 'bill',
-    id,
-    name: group.name,
-    terms,
-    ...normalizeClassification(getGroupChoice(group, decisions)),
-  }));
   const importRecord: Draft = {
     type: 'statementImport',
     id: importId,
@@ -198,7 +223,7 @@ export function* planImport(
       put: [
         ...(rowCount + review.newTransfers.length > 0 ? [importRecord] : []),
         ...rowDrafts,
-        ...bills,
+        ...offers.flatMap((offer) => createBillDrafts(offer, decisions)),
         ...review.newTransfers.map((transfer) => ({ ...transfer, importId })),
         ...put,
         ...createPreferenceDrafts(input),

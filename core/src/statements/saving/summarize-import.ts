@@ -13,7 +13,11 @@ import { getPaymentTotal } from '../../tax/tax-records';
 import { sumReserves } from '../../transactions/transaction';
 import { previewChange } from '../preview-change';
 import { getGroupChoice, listNewGroups } from '../review/decisions';
-import type { ImportInput, ImportPlan } from './plan-import';
+import {
+  type ImportInput,
+  type ImportPlan,
+  listAcceptedBillOffers,
+} from './plan-import';
 
 export interface Subtotal {
   count: number;
@@ -32,6 +36,8 @@ export interface ImportSummary {
   settledBillCount: number;
   receivedIncomeCount: number;
   newBillCount: number;
+  /** The payments of the new bills that fell due after the file's rows. */
+  autopaidCount: number;
   /** Entries that the ledger already has, as duplicates or matches. */
   knownCount: number;
   excludedCount: number;
@@ -107,6 +113,7 @@ export function* summarizeImport(
   const receivedIncomeCount = put.filter(
     (draft) => draft.type === 'importLink' && draft.previousValues?.isExpected,
   ).length;
+  const acceptedOffers = listAcceptedBillOffers(input);
   const check = findBalanceCheck(ledger);
 
   return {
@@ -123,7 +130,8 @@ export function* summarizeImport(
     reserve: sumReserves(reservingIncomes),
     settledBillCount,
     receivedIncomeCount,
-    newBillCount: put.filter(({ type }) => type === 'bill').length,
+    newBillCount: acceptedOffers.length,
+    autopaidCount: sumBy(acceptedOffers, (offer) => offer.autopaidLinks.length),
     knownCount:
       review.duplicates.length +
       matches.length -

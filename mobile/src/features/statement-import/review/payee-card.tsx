@@ -1,9 +1,9 @@
 import {
+  assignQuarters,
   CATEGORY_LABELS,
   formatDate,
   formatQuarter,
   getGroupChoice,
-  getPaymentQuarter,
   type GroupChoice,
   type PayeeGroup,
   type Treatment,
@@ -20,7 +20,7 @@ import {
   OptionSheet,
   useMoney,
 } from '../../../components';
-import { useToday } from '../../../store';
+import { useLedger, useToday } from '../../../store';
 import { CATEGORY_OPTIONS, TAG_OPTIONS } from '../../categories';
 import type { DecisionProps } from './decision-props';
 
@@ -44,6 +44,7 @@ export function PayeeCard({
   onDecide,
   onOpen,
 }: PayeeCardProps) {
+  const ledger = useLedger();
   const money = useMoney();
   const today = useToday();
   const [isChoosingCategory, setIsChoosingCategory] = useState(false);
@@ -60,9 +61,7 @@ export function PayeeCard({
   const amountColor = total > 0 ? 'good' : 'text';
   const listQuarters = () =>
     uniq(
-      entries.map((entry) =>
-        formatQuarter(getPaymentQuarter(entry, decisions)),
-      ),
+      [...assignQuarters(ledger, group, decisions).values()].map(formatQuarter),
     );
 
   return (

@@ -1,12 +1,13 @@
 import {
+  assignQuarters,
   formatDate,
   formatQuarter,
   getGroupChoice,
-  getPaymentQuarter,
   type ImportEntry,
   listPaymentQuarters,
   listTreatments,
   type PayeeGroup,
+  type QuarterKey,
   type Treatment,
 } from '@ebbwise/core';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ import {
   SegmentedControl,
   Sheet,
 } from '../../../components';
-import { useToday } from '../../../store';
+import { useLedger, useToday } from '../../../store';
 import { DatedRow } from '../dated-row';
 import { type DecisionProps, setMembership } from './decision-props';
 
@@ -50,14 +51,14 @@ const TREATMENT_TEXTS: Record<Treatment, { label: string; effect: string }> = {
 
 function QuarterControl({
   entry,
+  selected,
   decisions,
   onDecide,
-}: DecisionProps & { entry: ImportEntry }) {
+}: DecisionProps & { entry: ImportEntry; selected: QuarterKey }) {
   const options = listPaymentQuarters(entry.date).map((value) => ({
     value,
     label: formatQuarter(value),
   }));
-  const selected = getPaymentQuarter(entry, decisions);
   return (
     <View style={styles.quarters}>
       <SegmentedControl
@@ -86,13 +87,19 @@ export function PayeeSheet({
   onDecide,
   onClose,
 }: PayeeSheetProps) {
+  const ledger = useLedger();
   const today = useToday();
   const { choices, excludedIds } = decisions;
   const choice = getGroupChoice(group, decisions);
+  const quarters =
+    choice.treatment === 'taxPayment'
+      ? assignQuarters(ledger, group, decisions)
+      : undefined;
 
   const renderEntry = (entry: ImportEntry) => {
     const { id, note, date, amount } = entry;
     const isIncluded = !excludedIds.has(id);
+    const quarter = quarters?.get(id);
     const checkbox = choice.treatment !== 'exclude' && (
       <Checkbox
         label={`Include ${note}`}
@@ -114,9 +121,10 @@ export function PayeeSheet({
           subtitle={note || undefined}
           leading={checkbox}
         />
-        {choice.treatment === 'taxPayment' && isIncluded && (
+        {quarter && isIncluded && (
           <QuarterControl
             entry={entry}
+            selected={quarter}
             decisions={decisions}
             onDecide={onDecide}
           />
