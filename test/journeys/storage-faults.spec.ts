@@ -1,4 +1,5 @@
 import { App } from '../pages/app';
+import { addBill, getOccurrenceRows } from '../pages/bills';
 import { exportAllData } from '../pages/data';
 import { pickFile } from '../pages/files';
 import { completeOnboarding } from '../pages/onboarding';
@@ -44,6 +45,26 @@ test('a failed write is shown and the form keeps its input', async ({
   await setFailingMethod(page, '');
   await app.save();
   await expect(app.getByTestId('period-income')).toHaveText('$2,000.00');
+});
+
+test('a failed write keeps the amount typed for one bill payment', async ({
+  app,
+  page,
+}) => {
+  await addBill(app, 'Rent', '800', '2027-03-15');
+  await app.getByTestId('period-card').click();
+  await getOccurrenceRows(app, 'Rent').click();
+  await app.tap('Change this amount');
+  await app.getInput('Amount').fill('825.50');
+  await setFailingMethod(page, 'put');
+  await app.tap('Save');
+  await expect(
+    page.getByRole('dialog').getByText('That wasn’t saved'),
+  ).toBeVisible();
+
+  await setFailingMethod(page, '');
+  await app.save();
+  await expect(app.getByTestId('formula-bills')).toHaveText('−$825.50');
 });
 
 test('a failed import is shown and can be repeated', async ({ app, page }) => {

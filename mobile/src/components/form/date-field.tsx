@@ -23,7 +23,7 @@ interface DateFieldProps<Values extends FieldValues>
   isOptional?: boolean;
 }
 
-/** No form stays open this long, so a larger change of `today` is a corrected clock. */
+/** Past this change of `today`, the clock was corrected or the form's default date is stale. */
 const MAX_OPEN_FORM_DAYS = 7;
 
 function describeDate(date: CalendarDate, today: CalendarDate): string {

@@ -59,15 +59,18 @@ export class RecordStorage {
   /** Replaces a store that cannot be opened with a checkpoint of its readable values. */
   static async salvage(
     store: KeyValueStore,
-    mapDeviceState: (state: DeviceState) => DeviceState,
+    mapDeviceState: (state: DeviceState, isComplete: boolean) => DeviceState,
   ): Promise<void> {
-    const { shards, entries, deviceState, sequence } =
+    const { shards, entries, deviceState, hasCheckpoint, sequence } =
       await salvageValues(store);
     const storage = new RecordStorage(store, {
       ...createEmptySnapshot(sequence),
       shards,
     });
-    await storage.writeCheckpoint(entries, mapDeviceState(deviceState));
+    await storage.writeCheckpoint(
+      entries,
+      mapDeviceState(deviceState, hasCheckpoint),
+    );
   }
 
   readonly getRecord: RecordLookup = (id) =>

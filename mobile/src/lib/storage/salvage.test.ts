@@ -53,6 +53,13 @@ test('a damaged checkpoint loses no record', async () => {
   expect(await salvageRecords()).toEqual(SAVED_RECORDS);
 });
 
+test('a changed digit in a checkpoint’s shard list loses no record', async () => {
+  const key = 'ledger:commit:1';
+  store.values.set(key, store.values.get(key).replace('shard:0', 'shard:7'));
+
+  expect(await salvageRecords()).toEqual(SAVED_RECORDS);
+});
+
 test('a damaged shard loses only its own records', async () => {
   damageValue('shard', 0);
 

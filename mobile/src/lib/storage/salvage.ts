@@ -1,7 +1,8 @@
-import { partition, sortBy } from 'es-toolkit/array';
+import { isSubset, partition, sortBy } from 'es-toolkit/array';
 
 import type { KeyValueStore } from '../../ports';
 import {
+  type Checkpoint,
   type Commit,
   DAMAGED_PREFIX,
   type DeviceState,
@@ -26,6 +27,8 @@ interface Salvage {
   /** The latest entry of every other record. */
   entries: Entry[];
   deviceState: DeviceState;
+  /** False if `deviceState` lacks what was set before the last checkpoint. */
+  hasCheckpoint: boolean;
   /** The highest sequence number in use. */
   sequence: number;
 }
@@ -67,10 +70,18 @@ function traceHistory(commits: StoredValue<Commit>[]): StoredValue<Commit>[] {
   return history;
 }
 
+function findCheckpoint([oldest]: StoredValue<Commit>[]):
+  Checkpoint | undefined {
+  return oldest?.content && 'shardKeys' in oldest.content
+    ? oldest.content
+    : undefined;
+}
+
 /** False for a shard that an interrupted action staged, which holds only part of that action. */
 function isCommitted(
   shard: StoredValue<unknown>,
   history: StoredValue<Commit>[],
+  storedKeys: string[],
 ): boolean {
   const [oldest] = history;
   if (!oldest) return true;
@@ -79,9 +90,13 @@ function isCommitted(
     ({ sequence, content }) => sequence === shard.sequence && !content,
   );
   if (hasDamagedCheckpoint) return true;
-  return oldest.content && 'shardKeys' in oldest.content
-    ? oldest.content.shardKeys.includes(shard.key)
-    : shard.sequence < oldest.sequence;
+
+  const listedKeys = findCheckpoint(history)?.shardKeys;
+  if (!listedKeys) return shard.sequence < oldest.sequence;
+  // A list that names a missing shard can itself be damaged.
+  return isSubset(storedKeys, listedKeys)
+    ? listedKeys.includes(shard.key)
+    : shard.sequence <= oldest.sequence;
 }
 
 function replayValues(values: StoredValue<Commit | Entry[]>[]) {
@@ -104,7 +119,9 @@ export async function salvageValues(store: KeyValueStore): Promise<Salvage> {
     await readValues(store, commitKeys, (text, key) => parseCommit(key, text)),
   );
   const shards = await readValues(store, shardKeys, parseShard);
-  const committedShards = shards.filter((shard) => isCommitted(shard, history));
+  const committedShards = shards.filter((shard) =>
+    isCommitted(shard, history, shardKeys),
+  );
 
   const { entries, deviceState } = replayValues([
     ...committedShards,
@@ -124,6 +141,7 @@ export async function salvageValues(store: KeyValueStore): Promise<Salvage> {
     shards: intactShards,
     entries: [...entries.values()],
     deviceState,
+    hasCheckpoint: findCheckpoint(history) !== undefined,
     sequence: findLastSequence(keys),
   };
 }
