@@ -1,11 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
-import {
-  type CalendarDate,
-  calendarDateSchema,
-  toCalendarDate,
-} from '../dates';
+import { type CalendarDate, calendarDateSchema } from '../dates';
 import { type Change, isAutomaticRecord, type Rule } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { amountInputSchema } from '../money';
@@ -49,23 +45,20 @@ function getTermsFrom(bill: Bill, cycle: number): BillTerms {
 
 /**
  * An edit reaches back to the start of the current period and no further. It
- * skips due dates that passed during a pause, or resuming would make them due.
+ * skips due dates that passed with autopay paused, or resuming would pay them.
  */
 function findFirstEditableCycle(
   ledger: Ledger,
   bill: Bill,
   today: CalendarDate,
 ): number {
-  const upcomingCycle = findCycleFrom(bill, today);
-  const hasDueDateSinceEdit =
-    findCycleFrom(bill, toCalendarDate(bill.updatedAt)) < upcomingCycle;
-  // After a shorter pause an overdue date returns, unless autopay would pay it.
-  const staysPaused = (cycle: number) => {
+  const isAutopayPaused = (cycle: number) => {
     const { isAutopay, isActive } = getTermsFrom(bill, cycle);
-    return !isActive && (hasDueDateSinceEdit || isAutopay);
+    return isAutopay && !isActive;
   };
+  const upcomingCycle = findCycleFrom(bill, today);
   let cycle = findCycleFrom(bill, getCurrentPeriod(ledger, today).start);
-  while (cycle < upcomingCycle && staysPaused(cycle)) cycle += 1;
+  while (cycle < upcomingCycle && isAutopayPaused(cycle)) cycle += 1;
   return cycle;
 }
 

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { Platform } from 'react-native';
 
 export const FONT_ASSETS = {
   Inter_400Regular,
@@ -10,13 +11,27 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
 };
 
+/**
+ * iOS drops a text's last line if rounding leaves its frame a fraction short of
+ * its lines (facebook/react-native#53450). This is too small to move a pixel.
+ */
+const LINE_HEIGHT_TOLERANCE = Platform.OS === 'ios' ? 0.01 : 0;
+
+export function createFontMetrics(fontSize: number, lineHeight: number) {
+  return { fontSize, lineHeight: lineHeight - LINE_HEIGHT_TOLERANCE };
+}
+
 function createTextStyle(
   fontFamily: keyof typeof FONT_ASSETS,
   fontSize: number,
   lineHeight: number,
   letterSpacing = 0,
 ) {
-  return { fontFamily, fontSize, lineHeight, letterSpacing };
+  return {
+    fontFamily,
+    letterSpacing,
+    ...createFontMetrics(fontSize, lineHeight),
+  };
 }
 
 export const typography = {

@@ -1,8 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 
-import { findBalanceCheck } from '../../balance/balance';
-import { isIncludedInCheck } from '../../balance/balance-check';
 import { toBillLink } from '../../bills/payments';
 import type { CalendarDate } from '../../dates';
 import type { Draft } from '../../ledger/change';
@@ -96,28 +94,10 @@ export function createTaxPaymentDrafts(
   ];
 }
 
-/** True if `row` has another amount than `payment`, precedes it, or follows a balance check that it precedes. */
-function correctsPayment(
-  ledger: Ledger,
-  row: Draft<Transaction>,
-  payment: Transaction,
-): boolean {
-  const check = findBalanceCheck(ledger);
-  const isDebitedAfterCheck =
-    check !== undefined &&
-    isIncludedInCheck(check, payment) &&
-    row.date > check.date;
-  return (
-    row.amount !== payment.amount ||
-    row.date < payment.date ||
-    isDebitedAfterCheck
-  );
-}
-
 export function createMatchDrafts(
   row: Draft<Transaction>,
   { kind, amount, recordIds, occurrence }: Match,
-  ledger: Ledger,
+  { transactions }: Ledger,
 ): Draft[] {
   // Once confirmed, it is a duplicate, and its earlier record stands for it.
   if (kind === 'identicalRow') return [];
@@ -130,12 +110,11 @@ export function createMatchDrafts(
   }
 
   // The statement has the real date and amount of what the ledger only planned.
-  const target = indexTransactionsById(ledger.transactions).get(
-    recordIds[0] ?? '',
-  );
+  const target = indexTransactionsById(transactions).get(recordIds[0] ?? '');
   const isReceived = kind === 'expectedIncome' && !row.isExpected;
   const isCorrected =
-    kind === 'paidBill' && target && correctsPayment(ledger, row, target);
+    kind === 'paidBill' &&
+    (target?.amount !== row.amount || row.date < target.date);
   if (!target || !(isReceived || isCorrected)) {
     // Restamped, an autopay payment is kept whatever later happens to its bill.
     const confirmedPayments = target && kind === 'paidBill' ? [target] : [];

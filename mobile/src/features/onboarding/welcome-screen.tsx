@@ -16,7 +16,7 @@ import {
   Wordmark,
 } from '../../components';
 import { useServices } from '../../store';
-import { spacing, useWidthClass } from '../../theme';
+import { createFontMetrics, spacing, useWidthClass } from '../../theme';
 import { WaveIllustration } from './wave-illustration';
 
 export function WelcomeScreen() {
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 22,
     paddingBottom: 16,
   },
-  headline: { fontSize: 32, lineHeight: 38 },
+  headline: createFontMetrics(32, 38),
 });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Button, Card, Text } from '../../components';
-import { spacing } from '../../theme';
+import { createFontMetrics, spacing } from '../../theme';
 
 /** Shows a key for the user to copy or write down. */
 export function SecretCard({ secret }: { secret: string }) {
@@ -32,7 +32,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 280,
     fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    fontSize: 17,
-    lineHeight: 28,
+    ...createFontMetrics(17, 28),
   },
 });
