@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -47,6 +48,8 @@ export function Screen({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            // The decimal pad on iOS has no key that closes it.
+            keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
             contentContainerStyle={styles.content}
           >
             {children}

@@ -1,7 +1,5 @@
-import { useImperativeHandle, useRef } from 'react';
 import {
   Keyboard,
-  type TextInput as NativeTextInput,
   Platform,
   Pressable,
   type StyleProp,
@@ -13,6 +11,7 @@ import {
 import { typography } from '../../theme';
 import { Text } from '../text';
 import { TextInput, type TextInputProps } from '../text-input';
+import { useInputRef } from '../use-input-ref';
 
 const CARET_WIDTH = 3;
 
@@ -41,11 +40,7 @@ export function DecimalInput({
   style,
   ...inputProps
 }: DecimalInputProps) {
-  const inputRef = useRef<NativeTextInput>(null);
-  useImperativeHandle<NativeTextInput | null, NativeTextInput | null>(
-    ref,
-    () => inputRef.current,
-  );
+  const inputRef = useInputRef(ref);
   const { value, placeholder } = inputProps;
   const baseFont = typography[variant];
   const font = {
