@@ -1,7 +1,15 @@
-import { type CalendarDate, getEarlierDate, getYear } from '../dates';
+import { sliceByDate } from '../collections';
+import {
+  type CalendarDate,
+  getEarlierDate,
+  getYear,
+  getYearRange,
+} from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { findFirstBusinessIncome } from '../tax/business-year';
+import { isEarlierIncome } from '../transactions/earlier-income';
+import { listIncomes } from '../transactions/incomes';
 import type { YearEstimate } from './year-estimate';
 
 const OVERRIDE_TOLERANCE: Cents = 100_00;
@@ -11,22 +19,34 @@ export interface ForecastWarnings {
   isRough: boolean;
   /** True if the ledger contradicts the profit override. */
   isOverrideStale: boolean;
-  /** The ledger's first day, while income from earlier in the year may be missing. */
+  /** The ledger's first day, while income of the year may precede it. It can be in a later year. */
   midYearStart: CalendarDate | null;
+}
+
+export function hasWarning(warnings: ForecastWarnings): boolean {
+  return Object.values(warnings).some(Boolean);
+}
+
+export function isAfterJanuary(date: CalendarDate, taxYear: number): boolean {
+  return date > `${taxYear}-01-31`;
 }
 
 function findMidYearStart(
   ledger: Ledger,
-  { profile }: YearEstimate,
+  { profile: { taxYear, isIncomeComplete } }: YearEstimate,
   today: CalendarDate,
 ): CalendarDate | null {
-  if (profile.isIncomeComplete) return null;
   const start = getEarlierDate(
     findFirstBusinessIncome(ledger)?.date ?? today,
     ledger.settings.firstUseDate ?? today,
   );
-  const isAfterJanuary = start > `${profile.taxYear}-01-31`;
-  return isAfterJanuary && getYear(start) === profile.taxYear ? start : null;
+  if (isIncomeComplete || !isAfterJanuary(start, taxYear)) return null;
+
+  const incomes = sliceByDate(
+    listIncomes(ledger.transactions),
+    getYearRange(taxYear),
+  );
+  return incomes.some(isEarlierIncome) ? null : start;
 }
 
 export function getForecastWarnings(

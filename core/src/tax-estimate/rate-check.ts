@@ -10,6 +10,7 @@ import { summarizeReserveYear } from '../tax/reserve-year';
 import {
   type ForecastWarnings,
   getForecastWarnings,
+  hasWarning,
 } from './forecast-warnings';
 import { estimateYearTax, type YearEstimate } from './year-estimate';
 
@@ -81,7 +82,6 @@ export function checkReserveRate(
   const { income, remainingIncome } = estimate.forecast;
   const hasEnded = taxYear < getYear(today);
   const warnings = getForecastWarnings(ledger, estimate, today);
-  const hasWarning = Object.values(warnings).some(Boolean);
 
   const { paid, held, isSettled } = summarizeReserveYear(
     ledger,
@@ -119,7 +119,8 @@ export function checkReserveRate(
     shortfall: Math.max(0, requiredReserve - projectedReserve),
     surplus,
     suggestedRate: hasEnded ? null : suggestRate(estimate),
-    releasableAmount: status === 'over' && !hasWarning ? heldSurplus : 0,
+    releasableAmount:
+      status === 'over' && !hasWarning(warnings) ? heldSurplus : 0,
   };
 }
 

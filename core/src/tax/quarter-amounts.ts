@@ -1,21 +1,28 @@
 import { clamp, sumBy } from 'es-toolkit/math';
 
 import { sliceByDate } from '../collections';
-import { type CalendarDate, getYearRange } from '../dates';
+import { type CalendarDate, getYearRange, MAX_DATE } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
-import { getForecastWarnings } from '../tax-estimate/forecast-warnings';
+import {
+  getForecastWarnings,
+  hasWarning,
+  isAfterJanuary,
+} from '../tax-estimate/forecast-warnings';
+import { findTaxProfile } from '../tax-estimate/tax-profile';
 import {
   estimateYearTax,
   type YearEstimate,
 } from '../tax-estimate/year-estimate';
 import { listIncomes } from '../transactions/incomes';
 import { isReceivedIncome, sumReserves } from '../transactions/transaction';
+import { findFirstBusinessIncome } from './business-year';
 import {
   getQuarterRange,
   legalDeadline,
   type QuarterKey,
 } from './quarter-dates';
+import { getReserveDraw } from './reserve';
 import { summarizeReserveYear } from './reserve-year';
 import { getSafeHarbor, type SafeHarbor } from './safe-harbor';
 import { getPaymentTotal, type TaxPayment } from './tax-records';
@@ -35,7 +42,7 @@ export interface QuarterAmounts extends QuarterIncome {
   paidToDate: Cents;
   /** Manual additions less releases. A net release counts only with a safe harbor as the floor. */
   adjustment: Cents;
-  /** How far payments exceed `reservedToDate` plus `adjustment`. */
+  /** The part of `paidToDate` that exceeds the reserve, or was for income that the ledger lacks. */
   paidAhead: Cents;
   /** Null without a tax profile. */
   safeHarbor: SafeHarbor | null;
@@ -93,6 +100,22 @@ function getUnpaidStateShare(
   return Math.round(reserve * stateRatio) - statePaid;
 }
 
+function mayLackEarlierIncome(ledger: Ledger, taxYear: number): boolean {
+  const firstIncomeDate = findFirstBusinessIncome(ledger)?.date ?? MAX_DATE;
+  return (
+    isAfterJanuary(firstIncomeDate, taxYear) &&
+    !findTaxProfile(ledger, taxYear)?.isIncomeComplete
+  );
+}
+
+/** Returns how much of `payment` was for income in the ledger, and so lowers what is due. */
+function getCreditedAmount(ledger: Ledger, payment: TaxPayment): Cents {
+  const isBackfilled = payment.date < (ledger.settings.firstUseDate ?? '');
+  return isBackfilled && mayLackEarlierIncome(ledger, payment.taxYear)
+    ? getReserveDraw(ledger, payment)
+    : getPaymentTotal(payment);
+}
+
 export function getQuarterAmounts(
   ledger: Ledger,
   key: QuarterKey,
@@ -117,7 +140,10 @@ export function getQuarterAmounts(
   const adjustment = safeHarbor ? netAdjustment : Math.max(0, netAdjustment);
   const reserve = income.reservedToDate + adjustment;
   const paidToDate = sumBy(payments, getPaymentTotal);
-  const unpaidReserve = Math.max(0, reserve - paidToDate);
+  const credited = sumBy(payments, (payment) =>
+    getCreditedAmount(ledger, payment),
+  );
+  const unpaidReserve = Math.max(0, reserve - credited);
   const minimumPayment = safeHarbor?.minimumPayment ?? 0;
   const amountDue = Math.max(unpaidReserve, minimumPayment);
   const stateShare = estimate
@@ -131,12 +157,10 @@ export function getQuarterAmounts(
     ...income,
     paidToDate,
     adjustment,
-    paidAhead: Math.max(0, paidToDate - reserve),
+    paidAhead: paidToDate - Math.min(credited, reserve),
     safeHarbor,
     isForecastUncertain:
-      !isBeforeFirstIncome &&
-      warnings !== null &&
-      Object.values(warnings).some(Boolean),
+      !isBeforeFirstIncome && warnings !== null && hasWarning(warnings),
     safeHarborTopUp: amountDue - unpaidReserve,
     amountDue,
     federalDue: amountDue - stateDue,

@@ -140,3 +140,12 @@ test.each(['', '0', '-5'])('a payment of "%s" is rejected', (text) => {
     message: 'Enter an amount above 0',
   });
 });
+
+test('a payment to the state alone leaves the quarter due', () => {
+  addTaxPayment(builder, Q1, 0, { stateAmount: 200_00 });
+
+  expect(getSummary(builder, Q1)).toMatchObject({
+    status: 'dueSoon',
+    amountDue: 800_00,
+  });
+});

@@ -8,7 +8,7 @@ import type { Timestamp } from '../ledger/record';
 import { allowBlank, type Cents, signedAmountInputSchema } from '../money';
 import { getQuarterId, type QuarterKey } from './quarter-dates';
 import { isAwaitingPayment, type QuarterSummary } from './quarter-summary';
-import { listReserveMovements } from './reserve';
+import { getReserveDraw } from './reserve';
 import {
   getPaymentTotal,
   type TaxPayment,
@@ -95,10 +95,7 @@ export function previewTaxPayment(
     taxPayments: ledger.taxPayments.filter(({ id }) => id !== payment.id),
   };
   const paidLedger = applyRecords(unpaidLedger, [payment]);
-  const draw = listReserveMovements(paidLedger, payment.taxYear).find(
-    ({ event }) => event.id === payment.id,
-  );
-  const fromReserve = Math.abs(draw?.amount ?? 0);
+  const fromReserve = getReserveDraw(paidLedger, payment);
   const cashSpent =
     getBalance(unpaidLedger, MAX_DATE).cash -
     getBalance(paidLedger, MAX_DATE).cash;

@@ -84,14 +84,30 @@ function getPastQuarterStatus(
     : 'overdue';
 }
 
+/** A payment to the state alone leaves the federal deadline open. */
+function isQuarterPaid(
+  ledger: Ledger,
+  key: QuarterKey,
+  today: CalendarDate,
+): boolean {
+  const payments = ledger.taxPayments.filter((payment) =>
+    isSameQuarter(payment, key),
+  );
+  if (payments.some(({ federalAmount }) => federalAmount > 0)) return true;
+  return (
+    payments.length > 0 &&
+    getQuarterAmounts(ledger, key, today).federalDue === 0
+  );
+}
+
 export function getQuarterStatus(
   ledger: Ledger,
   key: QuarterKey,
   today: CalendarDate,
 ): QuarterStatus {
-  const { settings, taxPayments, quarterWaivers } = ledger;
+  const { settings, quarterWaivers } = ledger;
   const isForQuarter = (record: QuarterKey) => isSameQuarter(record, key);
-  if (taxPayments.some(isForQuarter)) return 'paid';
+  if (isQuarterPaid(ledger, key, today)) return 'paid';
   if (quarterWaivers.some(isForQuarter)) return 'waived';
   if (isYearSettled(ledger, key.taxYear)) return 'notNeeded';
   if (today < getLeadDate(settings, key)) return 'upcoming';

@@ -8,10 +8,16 @@ import {
   memoizeByReference,
   sliceByDate,
 } from '../collections';
-import { type CalendarDate, type DateRange, getYear } from '../dates';
+import {
+  type CalendarDate,
+  type DateRange,
+  getYear,
+  getYearRange,
+} from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
 import type { Settings } from '../settings/settings';
+import { isEarlierIncome } from '../transactions/earlier-income';
 import {
   isReceivedIncome,
   type Transaction,
@@ -64,18 +70,29 @@ function getTaxYear(event: ReserveEvent): number {
   return event.type === 'transaction' ? getYear(event.date) : event.taxYear;
 }
 
+/** A total of earlier income counts from Jan 1, so that the payments made on it draw its reserve. */
+function getMovementDate(event: ReserveEvent): CalendarDate {
+  return event.type === 'transaction' && isEarlierIncome(event)
+    ? getYearRange(getYear(event.date)).start
+    : event.date;
+}
+
 /** Takes the events of one tax year, so that an edit recomputes no other year. */
 const replayYear = memoizeByItems((events: readonly ReserveEvent[]) => {
   let held = 0;
   let isSettled = false;
-  return [...events]
-    .sort((a, b) => compareStrings(a.date, b.date) || a.postedAt - b.postedAt)
-    .map((event): ReserveMovement => {
+  return events
+    .map((event) => ({ event, date: getMovementDate(event) }))
+    .sort(
+      (a, b) =>
+        compareStrings(a.date, b.date) || a.event.postedAt - b.event.postedAt,
+    )
+    .map(({ event, date }): ReserveMovement => {
       // A backdated settlement can precede other events of its year.
       const amount = isSettled ? 0 : applyEvent(held, event) - held;
       isSettled ||= event.type === 'taxSettlement';
       held += amount;
-      return { event, date: event.date, taxYear: getTaxYear(event), amount };
+      return { event, date, taxYear: getTaxYear(event), amount };
     });
 });
 
@@ -115,6 +132,17 @@ export function listReserveMovements(
   taxYear: number,
 ): readonly ReserveMovement[] {
   return indexReserveMovements(ledger).get(taxYear) ?? [];
+}
+
+/** Returns what `payment` took from the reserve. */
+export function getReserveDraw(
+  ledger: Ledger,
+  { id, taxYear }: TaxPayment,
+): Cents {
+  const draw = listReserveMovements(ledger, taxYear).find(
+    ({ event }) => event.id === id,
+  );
+  return Math.abs(draw?.amount ?? 0);
 }
 
 /** Returns the net amount that moved into the reserve in `range`, for all tax years. */

@@ -1,4 +1,5 @@
 export * from './classification';
+export * from './earlier-income';
 export * from './incomes';
 export * from './retag';
 export * from './search';

@@ -1,6 +1,8 @@
 import {
   addDays,
   formatDate,
+  getEarlierDate,
+  getYearRange,
   type RateCheck,
   updateTaxProfile,
 } from '@ebbwise/core';
@@ -71,7 +73,13 @@ export function ForecastWarnings({ check }: { check: RateCheck }) {
                 onPress={() =>
                   router.push({
                     pathname: '/transaction/new',
-                    params: { date: addDays(midYearStart, -1) },
+                    params: {
+                      date: getEarlierDate(
+                        addDays(midYearStart, -1),
+                        getYearRange(taxYear).end,
+                      ),
+                      isEarlierIncome: 'true',
+                    },
                   })
                 }
               />

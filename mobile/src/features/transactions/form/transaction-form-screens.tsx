@@ -8,6 +8,7 @@ import {
   getDefaultReserveRate,
   positiveCentsSchema,
   saveTransaction,
+  toEarlierIncomeId,
   type Transaction,
   transactionInputSchema,
   transactionSchema,
@@ -32,18 +33,19 @@ const prefillSchema = z.object({
   date: calendarDateSchema.nullable().catch(null),
   goalId: transactionSchema.shape.goalId.catch(null),
   tag: transactionSchema.shape.tag.catch('business'),
+  isEarlierIncome: z.stringbool().catch(false),
 });
 
 export function NewTransactionScreen() {
   const commit = useCommit();
   const today = useToday();
   const ledger = useInitialLedger();
-  const { kind, amount, date, tag, goalId } = prefillSchema.parse(
-    useLocalSearchParams(),
-  );
+  const { kind, amount, date, tag, goalId, isEarlierIncome } =
+    prefillSchema.parse(useLocalSearchParams());
+  const id = useNewId();
   const goal = findGoalState(ledger, goalId)?.goal;
   const form = useSchemaForm(transactionInputSchema, {
-    id: useNewId(),
+    id: isEarlierIncome ? toEarlierIncomeId(id) : id,
     kind,
     amount,
     date: date ?? today,
