@@ -17,6 +17,13 @@ export const balanceCheckSchema = createRecordSchema('balanceCheck', {
   /** All of the user's money, including any savings that are kept elsewhere. */
   cash: centsSchema,
   areSavingsElsewhere: z.boolean(),
+  // Each of the next two applies only if its date is `date`. Version 1.1 copies them to a later check.
+  /** The pay date whose usual pay `cash` does not include yet. */
+  pendingPayDate: calendarDateSchema.nullish(),
+  /** What the ledger then showed as paid from the reserve and the goals. */
+  spentSavings: z
+    .object({ date: calendarDateSchema, amount: centsSchema })
+    .optional(),
 });
 
 export type BalanceCheck = z.infer<typeof balanceCheckSchema>;
@@ -28,7 +35,7 @@ export interface CashMovement {
 
 /** True if the cash stated in `check` already reflects `movement`. */
 export function isIncludedInCheck(
-  check: BalanceCheck,
+  check: CashMovement,
   movement: CashMovement,
 ): boolean {
   return movement.date === check.date

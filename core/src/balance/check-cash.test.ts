@@ -6,7 +6,7 @@ import {
   Q1,
 } from '../../../test/support/quarter-ledgers';
 import { deleteGoal } from '../goals';
-import { previewTaxPayment } from '../tax';
+import { deleteTaxPayment, previewTaxPayment } from '../tax';
 import { recordBalanceCheck } from './balance-rules';
 
 let builder, goalId;
@@ -56,4 +56,16 @@ test('deleting a goal still returns its money to the balance', () => {
   builder.commit(deleteGoal, goalId);
 
   expect(getBalanceToday(builder)).toBe(5000_00);
+});
+
+test('a payment that the check knew is not subtracted again if it is re-entered', () => {
+  addTaxPayment(builder, Q1, 5000_00, { id: 'first', date: '2027-04-15' });
+  builder.commit(recordBalanceCheck, {
+    statedCash: 2000_00,
+    areSavingsElsewhere: true,
+  });
+  builder.commit(deleteTaxPayment, 'first');
+  addTaxPayment(builder, Q1, 5000_00, { date: '2027-04-15' });
+
+  expect(getBalanceToday(builder)).toBe(2000_00);
 });

@@ -1,30 +1,55 @@
 import { listGoalMovements } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
-import type { Timestamp } from '../ledger/record';
 import { type Cents, sumAmounts } from '../money';
-import { indexReserveMovements } from '../tax/reserve';
+import { indexReserveMovements, type ReserveMovement } from '../tax/reserve';
 import {
   type BalanceCheck,
   type CashMovement,
   isIncludedInCheck,
 } from './balance-check';
 
+function sumReserveEvents(
+  ledger: Ledger,
+  predicate: (event: ReserveMovement['event']) => boolean,
+): Cents {
+  return sumAmounts(
+    [...indexReserveMovements(ledger).values()].flatMap((movements) =>
+      movements.filter(({ event }) => predicate(event)),
+    ),
+  );
+}
+
+/** Returns what tax payments and purchases had drawn from savings at the time of `check`. */
+export function sumSpentSavings(ledger: Ledger, check: CashMovement): Cents {
+  const taxPayments = sumReserveEvents(
+    ledger,
+    (event) => event.type === 'taxPayment' && isIncludedInCheck(check, event),
+  );
+  const purchases = listGoalMovements(ledger).filter(
+    ({ kind, source }) =>
+      kind === 'purchase' && isIncludedInCheck(check, source),
+  );
+  return Math.abs(taxPayments + sumAmounts(purchases));
+}
+
 /**
  * Returns the cash at the time of `check`. Savings that are kept elsewhere were
  * derived, not stated, so a payment from them that is entered late lowers it.
  */
 export function getCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
-  if (!check.areSavingsElsewhere) return check.cash;
+  const { cash, date, postedAt, areSavingsElsewhere, spentSavings } = check;
+  if (!areSavingsElsewhere || spentSavings?.date !== date) return cash;
 
-  const isEnteredLate = (record: CashMovement & { createdAt: Timestamp }) =>
-    record.createdAt > check.postedAt && isIncludedInCheck(check, record);
-  const reserveMovements = [...indexReserveMovements(ledger).values()].flatMap(
-    (movements) => movements.filter(({ event }) => isEnteredLate(event)),
-  );
-  const goalPurchases = listGoalMovements(ledger).filter(
-    ({ kind, source }) => kind === 'purchase' && isEnteredLate(source),
-  );
+  const lateSpending = sumSpentSavings(ledger, check) - spentSavings.amount;
+  if (lateSpending <= 0) return cash;
+
   // Back-filled income adds no cash, but its reserve covers back-filled payments.
-  const reserveChange = Math.min(0, sumAmounts(reserveMovements));
-  return check.cash + reserveChange + sumAmounts(goalPurchases);
+  const backfilledReserve = sumReserveEvents(
+    ledger,
+    (event) =>
+      event.type === 'transaction' &&
+      event.createdAt > postedAt &&
+      isIncludedInCheck(check, event),
+  );
+  return cash - Math.max(0, lateSpending - backfilledReserve);
 }

@@ -39,7 +39,7 @@ test('usual pay reported as received holds its reserve and adds no cash', () => 
   });
 });
 
-test('expected income reported as received keeps its date', () => {
+test('expected income reported as received is dated today', () => {
   const builder = createOnPayDay();
   builder.commit(recordBalanceCheck, {
     statedCash: 800_00,
@@ -47,18 +47,17 @@ test('expected income reported as received keeps its date', () => {
   });
 
   expect(builder.records.get('invoice')).toMatchObject({
-    date: '2027-03-25',
+    date: '2027-04-01',
     isExpected: false,
   });
 });
 
-test('income that is not reported as received stays due', () => {
+test('usual pay that is not reported as received stays unlogged', () => {
   const builder = createOnPayDay();
   builder.commit(recordBalanceCheck, { statedCash: 200_00 });
 
-  expect(listIds(listItems(builder).dueIncomes)).toEqual([
-    'invoice',
-    'usual-pay:2027-04-01',
+  expect(listItems(builder).unloggedPay).toMatchObject([
+    { date: '2027-04-01' },
   ]);
 });
 
@@ -66,7 +65,7 @@ test('usual pay that was logged and then retagged is not due again', () => {
   const builder = createOnPayDay();
   builder.addIncome(4000_00, { id: 'usual-pay:2027-04-01', tag: 'personal' });
 
-  expect(listIds(listItems(builder).dueIncomes)).toEqual(['invoice']);
+  expect(listItems(builder).unloggedPay).toEqual([]);
 });
 
 test('an autopay payment reported as pending lowers the stated cash', () => {
@@ -91,7 +90,9 @@ test('the preview equals the recorded balance for any answers', () => {
   const inputArbitrary = fc.record({
     statedCash: fc.integer({ min: -1000_00, max: 9000_00 }),
     areSavingsElsewhere: fc.boolean(),
-    receivedIncomeIds: fc.subarray(listIds(items.dueIncomes)),
+    receivedIncomeIds: fc.subarray(
+      listIds([...items.dueIncomes, ...items.unloggedPay]),
+    ),
     paidOccurrenceIds: fc.subarray(listIds(items.dueOccurrences)),
     pendingOccurrenceIds: fc.subarray(listIds(items.autopaidOccurrences)),
   });

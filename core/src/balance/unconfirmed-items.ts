@@ -20,31 +20,29 @@ import { findTransaction } from '../transactions/transaction-rules';
 /** Covers a debit that waits for the end of a long weekend. */
 const MAX_DEBIT_DELAY_DAYS = 3;
 
-/** Returns the expected income through `today`, and usual pay that is not logged. */
-function listDueIncomes(
+function listDueIncomes(ledger: Ledger, today: CalendarDate): Transaction[] {
+  return sliceByDate(listIncomes(ledger.transactions), { end: today }).filter(
+    ({ isExpected }) => isExpected,
+  );
+}
+
+function createUnloggedPayDrafts(
   ledger: Ledger,
   today: CalendarDate,
 ): Draft<Transaction>[] {
-  const expectedIncomes = sliceByDate(listIncomes(ledger.transactions), {
-    end: today,
-  }).filter(({ isExpected }) => isExpected);
-  const usualIncomes = listUnloggedPay(ledger, today).map((pay) =>
+  const drafts = listUnloggedPay(ledger, today).map((pay) =>
     createTransactionDraft({
       ...pay,
       // Derived, so that two devices log one income.
       id: `usual-pay:${pay.date}`,
       kind: 'income',
       note: 'Usual pay',
-      isExpected: true,
       reserveRate: ledger.settings.reserveRate,
       postedAt: 0,
     }),
   );
   // One that was logged and then retagged or moved must not be overwritten.
-  return [
-    ...expectedIncomes,
-    ...usualIncomes.filter(({ id }) => !findTransaction(ledger, id)),
-  ];
+  return drafts.filter(({ id }) => !findTransaction(ledger, id));
 }
 
 function listAutopaidOccurrences(
@@ -62,6 +60,7 @@ function listAutopaidOccurrences(
 /** Returns the items for which only the user knows whether the bank's balance reflects them. */
 export const listUnconfirmedItems = memoizeByDate((ledger: Ledger, today) => ({
   dueIncomes: listDueIncomes(ledger, today),
+  unloggedPay: createUnloggedPayDrafts(ledger, today),
   dueOccurrences: listUnpaidOccurrences(ledger, today),
   autopaidOccurrences: listAutopaidOccurrences(ledger, today),
 }));

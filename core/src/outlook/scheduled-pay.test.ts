@@ -4,6 +4,7 @@ import {
 } from '../../../test/support/outlook-ledgers';
 import { recordBalanceCheck } from '../balance';
 import { createPaySchedule } from '../periods';
+import { completeOnboarding } from '../settings';
 import {
   findScheduledPay,
   listOutstandingPay,
@@ -60,11 +61,16 @@ test.each([
 ])(
   'after onboarding with the next pay %s, no earlier pay is added to the stated cash',
   (_, dayCount, expectedDates) => {
-    const { ledger, today } = createBuilder(900_00, {
-      payMode: 'schedule',
-      paySchedule: createPaySchedule('weekly', getDateIn(dayCount)),
-      usualPay: { amount: 900_00, tag: 'business' },
+    const builder = createBuilder(0);
+    builder.commit(completeOnboarding, {
+      startingCash: 900_00,
+      settings: {
+        payMode: 'schedule',
+        paySchedule: createPaySchedule('weekly', getDateIn(dayCount)),
+        usualPay: { amount: 900_00, tag: 'business' },
+      },
     });
+    const { ledger, today } = builder;
     const outstandingPay = listOutstandingPay(ledger, {
       start: today,
       end: getDateIn(7),

@@ -42,18 +42,29 @@ export function listScheduledPayDates(
   ).map(sequence.getDate);
 }
 
-/**
- * Returns the first date whose pay the cash can lack. A balance update asks about
- * the pay of its day. Onboarding does not, but it asks for the next pay date.
- */
+function getNetPay(
+  { reserveRate }: Settings,
+  pay: { amount: Cents; tag: Tag },
+): Cents {
+  return splitIncome({ ...pay, reserveRate }).net;
+}
+
+/** Returns the first date whose usual pay the cash does not include. */
 function getFirstUncountedDate(
   ledger: Ledger,
   today: CalendarDate,
 ): CalendarDate {
   const { firstUseDate, paySchedule } = ledger.settings;
-  const date = findBalanceCheck(ledger)?.date ?? firstUseDate ?? today;
-  const isPaid = date === firstUseDate && date !== paySchedule?.anchorDate;
-  return isPaid ? addDays(date, 1) : date;
+  const check = findBalanceCheck(ledger);
+  if (!check) return firstUseDate ?? today;
+
+  const { date, pendingPayDate } = check;
+  // Onboarding does not ask about that day's pay, but it asks for the next pay date.
+  const isNamedInOnboarding =
+    date === firstUseDate && date === paySchedule?.anchorDate;
+  return pendingPayDate === date || isNamedInOnboarding
+    ? date
+    : addDays(date, 1);
 }
 
 /** Returns the total of the incomes in `dateRange` that can be the usual pay. */
@@ -88,12 +99,8 @@ export function listOutstandingPay(
         { start: date, end: date },
         PAY_DATE_TOLERANCE_DAYS,
       );
-      const { net } = splitIncome({
-        amount: usualPay.amount - sumLoggedPay(ledger, payRange, today),
-        tag: usualPay.tag,
-        reserveRate: settings.reserveRate,
-      });
-      return { date, amount: net };
+      const amount = usualPay.amount - sumLoggedPay(ledger, payRange, today);
+      return { date, amount: getNetPay(settings, { ...usualPay, amount }) };
     })
     .filter(({ amount }) => amount > 0);
 }
@@ -118,11 +125,10 @@ export function getEarlyPay(ledger: Ledger, period: DateRange): Cents {
     usualPay.amount,
     sumLoggedPay(ledger, lastDays, payDate),
   );
-  return splitIncome({
+  return getNetPay(settings, {
+    ...usualPay,
     amount: clamp(surplus, 0, maxAmount),
-    tag: usualPay.tag,
-    reserveRate: settings.reserveRate,
-  }).net;
+  });
 }
 
 interface ScheduledPay extends DatedAmount {

@@ -78,8 +78,9 @@ function planSave(
   });
 
   const replacesGeneratedPayment = draft.billLink && !isGeneratedPayment(draft);
+  const isMarkedReceived = existing?.isExpected && !draft.isExpected;
   return {
-    put: [draft],
+    put: [isMarkedReceived ? { ...draft, expectedDate: existing.date } : draft],
     remove: replacesGeneratedPayment
       ? occurrence?.payments.filter(isGeneratedPayment)
       : [],
@@ -113,17 +114,30 @@ export function deleteTransaction(ledger: Ledger, id: string): Change {
 }
 
 /** Marking an expected income received dates it today. */
+export function toReceivedIncome(
+  income: Transaction,
+  { today, now }: RuleContext,
+): Transaction {
+  return {
+    ...income,
+    isExpected: false,
+    expectedDate: income.date,
+    date: today,
+    postedAt: now,
+  };
+}
+
 export const setIncomeReceived: Rule<{ id: string; isReceived: boolean }> = (
   ledger,
   { id, isReceived },
-  { today, now },
+  context,
 ) => {
   const income = findTransaction(ledger, id);
   if (income?.isExpected !== isReceived) return {};
   return {
     put: [
       isReceived
-        ? { ...income, isExpected: false, date: today, postedAt: now }
+        ? toReceivedIncome(income, context)
         : { ...income, isExpected: true },
     ],
   };

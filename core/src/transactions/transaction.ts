@@ -27,6 +27,8 @@ export const transactionSchema = createRecordSchema('transaction', {
   postedAt: timestampSchema,
   /** Income that has not been received. */
   isExpected: z.boolean(),
+  /** The date that an income had before it was marked received. */
+  expectedDate: calendarDateSchema.optional(),
   /** The rate in force at creation, unless overridden for this income. */
   reserveRate: reserveRateSchema,
   reserveAmount: nonNegativeCentsSchema,

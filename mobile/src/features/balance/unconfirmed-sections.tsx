@@ -58,13 +58,14 @@ function AnswerRow({
 
 export function AlreadyReceivedSection() {
   const today = useToday();
-  const { dueIncomes } = useAppSelector(selectUnconfirmedItems);
-  if (dueIncomes.length === 0) return null;
+  const { dueIncomes, unloggedPay } = useAppSelector(selectUnconfirmedItems);
+  const incomes = [...dueIncomes, ...unloggedPay];
+  if (incomes.length === 0) return null;
 
   return (
     <Section title="Already received any of these?">
       <RowGroup>
-        {dueIncomes.map((income) => {
+        {incomes.map((income) => {
           const title = getTransactionTitle(income);
           const date = formatDate(income.date, today);
           return (
