@@ -15,6 +15,7 @@ import { splitIncome } from '../tax/reserve-rate';
 import { isExtraIncome } from '../transactions/extra-income';
 import { listIncomes } from '../transactions/incomes';
 import { hasEnoughHistory } from './estimation';
+import { estimateRegularIncome } from './regular-income';
 import { estimateReliableIncome } from './reliable-income';
 import { getActiveUsualPay } from './scheduled-pay';
 
@@ -94,12 +95,14 @@ function estimateFromHistory(
   today: CalendarDate,
   dayCount: number,
 ): Pick<IncomeEstimate, 'method' | 'amounts'> {
-  const { confidence, expectedDate, expectedAmount, gapDays } = projection;
-  if (confidence === 'high' && expectedDate >= today) {
-    const firstIndex = countDaysBetween(today, expectedDate);
-    const payment = { amount: expectedAmount, firstIndex, gapDays };
-    return { method: 'regular', amounts: repeatPayment(payment, dayCount) };
-  }
+  const regularAmounts = estimateRegularIncome(
+    payDays.slice(-RECENT_PAY_DAY_COUNT),
+    projection,
+    today,
+    dayCount,
+  );
+  if (regularAmounts) return { method: 'regular', amounts: regularAmounts };
+
   const historyDays = countDaysBetween(payDays[0]?.date ?? today, today);
   return historyDays >= MIN_RELIABLE_HISTORY_DAYS &&
     payDays.length >= MIN_RELIABLE_PAY_DAYS

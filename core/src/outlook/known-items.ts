@@ -4,8 +4,10 @@ import {
   type CalendarDate,
   type DateRange,
   getLaterDate,
+  getYear,
   getYearRange,
   intersectRanges,
+  isInRange,
 } from '../dates';
 import { getGoalAmount } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
@@ -18,6 +20,8 @@ import {
   getQuarterId,
   type QuarterKey,
 } from '../tax/quarter-dates';
+import { getFilingDeadline } from '../tax/reserve';
+import { getUncoveredReturnPayment } from '../tax/return-payment';
 import { getSignedAmount, type Transaction } from '../transactions/transaction';
 import type { IncomeEstimate } from './income-estimate';
 import { sumProjectedReserve } from './projected-reserve';
@@ -27,7 +31,8 @@ type KnownItemSource =
   | { kind: 'bill'; occurrence: Occurrence }
   | { kind: 'expense' | 'income'; transaction: Transaction }
   | { kind: 'scheduledPay' }
-  | { kind: 'taxPayment'; key: QuarterKey };
+  | { kind: 'taxPayment'; key: QuarterKey }
+  | { kind: 'taxReturn'; taxYear: number };
 
 /** A future change of the balance that the ledger states, as opposed to an estimate. */
 export type KnownItem = KnownItemSource & {
@@ -120,11 +125,30 @@ const listTaxPaymentItems: KnownItemLister = (
   ];
 };
 
+const listTaxReturnItems: KnownItemLister = (ledger, range) => {
+  const taxYear = getYear(range.start) - 1;
+  const date = getFilingDeadline(taxYear);
+  if (!isInRange(date, range)) return [];
+  const amount = getUncoveredReturnPayment(ledger, taxYear, range.start);
+  if (amount === 0) return [];
+  return [
+    {
+      kind: 'taxReturn',
+      taxYear,
+      id: `tax-return:${taxYear}`,
+      name: `${taxYear} tax return`,
+      date,
+      amount: -amount,
+    },
+  ];
+};
+
 const KNOWN_ITEM_LISTERS = [
   listScheduledPayItems,
   listTransactionItems,
   listBillItems,
   listTaxPaymentItems,
+  listTaxReturnItems,
 ];
 
 /** Returns the known items from `today` through `end`, in date order. */

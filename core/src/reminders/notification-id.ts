@@ -11,7 +11,8 @@ export type ReminderKind =
   'lead' | 'due' | 'overdue' | `snooze-${CalendarDate}`;
 
 type NotificationSubject =
-  { kind: 'quarter'; key: QuarterKey } | { kind: 'tightAlert' };
+  | { kind: 'quarter'; key: QuarterKey }
+  | { kind: 'tightAlert'; isBalanceRequest: boolean };
 
 export const TEST_NOTIFICATION_ID = 'test';
 
@@ -23,10 +24,15 @@ export function getTightAlertId(date: CalendarDate): string {
   return `tight:${date}`;
 }
 
+export function getBalanceRequestId(date: CalendarDate): string {
+  return `${getTightAlertId(date)}:balance`;
+}
+
 /** Returns null for the test notification and for an unknown `id`. */
 export function parseNotificationId(id: string): NotificationSubject | null {
-  const [prefix, quarterId = ''] = id.split(':');
-  if (prefix === 'tight') return { kind: 'tightAlert' };
+  const [prefix, quarterId = '', suffix] = id.split(':');
+  if (prefix === 'tight')
+    return { kind: 'tightAlert', isBalanceRequest: suffix === 'balance' };
   const key = prefix === 'quarter' ? parseQuarterId(quarterId) : null;
   return key && { kind: 'quarter', key };
 }

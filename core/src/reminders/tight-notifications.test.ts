@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import { listIds, planAt } from '../../../test/support/notification-plans';
 import {
+  addPastExpenses,
   builderArbitrary,
   createBuilder,
   getDateIn,
@@ -25,6 +27,20 @@ test('the first notification is on the morning when the tight day enters the 14-
     fireAt: Date.parse(`${getDateIn(6)}T09:00`),
     title: 'Money gets tight on Jan 27',
   });
+});
+
+test('a tight day that only unlogged spending would cause gets one request for a balance, a week ahead', () => {
+  const builder = createBuilder(2900_00);
+  addPastExpenses(builder, 60_00, range(1, 91));
+  builder.addBill(1500_00, getDateIn(23));
+  const { upcoming } = planAt(builder, NOON);
+
+  expect(upcoming.filter(({ id }) => id.startsWith('tight'))).toMatchObject([
+    {
+      fireAt: Date.parse(`${getDateIn(16)}T09:00`),
+      title: 'Money may get tight on Jan 30',
+    },
+  ]);
 });
 
 test('an alert that appears after the hour is not caught up', () => {

@@ -15,7 +15,8 @@ export function NotificationRouter() {
     ({ id, action }: NotificationResponse) => {
       const subject = parseNotificationId(id);
       if (!subject) return;
-      if (subject.kind === 'tightAlert') router.navigate('/outlook');
+      if (subject.kind === 'tightAlert')
+        router.navigate(subject.isBalanceRequest ? '/balance' : '/outlook');
       else if (action === 'snooze') void snooze(subject.key);
       else router.navigate(`/quarter/${getQuarterId(subject.key)}`);
     },

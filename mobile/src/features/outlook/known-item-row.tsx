@@ -75,6 +75,13 @@ function getAppearance(item: KnownItem, today: CalendarDate): ItemAppearance {
         detail: 'The part your reserve doesn’t cover',
         href: `/quarter/${getQuarterId(item.key)}`,
       };
+    case 'taxReturn':
+      return {
+        icon: Landmark,
+        tone: 'tax',
+        detail: 'Estimated, beyond your reserve',
+        href: { pathname: '/reserve', params: { year: item.taxYear } },
+      };
   }
 }
 

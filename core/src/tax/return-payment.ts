@@ -1,0 +1,29 @@
+import type { CalendarDate } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../money';
+import { hasWarning } from '../tax-estimate/forecast-warnings';
+import { checkReserveRate } from '../tax-estimate/rate-check';
+import { isAwaitingPayment, summarizeQuarter } from './quarter-summary';
+
+/** Returns the tax due with the return for the ended `taxYear` that its reserve does not cover. */
+export function getUncoveredReturnPayment(
+  ledger: Ledger,
+  taxYear: number,
+  today: CalendarDate,
+): Cents {
+  const check = checkReserveRate(ledger, taxYear, today);
+  const shortfall =
+    check?.status === 'short' && !hasWarning(check.warnings)
+      ? check.shortfall
+      : 0;
+  const { status, uncoveredAmount } = summarizeQuarter(
+    ledger,
+    { taxYear, quarter: 4 },
+    today,
+  );
+  if (isAwaitingPayment(status))
+    return Math.max(0, shortfall - uncoveredAmount);
+  return status === 'carriedOver'
+    ? Math.max(shortfall, uncoveredAmount)
+    : shortfall;
+}
