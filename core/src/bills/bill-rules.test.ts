@@ -9,7 +9,7 @@ import { createPaySchedule } from '../periods';
 import { recurrenceSchema } from './bill';
 import { deleteBill, getUpcomingTerms } from './bill-rules';
 import { markOccurrencePaid, overrideOccurrence } from './occurrence-rules';
-import { listOccurrences } from './occurrences';
+import { listOccurrences, listUnpaidOccurrences } from './occurrences';
 
 const MONTHLY_PAY = {
   payMode: 'schedule',
@@ -59,31 +59,17 @@ test('resuming does not bring back the paused periods', () => {
   ]);
 });
 
-test('resuming does not bring back a date of this period that passed during the pause', () => {
-  const builder = createLedgerWithRent('2027-02-15');
-  builder.addBill(800_00, '2027-02-15', { id: 'rent', isActive: false });
+test('resuming skips the dates that passed during the pause, and keeps an earlier overdue one', () => {
+  const weeklyRent = { id: 'rent', recurrence: 'weekly' };
+  const builder = createLedgerWithRent('2027-02-05', weeklyRent);
+  builder.addBill(800_00, '2027-02-05', { ...weeklyRent, isActive: false });
   builder.today = '2027-02-20';
-  const { firstDue } = getUpcomingTerms(
-    builder.ledger,
-    builder.ledger.bills[0],
-    builder.today,
-  );
-  builder.addBill(800_00, firstDue, { id: 'rent' });
+  builder.addBill(800_00, '2027-02-05', weeklyRent);
 
-  expect(listDue(builder)).toEqual([['2027-03-15', 800_00]]);
-});
-
-test('pausing and resuming at once keeps an overdue date', () => {
-  const builder = createLedgerWithRent('2027-02-05');
-  builder.addBill(800_00, '2027-02-05', { id: 'rent', isActive: false });
-  const { firstDue } = getUpcomingTerms(
-    builder.ledger,
-    builder.ledger.bills[0],
-    builder.today,
-  );
-  builder.addBill(800_00, firstDue, { id: 'rent' });
-
-  expect(listDue(builder, '2027-02-28')).toEqual([['2027-02-05', 800_00]]);
+  expect(listUnpaidOccurrences(builder.ledger, '2027-02-28')).toMatchObject([
+    { dueDate: '2027-02-05' },
+    { dueDate: '2027-02-26' },
+  ]);
 });
 
 test('resuming an autopay bill does not bring back a date that passed in this period', () => {

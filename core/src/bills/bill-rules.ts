@@ -1,8 +1,14 @@
+import { range } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 
 import { type CalendarDate, calendarDateSchema } from '../dates';
-import { type Change, isAutomaticRecord, type Rule } from '../ledger/change';
+import {
+  type Change,
+  isAutomaticRecord,
+  mergeChanges,
+  type Rule,
+} from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { amountInputSchema } from '../money';
 import { getCurrentPeriod } from '../periods/periods';
@@ -19,6 +25,7 @@ import {
   getLatestTerms,
   getScheduledDate,
 } from './bill-schedule';
+import { overrideOccurrence } from './occurrence-rules';
 import { findBill, findOccurrence } from './occurrences';
 
 export const billInputSchema = z
@@ -156,16 +163,39 @@ function listPaymentsToKeep(
   );
 }
 
+/** Skips the due dates that passed during the pause, which resuming would otherwise make overdue. */
+function skipPausedCycles(
+  ledger: Ledger,
+  bill: Bill,
+  today: CalendarDate,
+): Change {
+  const firstCycle = Math.max(
+    findFirstEditableCycle(ledger, bill, today),
+    findCycleFrom(bill, bill.pausedOn ?? today),
+  );
+  return mergeChanges(
+    range(firstCycle, findCycleFrom(bill, today)).map((cycle) =>
+      overrideOccurrence(ledger, {
+        billId: bill.id,
+        cycle,
+        changes: { isSkipped: true },
+      }),
+    ),
+  );
+}
+
 /** Creates the bill with `input.id`, or updates it if it exists. */
 export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
   const { id, name } = input;
+  const bill = findBill(ledger, id);
+  const wasActive = !bill || getLatestTerms(bill).isActive;
   const draft = {
     type: 'bill',
     id,
     name,
     ...normalizeClassification(input),
+    ...(wasActive && !input.isActive && { pausedOn: today }),
   } as const;
-  const bill = findBill(ledger, id);
   if (!bill) return { put: [{ ...draft, terms: [createTerms(input, 0)] }] };
 
   const terms = repriceTerms(
@@ -175,7 +205,12 @@ export const saveBill: Rule<BillInput> = (ledger, input, { today }) => {
   );
   const cycle = findRescheduledCycle(ledger, bill, input, today);
   const payments = listPaymentsToKeep(ledger, bill, today);
-  if (cycle === null) return { put: [{ ...draft, terms }, ...payments] };
+  if (cycle === null) {
+    return mergeChanges([
+      { put: [{ ...draft, terms }, ...payments] },
+      !wasActive && input.isActive ? skipPausedCycles(ledger, bill, today) : {},
+    ]);
+  }
 
   const earlierTerms = terms.filter(({ firstCycle }) => firstCycle < cycle);
   const isSameRecurrence =

@@ -37,6 +37,8 @@ export const billSchema = createRecordSchema('bill', {
   ...classificationSchema.shape,
   /** Ascending by `firstCycle`. An edit appends, so that past periods keep their figures. */
   terms: z.array(billTermsSchema).min(1),
+  /** When the latest pause began. */
+  pausedOn: calendarDateSchema.optional(),
 });
 
 export type Bill = z.infer<typeof billSchema>;

@@ -33,3 +33,15 @@ test('a larger expense pays the next unpaid date and replaces no earlier payment
 
   expect(listPaidAmounts()).toEqual([1500_00, 1000_00, 1400_00]);
 });
+
+test('a smaller expense near the same date joins the first installment', () => {
+  builder.addExpense(200_00, { billId: 'rent', date: '2027-03-02' });
+
+  expect(listPaidAmounts()).toEqual([1500_00, 1200_00, 0]);
+});
+
+test('a smaller expense near the next date pays that date, as the amount can vary', () => {
+  builder.addExpense(200_00, { billId: 'rent', date: '2027-03-20' });
+
+  expect(listPaidAmounts()).toEqual([1500_00, 1000_00, 200_00]);
+});

@@ -19,7 +19,8 @@ const SEARCH_RADIUS_CYCLES = 12;
 interface BillExpense {
   billId: string | null;
   date: CalendarDate;
-  amount: Cents;
+  /** Without it, the expense is taken to pay a whole occurrence. */
+  amount?: Cents;
 }
 
 /** True if an expense was linked to `occurrence`, as opposed to generated for it. */
@@ -27,15 +28,10 @@ function hasLinkedExpense({ payments }: Occurrence): boolean {
   return !payments.every(isGeneratedPayment);
 }
 
-/** True if `amount` fits in what the expenses linked to `occurrence` leave of its planned amount. */
-function acceptsInstallment(
-  ledger: Ledger,
-  occurrence: Occurrence,
-  amount: Cents,
-): boolean {
-  const plannedAmount = findPlannedOccurrence(ledger, occurrence)?.amount ?? 0;
+/** Returns what the expenses linked to `occurrence` leave of its planned amount. */
+function getRemainder(ledger: Ledger, occurrence: Occurrence): Cents {
   return (
-    hasLinkedExpense(occurrence) && occurrence.amount + amount <= plannedAmount
+    (findPlannedOccurrence(ledger, occurrence)?.amount ?? 0) - occurrence.amount
   );
 }
 
@@ -47,8 +43,8 @@ function findNearest(occurrences: readonly Occurrence[], date: CalendarDate) {
 
 /**
  * Returns the occurrence that an expense settles: the one that `existing` already
- * pays, else an adjacent one that is paid in part, else the nearest. If another
- * expense pays the nearest, it is the nearest unpaid one.
+ * pays, else an adjacent one that it completes, else the nearest. If other
+ * expenses leave too little of the nearest, it is the nearest unpaid one.
  */
 export function findOccurrenceToSettle(
   ledger: Ledger,
@@ -75,15 +71,17 @@ export function findOccurrenceToSettle(
     )
     .filter(({ status }) => status !== 'skipped');
 
-  const partlyPaid = candidates.find(
+  const completed = candidates.find(
     (occurrence) =>
       [nextCycle - 1, nextCycle].includes(occurrence.cycle) &&
-      acceptsInstallment(ledger, occurrence, amount),
+      hasLinkedExpense(occurrence) &&
+      amount === getRemainder(ledger, occurrence),
   );
-  if (partlyPaid) return partlyPaid;
+  if (completed) return completed;
 
   const nearest = findNearest(candidates, date);
   if (!nearest || !hasLinkedExpense(nearest)) return nearest;
+  if (amount && amount < getRemainder(ledger, nearest)) return nearest;
   return findNearest(
     candidates.filter(({ status }) => status === 'unpaid'),
     date,

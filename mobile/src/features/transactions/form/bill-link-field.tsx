@@ -35,8 +35,7 @@ export function BillLinkField({ existing }: { existing?: Transaction }) {
     control,
     name: ['billId', 'date', 'amount'],
   });
-  // Until an amount is typed, the expense is taken to pay the bill in full.
-  const amount = amountInputSchema.safeParse(amountText).data ?? Infinity;
+  const amount = amountInputSchema.safeParse(amountText).data;
   const occurrence = findOccurrenceToSettle(
     ledger,
     { billId, date, amount },
