@@ -1,7 +1,7 @@
 import { dropWhile } from 'es-toolkit/array';
 
 import { isGeneratedPayment } from '../bills/payments';
-import { compareStrings } from '../collections';
+import { compareStrings, sliceByDate } from '../collections';
 import {
   addDays,
   type CalendarDate,
@@ -94,18 +94,27 @@ function listRevisedCloses(
   });
 }
 
-/** Counts additions and deletions. Omits autopay, which a device writes without syncing. */
-function countTransactionChanges({ transactions, tombstones }: Ledger): number {
-  const additions = transactions.filter(
+/**
+ * Counts additions and deletions. Omits autopay after the day on which `range`
+ * could first close, because an idle device writes that without syncing.
+ */
+function countTransactionChanges(
+  { transactions, tombstones }: Ledger,
+  range: DateRange | undefined,
+): number {
+  const laterTransactions = range
+    ? sliceByDate(transactions, { start: addDays(range.end, 2) })
+    : [];
+  const laterAutopay = laterTransactions.filter(
     (transaction) =>
-      !(isAutomaticRecord(transaction) && isGeneratedPayment(transaction)),
+      isAutomaticRecord(transaction) && isGeneratedPayment(transaction),
   );
   const deletions = [...tombstones.values()].filter(
     (tombstone) =>
       tombstone.type === 'transaction' && !isAutomaticRecord(tombstone),
   );
   // Each deleted transaction was also added.
-  return additions.length + 2 * deletions.length;
+  return transactions.length - laterAutopay.length + 2 * deletions.length;
 }
 
 /**
@@ -121,10 +130,10 @@ export function closeEndedPeriods(
     ledger,
     listStaleCloses(ledger, today),
   );
-  const ranges = [
-    ...previousCloses.map(getCloseRange),
-    ...listRangesToClose(ledger, today),
-  ].sort((a, b) => compareStrings(a.start, b.start));
+  const newRanges = listRangesToClose(ledger, today);
+  const ranges = [...previousCloses.map(getCloseRange), ...newRanges].sort(
+    (a, b) => compareStrings(a.start, b.start),
+  );
   if (ranges.length + spentCloses.length === 0) return {};
 
   const plans = planCloses(ledger, ranges, { today, previousCloses });
@@ -140,9 +149,7 @@ export function closeEndedPeriods(
         postedAt: previous?.postedAt ?? now,
         status: 'automatic',
       }),
-      isEndedByIncome: previous
-        ? (previous.isEndedByIncome ?? false)
-        : isManualMode,
+      ...(!previous && { isEndedByIncome: isManualMode }),
       shares,
       knownImports: getKnownImports(ledger, plan, today),
       ...(isRevised && { revisedAt: now, earlierTotal }),
@@ -163,7 +170,7 @@ export function closeEndedPeriods(
     ]),
     isAutomatic: true,
     // A device that is behind on sync has seen fewer changes, so its close loses.
-    automaticStamp: countTransactionChanges(ledger),
+    automaticStamp: countTransactionChanges(ledger, newRanges[0]),
   };
 }
 

@@ -31,6 +31,7 @@ test('unmarking the income that ended a period returns its allocations', () => {
 test('that income, moved back into the closed days, is allocated by its own period', () => {
   closeFirstPeriod();
   builder.addIncome(8000_00, { id: 'second', date: '2027-03-13' });
+  openAppOn(builder, builder.today);
   openAppOn(builder, '2027-04-01');
   builder.addIncome(100_00);
   openAppOn(builder, builder.today);
@@ -47,9 +48,11 @@ test('a close stays once its money has been taken out', () => {
   expect(getSaved(builder, goalId)).toBe(300_00);
 });
 
-test('a close stays on a device whose date is before that income', () => {
+test('a close from an earlier day stays', () => {
   closeFirstPeriod();
-  openAppOn(builder, '2027-03-14');
+  builder.today = '2027-03-16';
+  builder.commit(deleteTransaction, 'second');
+  openAppOn(builder, builder.today);
 
   expect(getSaved(builder, goalId)).toBe(500_00);
 });

@@ -1,23 +1,31 @@
-import type { Change } from '../ledger/change';
-import type { Ledger } from '../ledger/ledger';
+import { toCalendarDate } from '../dates';
+import type { Rule } from '../ledger/change';
 import { getActiveSchedule } from '../periods/periods';
 import { listIncomes } from '../transactions/incomes';
 import { isReceivedIncome } from '../transactions/transaction';
 import { partitionSpentCloses } from './stale-closes';
 
 /**
- * Reverts each automatic close whose period is open again, because the income
- * that ended it was deleted, unmarked or moved back. A spent close stays.
+ * Reverts today's automatic closes whose period is open again, because the income
+ * that ended it was deleted, unmarked or moved back. An older close stays: under
+ * today's shares and balance, its second run could allocate less.
  */
-export function rollBackReopenedCloses(ledger: Ledger): Change {
+export const rollBackReopenedCloses: Rule<undefined> = (
+  ledger,
+  _,
+  { today },
+) => {
   if (getActiveSchedule(ledger.settings)) return {};
 
   const latestPayDate =
     listIncomes(ledger.transactions).findLast(isReceivedIncome)?.date ?? '';
   const closes = ledger.periodCloses.filter(
-    ({ status, isEndedByIncome, end }) =>
-      status === 'automatic' && isEndedByIncome && end >= latestPayDate,
+    ({ status, isEndedByIncome, end, postedAt }) =>
+      status === 'automatic' &&
+      isEndedByIncome &&
+      end >= latestPayDate &&
+      toCalendarDate(postedAt) === today,
   );
   const [, unspentCloses] = partitionSpentCloses(ledger, closes);
   return { remove: unspentCloses, isAutomatic: true, isRollback: true };
-}
+};
