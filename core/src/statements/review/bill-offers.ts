@@ -7,7 +7,6 @@ import { sliceByDate } from '../../collections';
 import {
   type CalendarDate,
   countDaysBetween,
-  expandRange,
   getDayOfMonth,
 } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
@@ -16,7 +15,8 @@ import { type DatedAmount, listGaps } from '../../periods/income-projection';
 import { hashText } from '../text';
 import type { ImportEntry } from './entries';
 import type { PayeeGroup } from './groups';
-import { POSTING_DELAY_DAYS } from './imported-rows';
+import { getPostingRange } from './imported-rows';
+import { BILL_AMOUNT_TOLERANCE } from './matching';
 import { listDistinctiveWords } from './payee';
 
 /** A recurring charge that can become a bill. */
@@ -89,18 +89,15 @@ function listPassedDates(
   return dates;
 }
 
-/** True if an expense near `date` differs from `amount` by no more than the fraction `tolerance`. */
 function hasSimilarExpense(
   { transactions }: Ledger,
   { date, amount }: DatedAmount,
-  tolerance: number,
 ): boolean {
-  const range = expandRange({ start: date, end: date }, POSTING_DELAY_DAYS);
-  return sliceByDate(transactions, range).some(
+  return sliceByDate(transactions, getPostingRange(date)).some(
     (expense) =>
       expense.kind === 'expense' &&
       !expense.billLink &&
-      Math.abs(expense.amount - amount) <= amount * tolerance,
+      Math.abs(expense.amount - amount) <= amount * BILL_AMOUNT_TOLERANCE,
   );
 }
 
@@ -140,7 +137,7 @@ function createOffer(
   // An expense that is already in the ledger must not be paid a second time.
   const autopaidDates = takeRightWhile(
     passedDates,
-    (date) => !hasSimilarExpense(ledger, { date, amount }, cadence.tolerance),
+    (date) => !hasSimilarExpense(ledger, { date, amount }),
   );
   const nextDue = getScheduledDate(latestTerms, passedDates.length + 1);
   const id = `bill:${hashText(group.id)}:${amount}`;

@@ -13,7 +13,6 @@ import {
   type CalendarDate,
   type DateRange,
   expandRange,
-  toCalendarDate,
   toDayNumber,
 } from '../../dates';
 import type { Draft } from '../../ledger/change';
@@ -158,14 +157,16 @@ export function getAccountKey({ row }: ImportEntry): string | null {
   return row.account ? hashText(row.account) : null;
 }
 
-/** An income entered before its date was once expected, and can have arrived at any time since. */
-function createIncomeCandidate(income: Transaction): MatchCandidate {
+/** Marking an income received dates it that day, although it can have arrived when expected. */
+function createReceivedIncomeCandidate(
+  income: Transaction,
+  expectedDate: CalendarDate,
+): MatchCandidate {
   const day = toDayNumber(income.date);
-  const entryDay = toDayNumber(toCalendarDate(income.createdAt));
   return {
     match: toMatch('entry', income),
     startDay: clamp(
-      entryDay,
+      toDayNumber(expectedDate) - EARLY_INCOME_DAYS,
       day - LATE_MARKING_DAYS,
       day - POSTING_DELAY_DAYS,
     ),
@@ -188,10 +189,22 @@ function createTransactionCandidate(
       endDay: toDayNumber(match.date) + LATE_INCOME_DAYS,
     };
   }
-  if (transaction.kind === 'income' && transaction.source === 'manual')
-    return createIncomeCandidate(transaction);
+  if (transaction.expectedDate && transaction.source === 'manual')
+    return createReceivedIncomeCandidate(transaction, transaction.expectedDate);
   const kind = transaction.source === 'invoice' ? 'invoice' : 'entry';
   return createCandidate(toMatch(kind, transaction), POSTING_DELAY_DAYS);
+}
+
+/** A payment can be recorded weeks late, but only a row to the IRS matches that far back. */
+function createTaxCandidate(match: Match): MatchCandidate {
+  const { startDay, endDay } = createCandidate(match, TAX_POSTING_DELAY_DAYS);
+  return {
+    match,
+    startDay: toDayNumber(match.date) - LATE_MARKING_DAYS,
+    endDay,
+    acceptsEntry: ({ kind, dayNumber }) =>
+      kind === 'taxPayment' || dayNumber >= startDay,
+  };
 }
 
 /** The federal and state parts of one payment can be separate rows. */
@@ -215,7 +228,6 @@ function listTaxCandidates(ledger: Ledger): MatchCandidate[] {
       .filter(({ recordIds }) => recordIds.includes(id))
       .map(({ row }) => getSignedAmount(row));
     const name = `${taxYear} tax`;
-    const day = toDayNumber(date);
     return [...new Set(amounts)]
       .filter((amount) => !linkedAmounts.includes(amount))
       .map((amount): Match => ({
@@ -225,11 +237,7 @@ function listTaxCandidates(ledger: Ledger): MatchCandidate[] {
         amount,
         recordIds: [id],
       }))
-      .map((match) => ({
-        match,
-        startDay: day - LATE_MARKING_DAYS,
-        endDay: day + TAX_POSTING_DELAY_DAYS,
-      }));
+      .map(createTaxCandidate);
   });
 }
 

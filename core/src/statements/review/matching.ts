@@ -8,7 +8,7 @@ import type { ImportEntry } from './entries';
 import type { Match, MatchCandidate } from './match-candidates';
 import { listDistinctiveWords } from './payee';
 
-const BILL_AMOUNT_TOLERANCE = 0.25;
+export const BILL_AMOUNT_TOLERANCE = 0.25;
 
 // A pair's cost is its distance in days plus these, so name outranks amount, and amount date.
 const DIFFERENT_NAME_COST = 200;

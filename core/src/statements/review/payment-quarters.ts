@@ -7,7 +7,7 @@ import {
   type QuarterKey,
 } from '../../tax/quarter-dates';
 import { getQuarterStatus } from '../../tax/quarter-summary';
-import type { ImportDecisions } from './decisions';
+import { getGroupChoice, type ImportDecisions } from './decisions';
 import type { PayeeGroup } from './groups';
 
 /** A payment this soon after a deadline is more likely late than early for the next. */
@@ -24,15 +24,19 @@ export function listPaymentQuarters(date: CalendarDate): QuarterKey[] {
   );
 }
 
-/** Returns the quarter that each entry of `group` pays, by entry id. An overdue quarter takes the next payment. */
+/** Returns the quarter that each tax payment in `group` pays, by entry id. An overdue quarter takes the next payment. */
 export function assignQuarters(
   ledger: Ledger,
   group: PayeeGroup,
   decisions: ImportDecisions,
 ): Map<string, QuarterKey> {
   const quartersByEntryId = new Map<string, QuarterKey>();
+  if (getGroupChoice(group, decisions).treatment !== 'taxPayment')
+    return quartersByEntryId;
+
   const paidQuarterIds = new Set<string>();
   for (const { id, date } of group.entries) {
+    if (decisions.excludedIds.has(id)) continue;
     const pastQuarter = addQuarters(getUpcomingQuarter(date), -1);
     const isOverdue =
       !paidQuarterIds.has(getQuarterId(pastQuarter)) &&

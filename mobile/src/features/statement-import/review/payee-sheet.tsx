@@ -91,15 +91,12 @@ export function PayeeSheet({
   const today = useToday();
   const { choices, excludedIds } = decisions;
   const choice = getGroupChoice(group, decisions);
-  const quarters =
-    choice.treatment === 'taxPayment'
-      ? assignQuarters(ledger, group, decisions)
-      : undefined;
+  const quarters = assignQuarters(ledger, group, decisions);
 
   const renderEntry = (entry: ImportEntry) => {
     const { id, note, date, amount } = entry;
     const isIncluded = !excludedIds.has(id);
-    const quarter = quarters?.get(id);
+    const quarter = quarters.get(id);
     const checkbox = choice.treatment !== 'exclude' && (
       <Checkbox
         label={`Include ${note}`}
@@ -121,7 +118,7 @@ export function PayeeSheet({
           subtitle={note || undefined}
           leading={checkbox}
         />
-        {quarter && isIncluded && (
+        {quarter && (
           <QuarterControl
             entry={entry}
             selected={quarter}
