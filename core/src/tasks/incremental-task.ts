@@ -36,3 +36,17 @@ export function* visitInBatches<Item>(
     items.slice(start, start + batchSize).forEach(visitItem);
   }
 }
+
+export function* groupInBatches<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): IncrementalTask<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  yield* visitInBatches(items, (item) => {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  });
+  return groups;
+}

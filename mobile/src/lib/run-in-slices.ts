@@ -37,6 +37,8 @@ export async function runInSlices<Result>(
     }
     step = task.next();
   }
+  // The caller's next work would otherwise extend a full slice.
+  if (timer.isExpired()) await timer.waitForNextSlice();
   return step.value;
 }
 

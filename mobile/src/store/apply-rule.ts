@@ -20,10 +20,12 @@ export function applyRule<Input>(
         now: services.clock.now(),
         createId: services.createId,
       };
-      const change = rule(ledger, input, context);
-      const { records, inverse } = await runInSlices(
-        prepareChange(change, storage.getRecord, context),
-      );
+      // The rule is the task's first step, so that its time counts toward the slice.
+      function* planRecords() {
+        const change = rule(ledger, input, context);
+        return yield* prepareChange(change, storage.getRecord, context);
+      }
+      const { records, inverse } = await runInSlices(planRecords());
       if (records.length > 0) await dispatch(writeRecords(records));
       return inverse;
     });

@@ -53,15 +53,21 @@ export function omitKnownEntries(
   );
 }
 
+const getNewGroupQuery = memoizeByReference((review: ImportReview) =>
+  memoizeByReference((separateIds: ReadonlySet<string>) =>
+    review.groups
+      .map((group) => omitKnownEntries(group, review, separateIds))
+      .filter(({ entries }) => entries.length > 0)
+      .sort((a, b) => Math.abs(b.total) - Math.abs(a.total)),
+  ),
+);
+
 /** Returns the groups of entries that are new to the ledger, the largest total first. */
 export function listNewGroups(
   review: ImportReview,
   separateIds: ReadonlySet<string>,
 ): PayeeGroup[] {
-  return review.groups
-    .map((group) => omitKnownEntries(group, review, separateIds))
-    .filter(({ entries }) => entries.length > 0)
-    .sort((a, b) => Math.abs(b.total) - Math.abs(a.total));
+  return getNewGroupQuery(review)(separateIds);
 }
 
 /** False if the default decisions would write nothing for any entry. */
@@ -92,3 +98,13 @@ export const listKnownEntries = memoizeByReference(
       .sort((a, b) => getRank(a) - getRank(b) || a.dayNumber - b.dayNumber);
   },
 );
+
+/** Fills the caches that the first render of `review` reads, one per step. */
+export function* precomputeReviewLists(
+  review: ImportReview,
+): IncrementalTask<void> {
+  yield 0;
+  listNewGroups(review, DEFAULT_DECISIONS.separateIds);
+  yield 0.5;
+  listKnownEntries(review);
+}

@@ -1,11 +1,10 @@
-import { groupBy } from 'es-toolkit/array';
-
 import { compareStrings, sliceByDate } from '../../collections';
 import { type DateRange, expandRange } from '../../dates';
 import type { Ledger } from '../../ledger/ledger';
 import type { Cents } from '../../money';
 import type { DatedAmount } from '../../periods/income-projection';
 import {
+  groupInBatches,
   type IncrementalTask,
   scaleProgress,
   visitInBatches,
@@ -30,11 +29,11 @@ const MIN_MISSING_ROW_COUNT = 2;
  * True if `file` lacks at least half of the `rows` in its date range, ignoring
  * `marginDays` at each end. Both lists must be sorted by date.
  */
-function lacksMostRows(
+function* lacksMostRows(
   file: readonly DatedAmount[],
   rows: readonly DatedAmount[],
   marginDays: number,
-): boolean {
+): IncrementalTask<boolean> {
   const start = file[0]?.date;
   const end = file.at(-1)?.date;
   if (!start || !end) return false;
@@ -44,15 +43,33 @@ function lacksMostRows(
   );
   if (coveredRows.length === 0) return false;
 
-  const fileByAmount = groupBy(file, ({ amount }) => String(amount));
-  const missingRows = coveredRows.filter(
-    ({ date, amount }) =>
-      sliceByDate(fileByAmount[amount] ?? [], getPostingRange(date)).length ===
-      0,
+  const fileByAmount = yield* scaleProgress(
+    0,
+    0.2,
+    groupInBatches(file, ({ amount }) => amount),
   );
+  let missingCount = 0;
+  const countIfMissing = ({ date, amount }: DatedAmount) => {
+    const similarRows = sliceByDate(
+      fileByAmount.get(amount) ?? [],
+      getPostingRange(date),
+    );
+    if (similarRows.length === 0) missingCount += 1;
+  };
+  yield* scaleProgress(0.2, 1, visitInBatches(coveredRows, countIfMissing));
   return (
-    missingRows.length >=
-    Math.max(MIN_MISSING_ROW_COUNT, coveredRows.length / 2)
+    missingCount >= Math.max(MIN_MISSING_ROW_COUNT, coveredRows.length / 2)
+  );
+}
+
+function* areOfDifferentAccounts(
+  first: readonly DatedAmount[],
+  second: readonly DatedAmount[],
+  marginDays: number,
+): IncrementalTask<boolean> {
+  return (
+    (yield* scaleProgress(0, 0.5, lacksMostRows(first, second, marginDays))) &&
+    (yield* scaleProgress(0.5, 1, lacksMostRows(second, first, marginDays)))
   );
 }
 
@@ -60,29 +77,39 @@ function lacksMostRows(
  * Returns the ids of the earlier imports that are of another account than
  * `entries`. Over the days that they share, each lacks most of the other's rows.
  */
-export function findOtherAccountImports(
+export function* findOtherAccountImports(
   ledger: Ledger,
   entries: readonly ImportEntry[],
   file: { layoutKey: string; range: DateRange },
-): Set<string> {
-  const rowsByImport = groupBy(
-    listImportedRows(ledger, expandRange(file.range, POSTING_DELAY_DAYS)),
-    ({ statementOrigin }) => statementOrigin?.importId ?? '',
+): IncrementalTask<Set<string>> {
+  const { statementImports } = ledger;
+  const stepSize = 1 / (statementImports.length + 1);
+  const importedRows = listImportedRows(
+    ledger,
+    expandRange(file.range, POSTING_DELAY_DAYS),
+  );
+  const rowsByImport = yield* scaleProgress(
+    0,
+    stepSize,
+    groupInBatches(importedRows, (row) => row.statementOrigin?.importId),
   );
   const hasTwoDates = entries.some(({ row }) => row.alternateDate !== null);
-  const otherImports = ledger.statementImports.filter(({ id, layoutKey }) => {
-    const rows = (rowsByImport[id] ?? [])
+
+  const importIds = new Set<string>();
+  for (const [index, { id, layoutKey }] of statementImports.entries()) {
+    const progress = (index + 1) * stepSize;
+    yield progress;
+    const rows = (rowsByImport.get(id) ?? [])
       .map(toBankRow)
       .sort((a, b) => compareStrings(a.date, b.date));
     // Files that are cut by posting date and by purchase date differ at their ends.
     const marginDays =
       hasTwoDates || layoutKey !== file.layoutKey ? POSTING_DELAY_DAYS : 0;
-    return (
-      lacksMostRows(rows, entries, marginDays) &&
-      lacksMostRows(entries, rows, marginDays)
-    );
-  });
-  return new Set(otherImports.map(({ id }) => id));
+    const comparison = areOfDifferentAccounts(rows, entries, marginDays);
+    if (yield* scaleProgress(progress, progress + stepSize, comparison))
+      importIds.add(id);
+  }
+  return importIds;
 }
 
 interface StoredRow {

@@ -130,7 +130,7 @@ export function* reviewStatement(
   );
   const rawEntries = yield* scaleProgress(
     0,
-    0.4,
+    0.35,
     createEntries(rows, processor),
   );
   const range = {
@@ -140,7 +140,11 @@ export function* reviewStatement(
   // A processor's rows have unique ids, and can repeat those of a bank account.
   const otherImportIds = processor
     ? new Set<string>()
-    : findOtherAccountImports(ledger, rawEntries, { layoutKey, range });
+    : yield* scaleProgress(
+        0.35,
+        0.4,
+        findOtherAccountImports(ledger, rawEntries, { layoutKey, range }),
+      );
   const { entries, identicalRowMatches } = yield* scaleProgress(
     0.4,
     0.5,

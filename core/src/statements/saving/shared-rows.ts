@@ -9,6 +9,8 @@ export function reassignSharedRows(ledger: Ledger, importId: string): Draft[] {
   const laterImports = ledger.statementImports.filter(
     ({ overlappedImportIds }) => overlappedImportIds.includes(importId),
   );
+  if (laterImports.length === 0) return [];
+
   const findNewImportId = (date: CalendarDate) =>
     laterImports.find(({ range }) => isInRange(date, range))?.id;
   const reassignRow = (row: Draft<Transaction>): Draft<Transaction>[] => {

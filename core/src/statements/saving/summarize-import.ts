@@ -7,7 +7,12 @@ import { closeEndedPeriods } from '../../goals/close-rules';
 import type { Change } from '../../ledger/change';
 import type { Ledger } from '../../ledger/ledger';
 import { type Cents, sumAmounts } from '../../money';
-import { type IncrementalTask, runToCompletion } from '../../tasks';
+import { precomputeIndexes } from '../../outlook/precompute-indexes';
+import {
+  type IncrementalTask,
+  runToCompletion,
+  scaleProgress,
+} from '../../tasks';
 import { isFiledBeforeFirstUse } from '../../tax/reserve';
 import { getPaymentTotal } from '../../tax/tax-records';
 import { sumReserves } from '../../transactions/transaction';
@@ -69,7 +74,12 @@ function* previewImport(
   change: Change,
   today: CalendarDate,
 ): IncrementalTask<Ledger> {
-  const importedLedger = yield* previewChange(ledger, change, today);
+  const importedLedger = yield* scaleProgress(
+    0,
+    0.9,
+    previewChange(ledger, change, today),
+  );
+  yield* scaleProgress(0.9, 1, precomputeIndexes(importedLedger, today));
   yield 1;
   const closes = closeEndedPeriods(importedLedger, undefined, {
     today,

@@ -16,13 +16,13 @@ import { reassignSharedRows } from './shared-rows';
 function revertLink(ledger: Ledger, link: ImportLink): Change {
   const { row, recordIds, previousValues } = link;
   const [recordId = ''] = recordIds;
-  const target = indexTransactionsById(ledger.transactions).get(recordId);
+  const target =
+    previousValues && indexTransactionsById(ledger.transactions).get(recordId);
   const createdTaxPayment = recordId === getTaxPaymentId(row.id);
   return {
-    put:
-      target && previousValues
-        ? [createTransactionDraft({ ...target, ...previousValues })]
-        : [],
+    put: target
+      ? [createTransactionDraft({ ...target, ...previousValues })]
+      : [],
     remove: [
       link,
       ...(createdTaxPayment
@@ -84,8 +84,10 @@ export function undoImport(ledger: Ledger, importId: string): Change {
       put: reassigned,
       remove: [
         record,
-        ...ledger.transactions.filter(isOwnRow),
-        ...ledger.transactions.filter(isOwnBillPayment),
+        ...ledger.transactions.filter(
+          (transaction) =>
+            isOwnRow(transaction) || isOwnBillPayment(transaction),
+        ),
         ...ledger.processorTransfers.filter(
           (item) => item.importId === importId && !reassignedIds.has(item.id),
         ),

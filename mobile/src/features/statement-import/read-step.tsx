@@ -2,6 +2,7 @@ import {
   getRememberedOptions,
   type IncrementalTask,
   type Ledger,
+  precomputeReviewLists,
   type ReadOptions,
   readStatementIncrementally,
   reviewStatement,
@@ -35,11 +36,13 @@ function* readAndReview(
     0.5,
     readStatementIncrementally(text, readOptions),
   );
-  return yield* scaleProgress(
+  const review = yield* scaleProgress(
     0.5,
-    1,
+    0.95,
     reviewStatement(ledger, statement, reviewOptions),
   );
+  yield* scaleProgress(0.95, 1, precomputeReviewLists(review));
+  return review;
 }
 
 interface ReadStepProps {
