@@ -6,7 +6,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import { Screen } from '../../components';
+import { Deferred, Screen } from '../../components';
 import { useLedger, useToday } from '../../store';
 import { PeriodGoalsSection } from '../goals';
 import { FormulaCard } from './formula-card';
@@ -35,10 +35,9 @@ export function PeriodScreen() {
       <PaychecksSection incomes={summary.incomes} />
       <BillsSection occurrences={summary.occurrences} />
       <PeriodGoalsSection period={summary.period} />
-      <OtherSpendingSection
-        key={summary.period.start}
-        expenses={summary.otherExpenses}
-      />
+      <Deferred key={summary.period.start}>
+        <OtherSpendingSection expenses={summary.otherExpenses} />
+      </Deferred>
     </Screen>
   );
 }

@@ -21,11 +21,12 @@ export function PaychecksSection({ incomes }: { incomes: Transaction[] }) {
       {incomes.length === 0 ? (
         <EmptyCard>No income in this period.</EmptyCard>
       ) : (
-        <RowGroup>
-          {incomes.map((income) => (
+        <PagedRows
+          items={incomes}
+          renderRow={(income) => (
             <PaycheckRow key={income.id} income={income} />
-          ))}
-        </RowGroup>
+          )}
+        />
       )}
     </Section>
   );
