@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useDeferredValue } from 'react';
 
 import { CurrencyContext, SkiaProvider, ToastProvider } from '../../components';
 import { useServices, useSettings } from '../../store';
@@ -12,7 +13,9 @@ import { useDateRefresh } from './use-date-refresh';
 export function RootLayout() {
   const { currency, firstUseDate } = useSettings();
   const { backend, loadSkia } = useServices();
-  const isOnboarded = firstUseDate !== null;
+  const hasLedger = firstUseDate !== null;
+  // The tabs mount in a background render after onboarding, and unmount at once after an erasure.
+  const isOnboarded = useDeferredValue(hasLedger) && hasLedger;
   useDateRefresh();
 
   return (
