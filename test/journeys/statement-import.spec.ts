@@ -39,7 +39,7 @@ test('a statement is sorted by payee, summarized and saved with a new bill', asy
   await expect(app.getByTestId('import-taxPayments')).toHaveText('$900.00');
   await expect(app.getText('$2,500.00 set aside for tax')).toBeVisible();
   // The file leaves $2,134.03, and March's rent of $1,650 has fallen due since.
-  await expect(app.getText('Their payments due since this file')).toBeVisible();
+  await expect(app.getText('Autopaid since this file')).toBeVisible();
   await expect(app.getByTestId('balance-after-import')).toHaveText('$484.03');
 
   await confirmImport(app);

@@ -65,7 +65,7 @@ export function ForecastWarnings({ check }: { check: RateCheck }) {
           tone="neutral"
           icon={CalendarClock}
           title={`Your records start on ${formatDate(midYearStart, today)}`}
-          message={`Earned earlier in ${taxYear}? It raises your tax. One total is enough.`}
+          message={`Earned anything in ${taxYear} before that? It raises your tax. One total is enough.`}
           actions={
             <>
               <LinkButton

@@ -38,7 +38,7 @@ export function SummaryCards({ summary, problemCount }: SummaryCardsProps) {
     'Bills marked paid': summary.settledBillCount,
     'Expected income received': summary.receivedIncomeCount,
     'New bills': summary.newBillCount,
-    'Their payments due since this file': summary.autopaidCount,
+    'Autopaid since this file': summary.autopaidCount,
     'Bank rows this file replaces': summary.supersededCount,
     'Already in Ebbwise': summary.knownCount,
     'Rows left out': summary.excludedCount,
