@@ -1,6 +1,7 @@
 import { takeSharedFile } from '../pages/files';
 import { completeOnboarding } from '../pages/onboarding';
 import { markQuarterPaid } from '../pages/quarters';
+import { openNewTaxProfile } from '../pages/taxes';
 import { addIncome, fillTransactionForm } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
 
@@ -112,4 +113,17 @@ test('a quarter with no amount due can be waived from the payment form', async (
   await app.tap(/^Nothing due this quarter/);
 
   await expect(app.getByTestId('next-payment')).toContainText('Q2 2027');
+});
+
+test('last year’s shortfall is in the outlook before the return is due', async ({
+  app,
+}) => {
+  await completeOnboarding(app, { today: '2027-01-10', reserveRate: '10' });
+  await addIncome(app, '60000');
+  await openNewTaxProfile(app);
+  await app.save();
+  await app.launch({ today: '2028-04-09' }, '/outlook');
+  await app.tap(/^2027 tax return/);
+
+  await expect(app.getText('Settle 2027')).toBeVisible();
 });

@@ -8,8 +8,10 @@ import {
   turnOnReminders,
 } from '../pages/notifications';
 import { completeOnboarding } from '../pages/onboarding';
+import { confirmImport, openStatement } from '../pages/statement-import';
 import { addExpense } from '../pages/transactions';
 import { expect, test } from '../support/fixtures';
+import { createBankCsv } from '../support/statements';
 
 test.use({ viewport: PANEL_VIEWPORT });
 
@@ -57,4 +59,28 @@ test('with permission denied, banners show the alert and Settings says how to al
   await app.tap(/^Reminders.*Notifications are off/);
   await app.tap('Open phone settings');
   await expect(getPending(app).first()).toContainText('Money gets tight');
+});
+
+test('a tight day that depends on unlogged spending asks for a balance', async ({
+  app,
+}) => {
+  await app.tap('Update balance');
+  await app.getInput('In your accounts today').fill('1500');
+  await app.save();
+  const rows = ['01', '08', '15', '22'].map(
+    (day) => `2027-02-${day},Market,-3${day}.00`,
+  );
+  await app.openTab('Transactions');
+  await openStatement(app, createBankCsv(...rows));
+  await confirmImport(app);
+  await app.tap('Done');
+  await app.openTab('Overview');
+  await turnOnReminders(app);
+
+  await app.launch({ today: '2027-03-22' });
+  await expect(getDelivered(app)).toContainText(
+    'Money may get tight on Mar 28',
+  );
+  await respondToLastNotification(app, 'Tap');
+  await expect(app.getInput('In your accounts today')).toBeVisible();
 });

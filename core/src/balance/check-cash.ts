@@ -43,12 +43,12 @@ export function getCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
   const lateSpending = sumSpentSavings(ledger, check) - spentSavings.amount;
   if (lateSpending <= 0) return cash;
 
-  // Back-filled income adds no cash, but its reserve covers back-filled payments.
+  // Back-filled or retagged income adds no cash, but its reserve covers payments.
   const backfilledReserve = sumReserveEvents(
     ledger,
     (event) =>
       event.type === 'transaction' &&
-      event.createdAt > postedAt &&
+      event.updatedAt > postedAt &&
       isIncludedInCheck(check, event),
   );
   return cash - Math.max(0, lateSpending - backfilledReserve);

@@ -38,3 +38,21 @@ test('a large and a small retainer are not counted at their median', () => {
 
   expect(nextPayDay.estimatedIncome).toBe(600_00);
 });
+
+test('a monthly payment that came early is not counted again on its usual day', () => {
+  for (const date of ['2026-11-22', '2026-12-22', '2027-01-22', '2027-02-19'])
+    builder.addIncome(5000_00, { date });
+  const nextPayDay = getOutlook(builder).days.find(
+    (day) => day.estimatedIncome > 0,
+  );
+
+  expect(nextPayDay.date).toBe('2027-03-22');
+});
+
+test('one small payment does not lower the usual amount', () => {
+  builder.addIncome(600_00, { date: '2026-11-01' });
+  for (const date of ['2026-12-01', '2027-01-01', '2027-02-01'])
+    builder.addIncome(5000_00, { date });
+
+  expect(getOutlook(builder).incomeMethod).toBe('regular');
+});

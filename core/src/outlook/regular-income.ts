@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit/math';
+
 import {
   addDays,
   type CalendarDate,
@@ -15,8 +17,8 @@ import type {
   IncomeProjection,
 } from '../periods/income-projection';
 
-/** Below this fraction of the median, as with a large and a small retainer, no amount is usual. */
-const MIN_AMOUNT_RATIO = 0.5;
+/** A payment under this fraction of the median is small. */
+const SMALL_AMOUNT_RATIO = 0.5;
 
 /** A monthly payment that a weekend moves stays this close to its day. */
 const MAX_MONTH_DAY_SPREAD = 3;
@@ -33,9 +35,9 @@ function findMonthlySequence(
       payDays.length - 1 - index,
   );
   const days = payDays.map(({ date }) => getDayOfMonth(date));
-  const latestDay = Math.max(...days);
-  return isOnePerMonth && latestDay - Math.min(...days) <= MAX_MONTH_DAY_SPREAD
-    ? createMonthSequence(lastMonth, 1, [latestDay])
+  const spread = Math.max(...days) - Math.min(...days);
+  return isOnePerMonth && spread <= MAX_MONTH_DAY_SPREAD
+    ? createMonthSequence(lastMonth, 1, [Math.ceil(median(days))])
     : null;
 }
 
@@ -46,10 +48,11 @@ export function estimateRegularIncome(
   today: CalendarDate,
   dayCount: number,
 ): Cents[] | null {
-  const hasUsualAmount = recentPayDays.every(
-    ({ amount }) => amount >= expectedAmount * MIN_AMOUNT_RATIO,
+  const smallPayDays = recentPayDays.filter(
+    ({ amount }) => amount < expectedAmount * SMALL_AMOUNT_RATIO,
   );
-  if (confidence !== 'high' || !hasUsualAmount) return null;
+  // With a large and a small retainer, the median is the amount of neither.
+  if (confidence !== 'high' || smallPayDays.length > 1) return null;
 
   const lastDate = recentPayDays.at(-1)?.date ?? today;
   const { getDate, findIndex } =
@@ -59,6 +62,8 @@ export function estimateRegularIncome(
 
   return listDates({ start: today, end: addDays(today, dayCount - 1) }).map(
     (date) =>
-      date > lastDate && getDate(findIndex(date)) === date ? expectedAmount : 0,
+      date > getDate(0) && getDate(findIndex(date)) === date
+        ? expectedAmount
+        : 0,
   );
 }

@@ -1,15 +1,8 @@
-import { sliceByDate } from '../collections';
-import {
-  type CalendarDate,
-  getEarlierDate,
-  getYear,
-  getYearRange,
-} from '../dates';
+import { type CalendarDate, getEarlierDate, getYear } from '../dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { findFirstBusinessIncome } from '../tax/business-year';
-import { isEarlierIncome } from '../transactions/earlier-income';
-import { listIncomes } from '../transactions/incomes';
+import { hasEarlierIncome } from '../transactions/earlier-income';
 import type { YearEstimate } from './year-estimate';
 
 const OVERRIDE_TOLERANCE: Cents = 100_00;
@@ -27,26 +20,18 @@ export function hasWarning(warnings: ForecastWarnings): boolean {
   return Object.values(warnings).some(Boolean);
 }
 
-export function isAfterJanuary(date: CalendarDate, taxYear: number): boolean {
-  return date > `${taxYear}-01-31`;
-}
-
 function findMidYearStart(
   ledger: Ledger,
   { profile: { taxYear, isIncomeComplete } }: YearEstimate,
   today: CalendarDate,
 ): CalendarDate | null {
+  if (isIncomeComplete) return null;
   const start = getEarlierDate(
     findFirstBusinessIncome(ledger)?.date ?? today,
     ledger.settings.firstUseDate ?? today,
   );
-  if (isIncomeComplete || !isAfterJanuary(start, taxYear)) return null;
-
-  const incomes = sliceByDate(
-    listIncomes(ledger.transactions),
-    getYearRange(taxYear),
-  );
-  return incomes.some(isEarlierIncome) ? null : start;
+  const isAfterJanuary = start > `${taxYear}-01-31`;
+  return isAfterJanuary && !hasEarlierIncome(ledger, taxYear) ? start : null;
 }
 
 export function getForecastWarnings(

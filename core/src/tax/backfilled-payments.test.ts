@@ -68,3 +68,18 @@ test('a year that ended before the first use has a minimum, although it has no i
 
   expect(getSummary(builder, Q4).amountDue).toBe(4000_00);
 });
+
+test('a total dated after a quarter’s period leaves that quarter’s minimum due', () => {
+  builder = new LedgerBuilder('2027-09-08');
+  builder.commit(updateTaxProfile, {
+    taxYear: 2027,
+    priorYearTax: 8000_00,
+    priorYearAgi: 60_000_00,
+  });
+  builder.addIncome(60_000_00, {
+    id: toEarlierIncomeId('total'),
+    date: '2027-09-07',
+  });
+
+  expect(getSummary(builder, Q3).amountDue).toBe(6000_00);
+});

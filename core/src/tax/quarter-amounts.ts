@@ -7,13 +7,13 @@ import { type Cents, sumAmounts } from '../money';
 import {
   getForecastWarnings,
   hasWarning,
-  isAfterJanuary,
 } from '../tax-estimate/forecast-warnings';
 import { findTaxProfile } from '../tax-estimate/tax-profile';
 import {
   estimateYearTax,
   type YearEstimate,
 } from '../tax-estimate/year-estimate';
+import { hasEarlierIncome } from '../transactions/earlier-income';
 import { listIncomes } from '../transactions/incomes';
 import { isReceivedIncome, sumReserves } from '../transactions/transaction';
 import { findFirstBusinessIncome } from './business-year';
@@ -22,7 +22,6 @@ import {
   legalDeadline,
   type QuarterKey,
 } from './quarter-dates';
-import { getReserveDraw } from './reserve';
 import { summarizeReserveYear } from './reserve-year';
 import { getSafeHarbor, type SafeHarbor } from './safe-harbor';
 import { getPaymentTotal, type TaxPayment } from './tax-records';
@@ -100,20 +99,15 @@ function getUnpaidStateShare(
   return Math.round(reserve * stateRatio) - statePaid;
 }
 
-function mayLackEarlierIncome(ledger: Ledger, taxYear: number): boolean {
+/** True for a back-filled payment whose quarter ended before the ledger's first income. */
+function isForUnrecordedIncome(ledger: Ledger, payment: TaxPayment): boolean {
   const firstIncomeDate = findFirstBusinessIncome(ledger)?.date ?? MAX_DATE;
   return (
-    isAfterJanuary(firstIncomeDate, taxYear) &&
-    !findTaxProfile(ledger, taxYear)?.isIncomeComplete
+    payment.date < (ledger.settings.firstUseDate ?? '') &&
+    getQuarterRange(payment).end < firstIncomeDate &&
+    !hasEarlierIncome(ledger, payment.taxYear) &&
+    !findTaxProfile(ledger, payment.taxYear)?.isIncomeComplete
   );
-}
-
-/** Returns how much of `payment` was for income in the ledger, and so lowers what is due. */
-function getCreditedAmount(ledger: Ledger, payment: TaxPayment): Cents {
-  const isBackfilled = payment.date < (ledger.settings.firstUseDate ?? '');
-  return isBackfilled && mayLackEarlierIncome(ledger, payment.taxYear)
-    ? getReserveDraw(ledger, payment)
-    : getPaymentTotal(payment);
 }
 
 export function getQuarterAmounts(
@@ -131,7 +125,8 @@ export function getQuarterAmounts(
   const isBeforeFirstIncome =
     income.incomeToDate === 0 &&
     today > getQuarterRange(key).end &&
-    !warnings?.midYearStart;
+    !warnings?.midYearStart &&
+    !hasEarlierIncome(ledger, taxYear);
   const safeHarbor =
     estimate &&
     getSafeHarbor(estimate, quarter, payments, { isBeforeFirstIncome });
@@ -140,14 +135,15 @@ export function getQuarterAmounts(
   const adjustment = safeHarbor ? netAdjustment : Math.max(0, netAdjustment);
   const reserve = income.reservedToDate + adjustment;
   const paidToDate = sumBy(payments, getPaymentTotal);
-  const credited = sumBy(payments, (payment) =>
-    getCreditedAmount(ledger, payment),
+  const creditedPayments = payments.filter(
+    (payment) => !isForUnrecordedIncome(ledger, payment),
   );
+  const credited = sumBy(creditedPayments, getPaymentTotal);
   const unpaidReserve = Math.max(0, reserve - credited);
   const minimumPayment = safeHarbor?.minimumPayment ?? 0;
   const amountDue = Math.max(unpaidReserve, minimumPayment);
   const stateShare = estimate
-    ? getUnpaidStateShare(estimate, reserve, payments)
+    ? getUnpaidStateShare(estimate, reserve, creditedPayments)
     : 0;
   const stateDue = clamp(stateShare, 0, amountDue - minimumPayment);
   const { held } = summarizeReserveYear(ledger, taxYear, today);

@@ -8,12 +8,8 @@ import type { Timestamp } from '../ledger/record';
 import { allowBlank, type Cents, signedAmountInputSchema } from '../money';
 import { getQuarterId, type QuarterKey } from './quarter-dates';
 import { isAwaitingPayment, type QuarterSummary } from './quarter-summary';
-import { getReserveDraw } from './reserve';
-import {
-  getPaymentTotal,
-  type TaxPayment,
-  taxPaymentSchema,
-} from './tax-records';
+import { listReserveMovements } from './reserve';
+import { type TaxPayment, taxPaymentSchema } from './tax-records';
 
 const AMOUNT_MESSAGE = 'Enter an amount above 0';
 
@@ -95,7 +91,10 @@ export function previewTaxPayment(
     taxPayments: ledger.taxPayments.filter(({ id }) => id !== payment.id),
   };
   const paidLedger = applyRecords(unpaidLedger, [payment]);
-  const fromReserve = getReserveDraw(paidLedger, payment);
+  const draw = listReserveMovements(paidLedger, payment.taxYear).find(
+    ({ event }) => event.id === payment.id,
+  );
+  const fromReserve = Math.abs(draw?.amount ?? 0);
   const cashSpent =
     getBalance(unpaidLedger, MAX_DATE).cash -
     getBalance(paidLedger, MAX_DATE).cash;

@@ -134,17 +134,6 @@ export function listReserveMovements(
   return indexReserveMovements(ledger).get(taxYear) ?? [];
 }
 
-/** Returns what `payment` took from the reserve. */
-export function getReserveDraw(
-  ledger: Ledger,
-  { id, taxYear }: TaxPayment,
-): Cents {
-  const draw = listReserveMovements(ledger, taxYear).find(
-    ({ event }) => event.id === id,
-  );
-  return Math.abs(draw?.amount ?? 0);
-}
-
 /** Returns the net amount that moved into the reserve in `range`, for all tax years. */
 export function sumReserveMovements(
   ledger: Ledger,

@@ -46,3 +46,10 @@ test('a settled year is not projected', () => {
 
   expect(listItemsOn('2028-04-08')).toEqual([]);
 });
+
+test('a payment of the shortfall that is recorded as the next Q1 ends the projection', () => {
+  addTaxPayment(builder, Q4, 6000_00);
+  addTaxPayment(builder, { taxYear: 2028, quarter: 1 }, shortfall);
+
+  expect(listItemsOn('2028-04-08')).toEqual([]);
+});

@@ -5,8 +5,8 @@ import { hasWarning } from '../tax-estimate/forecast-warnings';
 import { checkReserveRate } from '../tax-estimate/rate-check';
 import { isAwaitingPayment, summarizeQuarter } from './quarter-summary';
 
-/** Returns the tax due with the return for the ended `taxYear` that its reserve does not cover. */
-export function getUncoveredReturnPayment(
+/** Omits what the projection counts as Q4's own payment. */
+function getReturnShortfall(
   ledger: Ledger,
   taxYear: number,
   today: CalendarDate,
@@ -26,4 +26,19 @@ export function getUncoveredReturnPayment(
   return status === 'carriedOver'
     ? Math.max(shortfall, uncoveredAmount)
     : shortfall;
+}
+
+/** Returns the tax due with the return for the ended `taxYear` that its reserve does not cover. */
+export function getUncoveredReturnPayment(
+  ledger: Ledger,
+  taxYear: number,
+  today: CalendarDate,
+): Cents {
+  // An import records a payment sent with the return as the next year's Q1.
+  const { paidAhead } = summarizeQuarter(
+    ledger,
+    { taxYear: taxYear + 1, quarter: 1 },
+    today,
+  );
+  return Math.max(0, getReturnShortfall(ledger, taxYear, today) - paidAhead);
 }

@@ -34,7 +34,7 @@ export function TextInput({
       ANDROID_FOCUS_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [delaysFocus]);
+  }, [delaysFocus, inputRef]);
 
   const colors = useColors();
   // A line height misaligns single-line inputs on iOS.

@@ -1,4 +1,5 @@
 import { memoizeByReference } from '../../collections';
+import type { IncrementalTask } from '../../tasks';
 import type { QuarterKey } from '../../tax/quarter-dates';
 import type { GroupChoice } from '../import-records';
 import type { ImportEntry } from './entries';

@@ -166,7 +166,7 @@ function createReceivedIncomeCandidate(
   return {
     match: toMatch('entry', income),
     startDay: clamp(
-      toDayNumber(expectedDate) - EARLY_INCOME_DAYS,
+      toDayNumber(expectedDate),
       day - LATE_MARKING_DAYS,
       day - POSTING_DELAY_DAYS,
     ),

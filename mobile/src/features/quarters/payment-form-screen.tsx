@@ -72,7 +72,7 @@ function PaymentForm({ summary, existing }: PaymentFormProps) {
       onSubmit={(input) =>
         commit(saveTaxPayment, input, {
           undoMessage:
-            payments.length > 0
+            payments.length > 0 || input.federalAmount === 0
               ? 'Payment saved'
               : `${quarterName} marked paid`,
         })
