@@ -57,3 +57,17 @@ test('undoing every import leaves no imported row and no link', () => {
     }),
   );
 });
+
+test('undoing an import removes no record twice', () => {
+  fc.assert(
+    fc.property(actionsArbitrary, (actions) => {
+      const { ledger } = runActions(actions);
+      for (const { id } of ledger.statementImports) {
+        const removedIds = undoImport(ledger, id).remove.map(
+          (record) => record.id,
+        );
+        expect(removedIds).toEqual([...new Set(removedIds)]);
+      }
+    }),
+  );
+});

@@ -1,4 +1,4 @@
-import { partition, uniqBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 
 import { removeBillRecords } from '../../bills/bill-rules';
 import { isGeneratedPayment } from '../../bills/payments';
@@ -101,6 +101,5 @@ export function undoImport(ledger: Ledger, importId: string): Change {
     .filter(({ recordIds }) => recordIds.some((id) => removedIds.has(id)))
     .map((link) => restoreLinkedRow(ledger, link));
 
-  const { put, remove = [] } = mergeChanges([reversal, ...restorations]);
-  return { put, remove: uniqBy(remove, ({ id }) => id), isRollback: true };
+  return { ...mergeChanges([reversal, ...restorations]), isRollback: true };
 }

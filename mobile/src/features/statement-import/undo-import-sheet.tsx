@@ -1,4 +1,5 @@
 import { undoImport } from '@ebbwise/core';
+import { delay } from 'es-toolkit/promise';
 
 import { ConfirmSheet, useToast } from '../../components';
 import { useCommit } from '../saving';
@@ -17,6 +18,8 @@ export function UndoImportSheet({
   const commit = useCommit();
   const showToast = useToast();
   const confirmUndo = async () => {
+    // Lets the sheet close before a large undo occupies the thread.
+    await delay(0);
     if (!(await commit(undoImport, importId))) return;
     showToast({ message: 'Import undone' });
     onUndone?.();
