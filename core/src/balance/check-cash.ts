@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../collections';
 import { listGoalMovements } from '../goals/goal-movements';
 import type { Ledger } from '../ledger/ledger';
 import { type Cents, sumAmounts } from '../money';
@@ -36,7 +37,7 @@ export function sumSpentSavings(ledger: Ledger, check: CashMovement): Cents {
  * Returns the cash at the time of `check`. Savings that are kept elsewhere were
  * derived, not stated, so a payment from them that is entered late lowers it.
  */
-export function getCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
+function computeCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
   const { cash, date, postedAt, areSavingsElsewhere, spentSavings } = check;
   if (!areSavingsElsewhere || spentSavings?.date !== date) return cash;
 
@@ -52,4 +53,15 @@ export function getCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
       isIncludedInCheck(check, event),
   );
   return cash - Math.max(0, lateSpending - backfilledReserve);
+}
+
+const getCashQuery = memoizeByReference((ledger: Ledger) =>
+  memoizeByReference((check: BalanceCheck) =>
+    computeCashAtCheck(ledger, check),
+  ),
+);
+
+/** Memoized, because every balance reads it and it scans all reserve movements. */
+export function getCashAtCheck(ledger: Ledger, check: BalanceCheck): Cents {
+  return getCashQuery(ledger)(check);
 }

@@ -46,7 +46,7 @@ function listTermSpans(bill: Bill) {
 }
 
 /** Returns the first cycle of `terms` that is due after `date`. */
-function findCycleAfter(terms: BillTerms, date: CalendarDate): number {
+export function findCycleAfter(terms: BillTerms, date: CalendarDate): number {
   return (
     terms.firstCycle + Math.max(0, getDueSequence(terms).findIndex(date) + 1)
   );

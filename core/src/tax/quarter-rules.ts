@@ -83,7 +83,7 @@ export function previewTaxPayment(
 ): PaymentFunding {
   const payment: TaxPayment = {
     ...createPaymentDraft(ledger, input, now),
-    createdAt: findTaxPayment(ledger, input.id)?.createdAt ?? now,
+    createdAt: now,
     updatedAt: now,
   };
   const unpaidLedger = {

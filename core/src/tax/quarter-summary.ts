@@ -84,15 +84,20 @@ function getPastQuarterStatus(
     : 'overdue';
 }
 
+function listQuarterPayments(
+  { taxPayments }: Ledger,
+  key: QuarterKey,
+): TaxPayment[] {
+  return taxPayments.filter((payment) => isSameQuarter(payment, key));
+}
+
 /** A payment to the state alone leaves the federal deadline open. */
 function isQuarterPaid(
   ledger: Ledger,
   key: QuarterKey,
   today: CalendarDate,
 ): boolean {
-  const payments = ledger.taxPayments.filter((payment) =>
-    isSameQuarter(payment, key),
-  );
+  const payments = listQuarterPayments(ledger, key);
   if (payments.some(({ federalAmount }) => federalAmount > 0)) return true;
   return (
     payments.length > 0 &&
@@ -123,9 +128,7 @@ export function summarizeQuarter(
   key: QuarterKey,
   today: CalendarDate,
 ): QuarterSummary {
-  const payments = ledger.taxPayments.filter((payment) =>
-    isSameQuarter(payment, key),
-  );
+  const payments = listQuarterPayments(ledger, key);
   return {
     ...key,
     ...getQuarterAmounts(ledger, key, today),

@@ -3,6 +3,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../money';
 import { hasWarning } from '../tax-estimate/forecast-warnings';
 import { checkReserveRate } from '../tax-estimate/rate-check';
+import { getQuarterAmounts } from './quarter-amounts';
 import { isAwaitingPayment, summarizeQuarter } from './quarter-summary';
 
 /** Omits what the projection counts as Q4's own payment. */
@@ -35,7 +36,7 @@ export function getUncoveredReturnPayment(
   today: CalendarDate,
 ): Cents {
   // An import records a payment sent with the return as the next year's Q1.
-  const { paidAhead } = summarizeQuarter(
+  const { paidAhead } = getQuarterAmounts(
     ledger,
     { taxYear: taxYear + 1, quarter: 1 },
     today,

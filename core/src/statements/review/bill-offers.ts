@@ -1,7 +1,8 @@
 import { groupBy, takeRightWhile } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 
 import type { Bill, BillTerms, Recurrence } from '../../bills/bill';
-import { getScheduledDate } from '../../bills/bill-schedule';
+import { findCycleAfter, getScheduledDate } from '../../bills/bill-schedule';
 import { type BillLink, indexPayments } from '../../bills/payments';
 import { sliceByDate } from '../../collections';
 import {
@@ -78,17 +79,6 @@ function findCadence(charges: readonly ImportEntry[], latestAmount: Cents) {
   );
 }
 
-/** Returns the due dates of `terms` after its first, through `today`. */
-function listPassedDates(
-  terms: BillTerms,
-  today: CalendarDate,
-): CalendarDate[] {
-  const dates: CalendarDate[] = [];
-  for (let cycle = 1; getScheduledDate(terms, cycle) <= today; cycle++)
-    dates.push(getScheduledDate(terms, cycle));
-  return dates;
-}
-
 function hasSimilarExpense(
   { transactions }: Ledger,
   { date, amount }: DatedAmount,
@@ -133,7 +123,9 @@ function createOffer(
   });
   const pastTerms = createTerms(first);
   const latestTerms = createTerms(latest);
-  const passedDates = listPassedDates(latestTerms, today);
+  const passedDates = range(1, findCycleAfter(latestTerms, today)).map(
+    (cycle) => getScheduledDate(latestTerms, cycle),
+  );
   // An expense that is already in the ledger must not be paid a second time.
   const autopaidDates = takeRightWhile(
     passedDates,

@@ -46,10 +46,7 @@ export function ReviewSteps({
   );
   const [stepIndex, setStepIndex] = useState(0);
   const [pendingExit, setPendingExit] = useState<{ run: () => void }>();
-  const groups = useMemo(
-    () => listNewGroups(review, decisions.separateIds),
-    [review, decisions.separateIds],
-  );
+  const groups = listNewGroups(review, decisions.separateIds);
   const input = useMemo(
     () => ({ fileName, readOptions, review, decisions }),
     [fileName, readOptions, review, decisions],
